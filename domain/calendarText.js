@@ -1,0 +1,80 @@
+// Writes iCalendar text (RFC 5545), for the caterer's feed and for files that a guest saves.
+import { addDays } from "./calendarDay.js";
+
+const LINE_BYTES = 75;
+
+const escapeText = (text) =>
+  text
+    .replace(/[\\;,]/g, "\\$&")
+    .replace(/\r\n?|\n/g, "\\n")
+    .replace(/\p{Cc}/gu, " ");
+
+const compact = (dayOrInstant) => dayOrInstant.replace(/[-:]|\.\d+/g, "");
+
+function utf8Size(letter) {
+  const code = letter.codePointAt(0);
+  return [0x80, 0x800, 0x10000, Infinity].findIndex((limit) => code < limit) + 1;
+}
+
+function fold(line) {
+  let folded = "";
+  let bytes = 0;
+  for (const letter of line) {
+    bytes += utf8Size(letter);
+    if (bytes > LINE_BYTES) {
+      folded += "\r\n ";
+      bytes = 1 + utf8Size(letter);
+    }
+    folded += letter;
+  }
+  return folded;
+}
+
+const timeLines = ({ date, span }) =>
+  span
+    ? [`DTSTART:${compact(span.start)}`, `DTEND:${compact(span.end)}`]
+    : [`DTSTART;VALUE=DATE:${compact(date)}`, `DTEND;VALUE=DATE:${compact(addDays(date, 1))}`];
+
+const alarmLines = (title, hoursBefore) => [
+  "BEGIN:VALARM",
+  "ACTION:DISPLAY",
+  `DESCRIPTION:${escapeText(title)}`,
+  `TRIGGER:${hoursBefore > 0 ? "-" : ""}PT${Math.abs(hoursBefore)}H`,
+  "END:VALARM",
+];
+
+const eventLines = (event, now) => [
+  "BEGIN:VEVENT",
+  `UID:${event.id}@fornovia`,
+  `DTSTAMP:${compact(now)}`,
+  ...timeLines(event),
+  `SUMMARY:${escapeText(event.title)}`,
+  event.location && `LOCATION:${escapeText(event.location)}`,
+  event.description && `DESCRIPTION:${escapeText(event.description)}`,
+  event.repeatRule && `RRULE:${event.repeatRule}`,
+  ...(event.alarmHoursBefore === undefined ? [] : alarmLines(event.title, event.alarmHoursBefore)),
+  "END:VEVENT",
+];
+
+/**
+ * Each event has an `id`, a `title`, and either a `span` of UTC instants or an all-day `date`.
+ * A `feedName` makes it a calendar to subscribe to.
+ */
+export const calendarText = (events, { now, feedName }) =>
+  [
+    "BEGIN:VCALENDAR",
+    "VERSION:2.0",
+    "PRODID:-//Fornovia//EN",
+    ...(feedName
+      ? [
+          `X-WR-CALNAME:${escapeText(feedName)}`,
+          "REFRESH-INTERVAL;VALUE=DURATION:PT1H",
+          "X-PUBLISHED-TTL:PT1H",
+        ]
+      : []),
+    ...events.flatMap((event) => eventLines(event, now)),
+    "END:VCALENDAR",
+  ]
+    .filter(Boolean)
+    .map((line) => `${fold(line)}\r\n`)
+    .join("");

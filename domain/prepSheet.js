@@ -1,0 +1,41 @@
+import { bookingSpan } from "./availability.js";
+import { toWallTime } from "./easternTime.js";
+import { formatTime } from "./format.js";
+import { guestCount } from "./plan.js";
+import { dishRows, planRows, sharedTexts } from "./summaries.js";
+
+const hundredths = (number) => Math.round(number * 100);
+
+/** Rounded up to whole pizzas. In floats, 100 plus 10% would round up to 111. */
+export function pizzasNeeded(
+  { adults, children },
+  { pizzasPerAdult, pizzasPerChild, sparePizzaRate },
+) {
+  const eaten = adults * hundredths(pizzasPerAdult) + children * hundredths(pizzasPerChild);
+  return Math.ceil((eaten * hundredths(100 + sparePizzaRate * 100)) / 1_000_000);
+}
+
+/** What the crew needs on the day of a booked inquiry. */
+export function prepSheet({ plan, contact }, settings) {
+  const arrival = toWallTime(bookingSpan(plan, settings).start);
+  return {
+    title: plan.title,
+    date: plan.date,
+    figures: [
+      {
+        label: arrival.date < plan.date ? "Arrive the night before" : "Arrive",
+        value: formatTime(arrival.time),
+      },
+      { label: "Serve", value: formatTime(plan.startTime) },
+      { label: "Guests", value: String(guestCount(plan)) },
+      { label: "Pizzas", value: String(pizzasNeeded(plan, settings)) },
+    ],
+    dietaryNeeds: sharedTexts(plan, "dietary"),
+    details: [
+      { label: "Contact", value: `${contact.name}, ${contact.phone}` },
+      ...planRows(plan, { without: ["Date", "Dishes", "Payment"] }),
+    ],
+    dishes: dishRows(plan),
+    phone: contact.phone,
+  };
+}

@@ -1,0 +1,92 @@
+import * as v from "valibot";
+import { addressSchema, zipSchema } from "./address.js";
+import { emailSchema, phoneSchema } from "./contact.js";
+import {
+  cents,
+  day,
+  flag,
+  integerBetween,
+  numberBetween,
+  paragraphs,
+  requiredLine,
+  shape,
+  taxRate,
+} from "./validation.js";
+
+const PUBLIC_DEFAULTS = {
+  businessName: "Fornovia",
+  businessPhone: "",
+  businessEmail: "",
+  freeMiles: 25,
+  centsPerMile: 250,
+  minTravelCents: 5000,
+  staffHourlyCents: 4000,
+  disposablesCentsPerGuest: 150,
+  stateBaseRate: 0.04,
+  taxTravel: false,
+  taxTableDate: null,
+};
+
+export const DEFAULT_SETTINGS = {
+  ...PUBLIC_DEFAULTS,
+  baseAddress: null,
+  baseLatLng: null,
+  roadFactor: 1.15,
+  concurrentEvents: 1,
+  setupMinutes: 90,
+  packDownMinutes: 30,
+  pizzasPerAdult: 0.75,
+  pizzasPerChild: 0.4,
+  sparePizzaRate: 0.1,
+  proposalValidDays: 14,
+  proposalTerms: "",
+};
+
+/** What a guest's device needs to price a plan and to show the contact card. */
+export const publicSettings = (settings) =>
+  Object.fromEntries(Object.keys(PUBLIC_DEFAULTS).map((name) => [name, settings[name]]));
+
+const minutes = integerBetween(0, 720, "Enter from 0 to 720 minutes.");
+const pizzas = numberBetween(0, 5, "Enter from 0 to 5 pizzas.");
+
+const taxRates = v.pipe(
+  v.array(
+    shape({ zip: zipSchema, rate: taxRate, jurisdiction: requiredLine("Enter the jurisdiction.") }),
+    "List the tax rates.",
+  ),
+  v.check(
+    (rates) => new Set(rates.map(({ zip }) => zip)).size === rates.length,
+    "List each ZIP code once.",
+  ),
+);
+
+export const settingsSchema = v.partial(
+  shape({
+    businessName: requiredLine("Enter the business's name."),
+    businessPhone: phoneSchema,
+    businessEmail: emailSchema,
+    baseAddress: v.nullable(addressSchema),
+    baseLatLng: shape({
+      lat: numberBetween(-90, 90, "Enter a latitude from -90 to 90."),
+      lng: numberBetween(-180, 180, "Enter a longitude from -180 to 180."),
+    }),
+    freeMiles: numberBetween(0, 5000, "Enter from 0 to 5,000 miles."),
+    centsPerMile: cents,
+    minTravelCents: cents,
+    roadFactor: numberBetween(1, 3, "Enter a factor from 1 to 3."),
+    staffHourlyCents: cents,
+    disposablesCentsPerGuest: cents,
+    stateBaseRate: taxRate,
+    taxTravel: flag(),
+    taxTableDate: v.nullable(day("Choose a date.")),
+    taxRates,
+    concurrentEvents: integerBetween(1, 50, "Enter from 1 to 50 events."),
+    setupMinutes: minutes,
+    packDownMinutes: minutes,
+    pizzasPerAdult: pizzas,
+    pizzasPerChild: pizzas,
+    sparePizzaRate: numberBetween(0, 1, "Enter from 0% to 100%."),
+    proposalValidDays: integerBetween(1, 365, "Enter from 1 to 365 days."),
+    proposalTerms: paragraphs(),
+  }),
+);
