@@ -1,0 +1,78 @@
+import { emailOnlySchema, verificationSchema } from "@fornovia/domain/signIn.js";
+import { Router } from "express";
+import { mustExist, parse } from "../errors.js";
+import { requireUser, tokenOf } from "../middleware/authentication.js";
+import { limitRate } from "../middleware/rateLimits.js";
+import { documentFile } from "../services/uploads.js";
+import { sendUpload } from "./http.js";
+
+// In ten minutes.
+const CODES_PER_CLIENT = 150;
+const CODES_PER_ADDRESS = 5;
+const TRIES_PER_CLIENT = 300;
+
+const emailIn = (request) => parse(emailOnlySchema, request.body).email;
+const withoutAdminIds = ({ planId, inquiryId, ...record }) => record;
+
+export function accountController(services) {
+  const { repo, accounts, uploads } = services;
+  const router = Router();
+  const signedIn = requireUser(services);
+
+  router.post(
+    "/auth/request-code",
+    limitRate("sign-in codes", CODES_PER_CLIENT),
+    limitRate("sign-in codes", CODES_PER_ADDRESS, { keyGenerator: emailIn }),
+    async (request, response) => {
+      await accounts.sendCode(emailIn(request));
+      response.sendStatus(204);
+    },
+  );
+
+  router.post(
+    "/auth/verify",
+    limitRate("sign-in tries", TRIES_PER_CLIENT),
+    async (request, response) => {
+      response.json(await accounts.verify(parse(verificationSchema, request.body)));
+    },
+  );
+
+  router.post("/auth/sign-out", signedIn, (request, response) => {
+    if (request.body.everywhere === true) repo.accounts.endAllSessions(request.user.email);
+    else accounts.signOut(tokenOf(request));
+    response.sendStatus(204);
+  });
+
+  router.get("/me", signedIn, (request, response) => response.json(request.user));
+
+  router.delete("/me", signedIn, (request, response) => {
+    accounts.remove(request.user.email);
+    response.sendStatus(204);
+  });
+
+  for (const name of ["events", "documents"]) {
+    router.get(`/me/${name}`, signedIn, (request, response) => {
+      response.json(repo[name].ofCustomer(request.user.email).map(withoutAdminIds));
+    });
+  }
+
+  function readableDocument({ params, user }) {
+    const document = repo.documents.find(params.id);
+    return mustExist(
+      (user.role === "caterer" || user.email === document?.customerEmail) && document,
+      "document",
+    );
+  }
+
+  router.get("/documents/:id", signedIn, (request, response) =>
+    response.json(withoutAdminIds(readableDocument(request))),
+  );
+
+  router.get("/documents/:id/file", signedIn, (request, response) => {
+    const document = readableDocument(request);
+    response.attachment(`${document.title.replace(/[/\\]/g, " ")}.pdf`);
+    return sendUpload(response, uploads, documentFile(document.id));
+  });
+
+  return router;
+}

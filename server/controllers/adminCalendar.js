@@ -1,0 +1,19 @@
+import { windowSchema } from "@fornovia/domain/records.js";
+import { Router } from "express";
+import { spanInQuery } from "./http.js";
+import { recordRoutes } from "./recordRoutes.js";
+
+export function adminCalendarController({ repo, calendar }) {
+  const list = (request) =>
+    request.query.start ? repo.windows.overlapping(spanInQuery(request)) : repo.windows.list();
+
+  return Router()
+    .use(
+      recordRoutes(repo, "windows", { schema: windowSchema, list, remove: calendar.removeWindow }),
+    )
+    .get("/admin/calendar-feed", (_request, response) => response.json({ url: calendar.feedUrl() }))
+    .post("/admin/calendar-feed", (_request, response) => {
+      calendar.replaceFeed();
+      response.status(201).json({ url: calendar.feedUrl() });
+    });
+}

@@ -1,0 +1,45 @@
+import { MAX_DOCUMENT_BYTES } from "@fornovia/domain/limits.js";
+import { documentSchema, linkedEventSchema } from "@fornovia/domain/records.js";
+import { emailOnlySchema } from "@fornovia/domain/signIn.js";
+import { Router } from "express";
+import { mustExist, parse } from "../errors.js";
+import { readUpload } from "../middleware/readUpload.js";
+import { recordRoutes } from "./recordRoutes.js";
+
+export function adminCustomersController({ repo, customers, documents, linkedEvents, mailQueue }) {
+  const uploadDocument = [
+    readUpload(MAX_DOCUMENT_BYTES),
+    ({ body, file }, response) => {
+      const planId =
+        typeof body.inquiryId === "string" ? repo.inquiries.find(body.inquiryId)?.planId : null;
+      response
+        .status(201)
+        .json(documents.add(parse(documentSchema, body), file.buffer, { planId }));
+    },
+  ];
+
+  return Router()
+    .use(recordRoutes(repo, "events", { schema: linkedEventSchema, ...linkedEvents }))
+    .use(
+      recordRoutes(repo, "documents", {
+        schema: documentSchema,
+        ...documents,
+        create: uploadDocument,
+      }),
+    )
+    .post("/admin/customers/count", (request, response) => {
+      response.json(customers.count(parse(emailOnlySchema, request.body).email));
+    })
+    .post("/admin/customers/erase", (request, response) => {
+      customers.erase(parse(emailOnlySchema, request.body).email);
+      response.sendStatus(204);
+    })
+    .post("/admin/mail/:id/resend", (request, response) => {
+      mailQueue.resend(request.params.id);
+      response.sendStatus(204);
+    })
+    .delete("/admin/mail/:id", (request, response) => {
+      mustExist(repo.mail.discard(request.params.id), "mail");
+      response.sendStatus(204);
+    });
+}

@@ -1,0 +1,27 @@
+import { promisify } from "node:util";
+import { spanSchema } from "@fornovia/domain/records.js";
+import { notFound, parse } from "../errors.js";
+
+export function spanInQuery({ query }) {
+  // A bare "+" before an offset arrives as a space.
+  const restore = (text) => String(text).replace(/ (\d\d:\d\d)$/, "+$1");
+  return parse(spanSchema, { start: restore(query.start), end: restore(query.end) });
+}
+
+export function sendReceipt(response, { inquiry, isNew }) {
+  const { id, status, revisionOf, estimate, seenTotalCents, createdAt } = inquiry;
+  response
+    .status(isNew ? 201 : 200)
+    .json({ id, status, revisionOf, estimate, seenTotalCents, createdAt });
+}
+
+export async function sendUpload(response, uploads, name) {
+  try {
+    await promisify(response.sendFile).call(response, name, {
+      root: uploads.folder,
+      cacheControl: false,
+    });
+  } catch {
+    throw notFound("file");
+  }
+}

@@ -1,0 +1,39 @@
+import { validate } from "@fornovia/domain/validation.js";
+
+/** Something the operator must put right. Its message is one line. */
+export class SetupError extends Error {}
+
+/** A refusal, whose message is fit to show a person. */
+export class ApiError extends Error {
+  constructor(status, code, message, { fields, retryAfterSeconds } = {}) {
+    super(message);
+    Object.assign(this, { status, code, fields, retryAfterSeconds });
+  }
+}
+
+export const badInput = (fields) =>
+  new ApiError(400, "bad_input", Object.values(fields)[0], { fields });
+
+export const notFound = (what) => new ApiError(404, "not_found", `That ${what} wasn't found.`);
+
+export const conflict = (code, message) => new ApiError(409, code, message);
+
+export function tooMany(what, retryAt) {
+  const retryAfterSeconds = Math.max(1, Math.ceil((retryAt - Date.now()) / 1000));
+  const minutes = Math.ceil(retryAfterSeconds / 60);
+  const wait = minutes === 1 ? "a minute" : `${minutes} minutes`;
+  return new ApiError(429, "too_many", `Too many ${what}. Try again in ${wait}.`, {
+    retryAfterSeconds,
+  });
+}
+
+export function mustExist(record, what) {
+  if (!record) throw notFound(what);
+  return record;
+}
+
+export function parse(schema, input) {
+  const { value, fields } = validate(schema, input);
+  if (fields) throw badInput(fields);
+  return value;
+}

@@ -1,0 +1,14 @@
+import { loadServerConfig } from "./config.js";
+import { SetupError } from "./errors.js";
+import { startServer } from "./start.js";
+
+try {
+  const server = await startServer(loadServerConfig(process.env));
+  for (const signal of ["SIGTERM", "SIGINT"]) {
+    process.once(signal, () => server.stop().then(() => process.exit(0)));
+  }
+} catch (error) {
+  if (!(error instanceof SetupError)) throw error;
+  process.stderr.write(`${error.message}\n`);
+  process.exit(1);
+}

@@ -1,0 +1,68 @@
+const SESSIONS_PER_USER = 20;
+
+export function accountsRepository(db) {
+  const selectCaterers = db
+    .prepare("SELECT email FROM users WHERE role = 'caterer' ORDER BY rowid")
+    .pluck();
+  const selectUser = db.prepare("SELECT * FROM users WHERE email = ?");
+  const upsertUser = db.prepare(
+    "INSERT INTO users VALUES (?, ?) ON CONFLICT DO UPDATE SET role = excluded.role",
+  );
+  const insertCustomer = db.prepare("INSERT OR IGNORE INTO users VALUES (?, 'customer')");
+  const deleteUser = db.prepare("DELETE FROM users WHERE email = ?");
+
+  const selectSessionUser = db.prepare(`
+    SELECT email, role FROM sessions JOIN users USING (email) WHERE tokenHash = ? AND expiresAt > ?`);
+  const insertSession = db.prepare("INSERT INTO sessions VALUES (@tokenHash, @email, @expiresAt)");
+  const deleteSession = db.prepare("DELETE FROM sessions WHERE tokenHash = ?");
+  const keepNewestSessions = db.prepare(`
+    DELETE FROM sessions WHERE rowid IN
+      (SELECT rowid FROM sessions WHERE email = ? ORDER BY rowid DESC LIMIT -1 OFFSET ?)`);
+
+  const selectCode = db.prepare("SELECT * FROM signInCodes WHERE email = ? AND expiresAt > ?");
+  const upsertCode = db.prepare(
+    "INSERT OR REPLACE INTO signInCodes VALUES (@email, @salt, @codeHash, @expiresAt)",
+  );
+  const deleteThatCode = db.prepare(
+    "DELETE FROM signInCodes WHERE email = @email AND salt = @salt",
+  );
+  const deleteAnyCode = db.prepare("DELETE FROM signInCodes WHERE email = ?");
+
+  const upsertTry = db.prepare(`
+    INSERT INTO signInTries VALUES (@email, 1, @expiresAt)
+    ON CONFLICT DO UPDATE SET
+      tries = iif(expiresAt > @now, tries + 1, 1),
+      expiresAt = iif(expiresAt > @now, expiresAt, @expiresAt)
+    RETURNING tries, expiresAt`);
+  const deleteTries = db.prepare("DELETE FROM signInTries WHERE email = ?");
+
+  const deleteExpired = ["sessions", "signInCodes", "signInTries"].map((table) =>
+    db.prepare(`DELETE FROM ${table} WHERE expiresAt <= ?`),
+  );
+
+  return {
+    catererEmails: () => selectCaterers.all(),
+    find: (email) => selectUser.get(email),
+    setRole: (email, role) => upsertUser.run(email, role),
+    remove: (email) =>
+      [deleteUser, deleteAnyCode, deleteTries].forEach((statement) => statement.run(email)),
+
+    userOfSession: (tokenHash) => selectSessionUser.get(tokenHash, Date.now()),
+    startSession(session) {
+      insertCustomer.run(session.email);
+      insertSession.run(session);
+      keepNewestSessions.run(session.email, SESSIONS_PER_USER);
+      deleteTries.run(session.email);
+    },
+    endSession: (tokenHash) => deleteSession.run(tokenHash),
+    endAllSessions: (email) => keepNewestSessions.run(email, 0),
+
+    liveCode: (email) => selectCode.get(email, Date.now()),
+    saveCode: (code) => upsertCode.run(code),
+    /** True for the one caller that removed it. */
+    spendCode: (code) => deleteThatCode.run(code).changes === 1,
+    countTry: (email, expiresAt) => upsertTry.get({ email, expiresAt, now: Date.now() }),
+
+    removeExpired: () => deleteExpired.forEach((statement) => statement.run(Date.now())),
+  };
+}

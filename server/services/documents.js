@@ -1,0 +1,51 @@
+import { randomUUID } from "node:crypto";
+import { badInput } from "../errors.js";
+import { documentFile } from "./uploads.js";
+
+const isPdf = (bytes) => /^\s*%PDF-\d/.test(bytes.toString("utf8", 0, 1024));
+
+export function createDocuments({ repo, mailQueue, notices, uploads }) {
+  /** A document follows a plan only while both belong to the same customer. */
+  function planIdFor({ linkedEventId, customerEmail }, planId) {
+    const event = linkedEventId && repo.events.find(linkedEventId);
+    if (linkedEventId && event?.customerEmail !== customerEmail) {
+      throw badInput({ linkedEventId: "Choose one of this customer's events." });
+    }
+    const plan = repo.plans.find(event?.planId ?? planId ?? null);
+    return plan?.email === customerEmail ? plan.id : null;
+  }
+
+  function add(fields, bytes, { planId, id = randomUUID() } = {}) {
+    if (!isPdf(bytes))
+      throw badInput({ file: "That file isn't a PDF. Save or print it as one first." });
+    const document = {
+      ...fields,
+      id,
+      planId: planIdFor(fields, planId),
+      createdAt: new Date().toISOString(),
+    };
+    uploads.store(documentFile(id), bytes, () => {
+      repo.documents.save(document);
+      notices.documentLinked(document);
+    });
+    return repo.documents.find(id);
+  }
+
+  function save(document, before) {
+    repo.documents.save({ ...document, planId: planIdFor(document, document.planId) });
+    if (document.customerEmail !== before.customerEmail)
+      readdress(document.id, document.customerEmail);
+  }
+
+  function readdress(documentId, email) {
+    repo.customers.readdressDocument({ documentId, email });
+    mailQueue.wake();
+  }
+
+  function remove({ id }) {
+    repo.documents.remove(id);
+    uploads.remove(documentFile(id));
+  }
+
+  return { add, save, readdress, remove };
+}

@@ -1,0 +1,90 @@
+import { bookingSpan } from "@fornovia/domain/availability.js";
+import { addMonths, monthOf } from "@fornovia/domain/calendarDay.js";
+import { easternDay } from "@fornovia/domain/easternTime.js";
+import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
+import { planChanges } from "@fornovia/domain/planChanges.js";
+import { searchWords } from "@fornovia/domain/search.js";
+
+const PAGE_SIZE = 30;
+const OVERVIEW_ROWS = 5;
+const CHART_MONTHS = 12;
+const CHART_MONTHS_BACK = 5;
+
+/** What the caterer reads: the inbox, one inquiry in full, and the overview. */
+export function createInbox({ repo, calendar, settings }) {
+  const counts = () =>
+    Object.fromEntries(
+      Object.keys(INQUIRY_STATUSES).map((status) => [status, repo.inbox.tally("status", status)]),
+    );
+
+  function page({ status, q, cursor }) {
+    const before = Number(cursor || Number.MAX_SAFE_INTEGER);
+    const rows = repo.inbox.page({ status, words: searchWords(q), before, limit: PAGE_SIZE + 1 });
+    const items = rows.slice(0, PAGE_SIZE);
+    return {
+      items,
+      nextCursor: rows.length > PAGE_SIZE ? String(items.at(-1).latestSequence) : null,
+      counts: counts(),
+    };
+  }
+
+  function detail({ sequence, planId, ...inquiry }) {
+    const plan = repo.plans.find(planId);
+    const versions = repo.inquiries.ofPlan(planId);
+    const parent = versions.find(({ id }) => id === inquiry.revisionOf);
+    const booking = repo.bookings.ofPlan(planId);
+    const { start, end } = inquiry.booked
+      ? repo.windows.find(booking.windowId)
+      : bookingSpan(inquiry.plan, repo.settings.read());
+    return {
+      ...inquiry,
+      email: plan.email,
+      hasOtherEmail:
+        Boolean(parent) && ![plan.email, versions[0].contact.email].includes(inquiry.contact.email),
+      notes: plan.notes,
+      currentInquiryId: plan.currentInquiryId,
+      bookedInquiryId: booking?.inquiryId ?? null,
+      eventId: repo.events.ofPlan(planId)?.id ?? null,
+      window: { start, end },
+      clashes: calendar.clashes({ start, end }, planId),
+      changes: parent ? planChanges(parent.plan, inquiry.plan) : [],
+      versions: versions.map(({ id, revisionOf, source, status, booked, createdAt, estimate }) => ({
+        id,
+        revisionOf,
+        source,
+        status,
+        booked,
+        createdAt,
+        totalCents: estimate.totalCents,
+      })),
+      statusChanges: repo.inquiries.statusChanges(inquiry.id),
+      proposals: repo.proposals.ofPlan(planId),
+      documents: repo.documents.ofPlan(planId),
+      mailProblems: repo.mail.inTroubleOfPlan(planId),
+    };
+  }
+
+  function overview() {
+    const today = easternDay(Date.now());
+    const months = Array.from({ length: CHART_MONTHS }, (_month, at) =>
+      addMonths(monthOf(today), at - CHART_MONTHS_BACK),
+    );
+    return {
+      checklist: settings.checklist(),
+      counts: counts(),
+      waiting: ["new", "reviewing"]
+        .flatMap((status) => repo.inbox.oldest(status, OVERVIEW_ROWS))
+        .sort((one, other) => one.latestSequence - other.latestSequence)
+        .slice(0, OVERVIEW_ROWS),
+      upcoming: repo.inbox.upcoming(today, OVERVIEW_ROWS),
+      months: months.map((month) => ({
+        month,
+        inquiries: repo.inbox.tally("inquiries", month),
+        bookedCents: repo.inbox.tally("bookedCents", month),
+      })),
+      mailProblems: repo.mail.inTrouble(),
+    };
+  }
+
+  return { page, detail, overview };
+}

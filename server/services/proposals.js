@@ -1,0 +1,84 @@
+import { randomUUID } from "node:crypto";
+import { easternDay } from "@fornovia/domain/easternTime.js";
+import { requestIdSchema } from "@fornovia/domain/inquiry.js";
+import { checkProposal, draftProposal, priceProposal } from "@fornovia/domain/proposal.js";
+import { badInput, conflict, parse } from "../errors.js";
+import { renderProposal } from "./pdf/proposalPdf.js";
+import { documentFile } from "./uploads.js";
+
+export function createProposals({ repo, inquiries, notices, uploads }) {
+  const nextVersion = (planId) => repo.proposals.ofPlan(planId).length + 1;
+
+  /** `changes` are laid over the estimate as it stands. Nothing is saved. */
+  async function compose(inquiry, changes) {
+    const settings = repo.settings.read();
+    const today = easternDay(Date.now());
+    const { value: draft, fields } = checkProposal(
+      { ...draftProposal(inquiry.estimate, settings, today), ...changes },
+      today,
+    );
+    if (fields) throw badInput(fields);
+
+    const figures = priceProposal(draft, inquiry.estimate, settings);
+    const version = nextVersion(inquiry.planId);
+    const customer = { ...inquiry.contact, email: repo.plans.find(inquiry.planId).email };
+    const pdf = await renderProposal({
+      plan: inquiry.plan,
+      customer,
+      draft,
+      figures,
+      version,
+      settings,
+      today,
+    });
+    return { draft, figures, version, pdf };
+  }
+
+  function record({ id: inquiryId, planId, plan }, proposal, figures) {
+    // Another request may have got in while the PDF was being drawn.
+    if (nextVersion(planId) !== proposal.version) {
+      throw conflict(
+        "newer_proposal",
+        "Another proposal was sent just now. Look at it before you send this one.",
+      );
+    }
+    repo.documents.save({
+      id: proposal.documentId,
+      planId,
+      linkedEventId: repo.events.ofPlan(planId)?.id ?? null,
+      customerEmail: repo.plans.find(planId).email,
+      title: `Proposal ${proposal.version}: ${plan.title}`,
+      kind: "proposal",
+      createdAt: proposal.createdAt,
+    });
+    repo.proposals.save({ ...proposal, planId, inquiryId });
+    repo.bookings.setValue(planId, proposal.totalCents);
+    if (repo.inquiries.find(inquiryId).status !== "confirmed") {
+      repo.inquiries.setStatus(inquiryId, "proposal_sent", proposal.draft.note);
+    }
+    notices.proposalSent({ planId, plan }, proposal, figures);
+    inquiries.settle(planId);
+  }
+
+  /** A repeat of a `proposalId` sends nothing more. */
+  async function send(inquiry, { proposalId = randomUUID(), ...changes }) {
+    const id = parse(requestIdSchema, proposalId);
+    if (!repo.proposals.find(id)) {
+      const { draft, figures, version, pdf } = await compose(inquiry, changes);
+      const documentId = randomUUID();
+      const proposal = {
+        id,
+        documentId,
+        version,
+        draft,
+        totalCents: figures.totalCents,
+        createdAt: new Date().toISOString(),
+      };
+      uploads.store(documentFile(documentId), pdf, () => record(inquiry, proposal, figures));
+    }
+    const proposal = repo.proposals.find(id);
+    return { ...proposal, fileUrl: repo.documents.find(proposal.documentId)?.fileUrl };
+  }
+
+  return { send, preview: async (inquiry, changes) => (await compose(inquiry, changes)).pdf };
+}

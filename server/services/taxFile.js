@@ -1,0 +1,38 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+import { TaxTableError, createTaxTableReader, findColumns } from "@fornovia/domain/taxTable.js";
+import Papa from "papaparse";
+import { badInput } from "../errors.js";
+import { findZipCentre } from "./zipCentres.js";
+
+const SEPARATORS = [",", ";", "\t", "|"];
+const HEAD_LENGTH = 20_000;
+
+/** The separator is whichever one splits some early row into the headers we need. */
+function findSeparator(text) {
+  if (text.startsWith("PK\x03"))
+    throw new TaxTableError("That is a workbook. Save it as CSV first.");
+  const head = text.slice(0, HEAD_LENGTH);
+  const separator = SEPARATORS.find((delimiter) =>
+    Papa.parse(head, { delimiter }).data.some(findColumns),
+  );
+  if (separator) return separator;
+  throw new TaxTableError(
+    'No row has the headers. The file needs columns such as "ZIP Code" and "Tax Rate".',
+  );
+}
+
+/** A CSV file's `{zip, rate, jurisdiction}[]`, or a refusal that names the row and the cause. */
+export function readTaxFile(bytes) {
+  const text = legacyHookDecode(bytes).replace(/\r+\n?/g, "\n");
+  const reader = createTaxTableReader({ isKnownZip: findZipCentre });
+  try {
+    Papa.parse(text, {
+      delimiter: findSeparator(text),
+      fastMode: false,
+      step: ({ data, errors }) => reader.addRow(data, { hasBrokenQuotes: errors.length > 0 }),
+    });
+    return reader.finish();
+  } catch (error) {
+    throw error instanceof TaxTableError ? badInput({ file: error.message }) : error;
+  }
+}

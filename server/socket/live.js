@@ -1,0 +1,51 @@
+import { planKeySchema } from "@fornovia/domain/inquiry.js";
+import { MAX_JSON_BYTES } from "@fornovia/domain/limits.js";
+import { Server } from "socket.io";
+import * as v from "valibot";
+import { hashSecret } from "../services/secrets.js";
+
+const SIGNED_IN = "signed-in";
+const followedKeys = v.fallback(v.pipe(v.array(planKeySchema), v.maxLength(1000)), []);
+
+/** Tells devices that something changed. Events carry no data: each device asks over HTTP. */
+export function createLive({ repo }) {
+  const io = new Server({ serveClient: false, maxHttpBufferSize: MAX_JSON_BYTES });
+
+  io.on("connection", (socket) => {
+    const tokenHash = hashSecret(v.parse(v.fallback(v.string(), ""), socket.handshake.auth.token));
+    if (repo.accounts.userOfSession(tokenHash)) {
+      socket.data.tokenHash = tokenHash;
+      socket.join(SIGNED_IN);
+    }
+
+    let planRooms = [];
+    socket.on("follow", (planKeys, acknowledge) => {
+      planRooms.forEach((room) => socket.leave(room));
+      planRooms = v.parse(followedKeys, planKeys).map(hashSecret);
+      socket.join(planRooms);
+      if (typeof acknowledge === "function") acknowledge();
+    });
+  });
+
+  // The role is read for every event, so a sign-out or a revoked role takes effect at once.
+  function tellCaterers() {
+    for (const id of io.sockets.adapter.rooms.get(SIGNED_IN) ?? []) {
+      const socket = io.sockets.sockets.get(id);
+      if (repo.accounts.userOfSession(socket.data.tokenHash)?.role === "caterer")
+        socket.emit("admin:changed");
+    }
+  }
+
+  return {
+    attach: (httpServer) => io.attach(httpServer),
+    close: () => io.close(),
+    tellCaterers,
+    tellGuest: ({ keyHash }) => keyHash && io.to(keyHash).emit("plan:changed"),
+    /** Middleware that tells the caterers once a request has changed something. */
+    announceWrites(request, response, next) {
+      if (request.method !== "GET")
+        response.on("finish", () => response.statusCode < 300 && tellCaterers());
+      next();
+    },
+  };
+}
