@@ -1,0 +1,50 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { Directory, File, Paths } from "expo-file-system";
+import {
+  UIImagePickerPreferredAssetRepresentationMode,
+  launchImageLibraryAsync,
+} from "expo-image-picker";
+import { shareAsync } from "expo-sharing";
+
+const SHARED = "Shared";
+// Where the two pickers leave their copies.
+const PICKED = ["DocumentPicker", "ImagePicker"];
+
+function pickedFile({ canceled, assets }) {
+  if (canceled) return null;
+  const [{ uri, name, mimeType }] = assets;
+  const file = new File(uri);
+  const formPart = { uri, name: name ?? file.name, type: mimeType ?? "application/octet-stream" };
+  return { name: formPart.name, size: file.size, readBytes: () => file.bytes(), formPart };
+}
+
+export const files = {
+  shareLabel: "Share",
+
+  // Calendar and CSV files arrive under many MIME types, so none is ruled out.
+  pick: async () => pickedFile(await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true })),
+
+  pickPhoto: async () =>
+    pickedFile(
+      await launchImageLibraryAsync({
+        mediaTypes: ["images"],
+        quality: 0.9,
+        // An iPhone's own format, HEIC, is one the server can't read.
+        preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+      }),
+    ),
+
+  async share({ name, type, content }) {
+    const file = new File(Paths.cache, SHARED, name.replace(/[/\\:*?"<>|%#]/g, " "));
+    file.create({ intermediates: true, overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType: type });
+  },
+
+  clearCopies() {
+    for (const name of [SHARED, ...PICKED]) {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    }
+  },
+};

@@ -1,0 +1,19 @@
+import { createCrashReports } from "./crashReports";
+import { device } from "./device.js";
+import { files } from "./files";
+import { createNotifier } from "./notifier";
+import { sessionVault } from "./sessionVault";
+import { storage } from "./storage.js";
+import { createWatchLink } from "./watchLink";
+
+// An import without an extension lets the bundler take the platform's own file.
+export const createAdapters = ({ apiUrl, sentryDsn }) => ({
+  apiUrl,
+  crashReports: createCrashReports(sentryDsn),
+  device,
+  files,
+  notifier: createNotifier(),
+  sessionVault,
+  storage,
+  watchLink: createWatchLink(),
+});

@@ -1,0 +1,64 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+
+const CHANNEL = "reminders";
+
+export function createNotifier() {
+  // Without a handler, a reminder that falls due while the app is open is dropped.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    canSchedule: true,
+
+    async requestPermission() {
+      // Android shows its prompt only once a channel exists.
+      if (Platform.OS === "android") {
+        await Notifications.setNotificationChannelAsync(CHANNEL, {
+          name: "Planning reminders",
+          importance: Notifications.AndroidImportance.DEFAULT,
+        });
+      }
+      return (await Notifications.requestPermissionsAsync()).granted;
+    },
+
+    schedule: (id, date, text) =>
+      Notifications.scheduleNotificationAsync({
+        identifier: id,
+        // Each platform hands a trigger back in its own shape, so the time travels as data too.
+        content: { title: "Time to plan", body: text, data: { at: date.getTime() } },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date,
+          channelId: CHANNEL,
+        },
+      }),
+
+    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+    list: async () =>
+      (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier, content }) => ({
+        id: identifier,
+        date: new Date(content.data?.at),
+        text: content.body,
+      })),
+
+    onOpen(listener) {
+      function open(response) {
+        if (!response) return;
+        Notifications.clearLastNotificationResponse();
+        listener(response.notification.request.identifier);
+      }
+      // The tap that launched the app came before anything was listening.
+      open(Notifications.getLastNotificationResponse());
+      const subscription = Notifications.addNotificationResponseReceivedListener(open);
+      return () => subscription.remove();
+    },
+  };
+}

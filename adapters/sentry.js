@@ -1,0 +1,62 @@
+import { captureException, init } from "@sentry/react-native";
+
+const placeInCode = ({ filename, function: name, lineno, colno, in_app }) => ({
+  filename: filename?.split("?")[0],
+  function: name,
+  lineno,
+  colno,
+  in_app,
+});
+
+// Any message could quote what someone typed, so a report is rebuilt from a list of safe parts.
+const withoutPersonalData = ({
+  event_id,
+  timestamp,
+  level,
+  platform,
+  release,
+  dist,
+  environment,
+  sdk,
+  debug_meta,
+  contexts,
+  exception,
+}) => ({
+  event_id,
+  timestamp,
+  level,
+  platform,
+  release,
+  dist,
+  environment,
+  sdk,
+  debug_meta,
+  contexts: { os: { name: contexts?.os?.name, version: contexts?.os?.version } },
+  exception: {
+    values: exception.values.map(({ type, mechanism, stacktrace }) => ({
+      type,
+      mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+      stacktrace: stacktrace && { frames: stacktrace.frames?.map(placeInCode) },
+    })),
+  },
+});
+
+/** Starts Sentry, and returns the function that reports an error. */
+export function startSentry(dsn, isEnabled) {
+  init({
+    dsn,
+    sendDefaultPii: false,
+    maxBreadcrumbs: 0,
+    // The native layer would send these itself, past the scrubbing and the person's choice.
+    enableNativeCrashHandling: false,
+    enableNdk: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
+    enableAutoSessionTracking: false,
+    enableAutoPerformanceTracing: false,
+    sendClientReports: false,
+    integrations: (defaults) => defaults.filter(({ name }) => name !== "Breadcrumbs"),
+    beforeSend: (event) => (isEnabled() && event.exception ? withoutPersonalData(event) : null),
+  });
+  return captureException;
+}

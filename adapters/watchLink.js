@@ -1,0 +1,2 @@
+// Only an iPhone pairs with the watch.
+export const createWatchLink = () => null;

@@ -1,0 +1,25 @@
+import { createHttpClient } from "../config/httpClient.js";
+import { createAccountApi } from "./accountApi.js";
+import { createAdminApi } from "./adminApi.js";
+import { createDeviceRecords } from "./deviceRecords.js";
+import { createGuestApi } from "./guestApi.js";
+import { connectLive } from "./live.js";
+import { createReminders } from "./reminders.js";
+
+export function createServices({ apiUrl, storage, ...adapters }) {
+  // The session store takes these two over.
+  const sessionCallbacks = { token: () => null, onRefused() {} };
+  const http = createHttpClient(apiUrl, sessionCallbacks);
+
+  return {
+    ...adapters,
+    guestApi: createGuestApi(http),
+    accountApi: createAccountApi(http),
+    adminApi: createAdminApi(http),
+    deviceRecords: createDeviceRecords(storage),
+    reminders: createReminders(adapters.notifier),
+    connectLive: (options) => connectLive(new URL(apiUrl).origin, options),
+    resolveUrl: (path) => new URL(path, apiUrl).href,
+    bindSession: (callbacks) => Object.assign(sessionCallbacks, callbacks),
+  };
+}

@@ -1,0 +1,60 @@
+import { QueryClient } from "@tanstack/react-query";
+import { createCatalogStore } from "./catalog.js";
+import { createCelebrationsStore } from "./celebrations.js";
+import { createFollowing } from "./following.js";
+import { startMirrors } from "./mirrors.js";
+import { createPersonalStore } from "./personal.js";
+import { createPlansStore } from "./plans.js";
+import { createSavedStore } from "./saved.js";
+import { createSendingStore } from "./sending.js";
+import { createSessionStore } from "./session.js";
+
+export function createStores(services) {
+  // Replies that live only in memory. A failure shows at once, with a way to try again.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: "always", retry: false, refetchOnWindowFocus: false },
+    },
+  });
+  const saved = createSavedStore(services);
+  const plans = createPlansStore(services, saved);
+  const sending = createSendingStore(services, saved);
+  const following = createFollowing(services, saved, plans);
+  const catalog = createCatalogStore(services, saved);
+  const session = createSessionStore(services, queryClient);
+
+  function catchUp(send) {
+    send();
+    following.refresh();
+    session.refreshRole();
+    catalog.refreshUsed();
+    queryClient.invalidateQueries();
+  }
+
+  /** Starts the work that goes on behind the screens, and returns its stop. */
+  function run() {
+    const stops = [
+      ...startMirrors(services, saved),
+      saved.followOtherTabs(),
+      services.device.onReconnect(() => catchUp(sending.resume)),
+      services.device.onForeground(() => catchUp(sending.flush)),
+      sending.stop,
+    ];
+    catchUp(sending.resume);
+    return () => stops.forEach((stop) => stop());
+  }
+
+  return {
+    queryClient,
+    saved,
+    plans,
+    sending,
+    following,
+    catalog,
+    session,
+    celebrations: createCelebrationsStore(services, saved),
+    personal: createPersonalStore(saved, session),
+    load: () => Promise.all([saved.load(), session.load()]),
+    run,
+  };
+}

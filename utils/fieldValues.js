@@ -1,0 +1,41 @@
+// A form holds what was typed. These turn a record's values into that, and back.
+import { blankAddress } from "@fornovia/domain/address.js";
+import { toWallTime } from "@fornovia/domain/easternTime.js";
+import { readNumber, shiftPoint } from "./typedNumbers.js";
+
+const same = (value) => value;
+const startingAs = (blank) => ({ show: (value) => value ?? blank, read: same });
+
+const number = (places, format = String) => ({
+  show: (value) => (typeof value === "number" ? format(shiftPoint(value, places)) : ""),
+  read: (text) => shiftPoint(readNumber(text), -places),
+});
+
+const KINDS = {
+  integer: number(0),
+  decimal: number(0),
+  money: number(-2, (dollars) => dollars.toFixed(2)),
+  percent: number(2),
+  toggle: startingAs(false),
+  choices: startingAs([]),
+  // A picker has no use for null, so "" stands for no choice.
+  select: { show: (value) => value ?? "", read: (value) => (value === "" ? null : value) },
+  custom: startingAs(null),
+  dateTime: { show: (instant) => Object.values(toWallTime(instant)).join("T"), read: same },
+  address: startingAs(blankAddress()),
+  optionalAddress: {
+    ...startingAs(blankAddress()),
+    read: (address) => (`${address.street}${address.city}${address.zip}`.trim() ? address : null),
+  },
+};
+
+const converter = (direction) => (fields, values) =>
+  Object.fromEntries(
+    fields.map(({ name, kind }) => [
+      name,
+      (KINDS[kind] ?? startingAs(""))[direction](values[name]),
+    ]),
+  );
+
+export const showValues = converter("show");
+export const readValues = converter("read");
