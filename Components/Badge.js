@@ -1,0 +1,20 @@
+import { StyleSheet, View } from "react-native";
+import { STATUS_TONES } from "../constants/looks.js";
+import { useStyles, useTheme } from "../context/ThemeContext.js";
+import { Text } from "./Text.js";
+
+export function Badge({ label, status, tone = STATUS_TONES[status] ?? "muted" }) {
+  const styles = useStyles(stylesFor);
+  return (
+    <View style={[styles.badge, { backgroundColor: useTheme().tint(tone) }]}>
+      <Text kind="caption" tone={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const stylesFor = ({ radius }) =>
+  StyleSheet.create({
+    badge: { maxWidth: "100%", paddingHorizontal: 10, paddingVertical: 3, borderRadius: radius.md },
+  });

@@ -1,0 +1,94 @@
+import { MotiView } from "moti";
+import { ScrollView, StyleSheet } from "react-native";
+import { POP } from "../constants/motion.js";
+import { useStyles } from "../context/ThemeContext.js";
+import { feelChoice } from "../utils/haptics.js";
+import { toggled } from "../utils/toggled.js";
+import { Icon } from "./Icon.js";
+import { Row } from "./Layout.js";
+import { Text } from "./Text.js";
+import { Touch } from "./Touch.js";
+
+function Chip({ label, role, isOn, onPress }) {
+  const styles = useStyles(stylesFor);
+  return (
+    <Touch
+      role={role}
+      aria-label={label}
+      {...{ [role === "tab" ? "aria-selected" : "aria-checked"]: isOn }}
+      onPress={onPress}
+      style={[styles.chip, isOn && styles.on]}
+    >
+      {isOn && role === "checkbox" && (
+        <MotiView {...POP}>
+          <Icon name="check" tone="onTomato" size={16} />
+        </MotiView>
+      )}
+      <Text kind="label" tone={isOn ? "onTomato" : "text"}>
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+/**
+ * One chip for each entry of `options`, a table from value to label. With the role "checkbox",
+ * `value` is a list. `scrolls` keeps them on one line.
+ */
+export function Chips({ label, options, value, onChange, role = "radio", scrolls }) {
+  const styles = useStyles(stylesFor);
+  const isMany = role === "checkbox";
+
+  function choose(option) {
+    feelChoice();
+    onChange(isMany ? toggled(value, option) : option);
+  }
+
+  const chips = (
+    <Row
+      wrap={!scrolls}
+      role={{ radio: "radiogroup", tab: "tablist", checkbox: "group" }[role]}
+      aria-label={label}
+    >
+      {Object.entries(options).map(([option, text]) => (
+        <Chip
+          key={option}
+          label={text}
+          role={role}
+          isOn={isMany ? value.includes(option) : value === option}
+          onPress={() => choose(option)}
+        />
+      ))}
+    </Row>
+  );
+  if (!scrolls) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const stylesFor = ({ color, radius, space }) =>
+  StyleSheet.create({
+    chip: {
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "center",
+      gap: space.xs,
+      paddingHorizontal: space.md,
+      borderRadius: radius.round,
+      borderWidth: 1,
+      borderColor: color.rule,
+      backgroundColor: color.card,
+    },
+    on: { backgroundColor: color.tomatoFill, borderColor: color.tomato },
+    strip: { flexGrow: 0, marginHorizontal: -space.md },
+    stripContent: { paddingHorizontal: space.md },
+  });

@@ -1,0 +1,19 @@
+import { easternDay } from "@fornovia/domain/easternTime.js";
+import { formatDay } from "@fornovia/domain/format.js";
+import { DOCUMENT_KINDS } from "@fornovia/domain/labels.js";
+import { useNavigation } from "@react-navigation/native";
+import { ListRow } from "./ListRow.js";
+
+export function DocumentRow({ document: { id, title, kind, createdAt }, action }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon="file-document-outline"
+      tone="crust"
+      title={title}
+      detail={`${DOCUMENT_KINDS[kind]} · ${formatDay(easternDay(createdAt))}`}
+      action={action}
+      onPress={() => navigation.navigate("Document", { id })}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  addDays,
+  addMonths,
+  daysInMonth,
+  splitDay,
+  weekdayOf,
+} from "@fornovia/domain/calendarDay.js";
+import { WEEKDAY_NAMES, formatLongDay, formatMonth } from "@fornovia/domain/format.js";
+import { StyleSheet, View } from "react-native";
+import { useStyles } from "../context/ThemeContext.js";
+import { IconButton } from "./Button.js";
+import { Row } from "./Layout.js";
+import { Text } from "./Text.js";
+import { Touch } from "./Touch.js";
+
+function Day({ date, isChosen, isDisabled, mark, onPress }) {
+  const styles = useStyles(stylesFor);
+  const restingTone = isDisabled ? "outline" : "text";
+  return (
+    <Touch
+      aria-label={[formatLongDay(date), mark, isChosen && "chosen"].filter(Boolean).join(", ")}
+      disabled={isDisabled}
+      onPress={() => onPress(date)}
+      style={[styles.cell, styles.day, isChosen && styles.chosen]}
+    >
+      <Text kind={isChosen || mark ? "strong" : "body"} tone={isChosen ? "onTomato" : restingTone}>
+        {splitDay(date).day}
+      </Text>
+      {mark && <View style={[styles.dot, isChosen && styles.chosenDot]} />}
+    </Touch>
+  );
+}
+
+/** One month of days to choose from. `markOf(date)` may give words, which a dot stands for. */
+export function MonthGrid({ month, onMonth, chosen, onChoose, earliest = "", markOf }) {
+  const styles = useStyles(stylesFor);
+  const first = `${month}-01`;
+  const parts = splitDay(first);
+  const days = Array.from({ length: daysInMonth(parts.year, parts.month) }, (_day, at) =>
+    addDays(first, at),
+  );
+  const turner = (months, label, icon) => (
+    <IconButton
+      label={label}
+      icon={icon}
+      disabled={`${addMonths(month, months)}-31` < earliest}
+      onPress={() => onMonth(addMonths(month, months))}
+    />
+  );
+
+  return (
+    <View style={styles.calendar}>
+      <Row gap="none">
+        {turner(-12, "Previous year", "chevron-double-left")}
+        {turner(-1, "Previous month", "chevron-left")}
+        <Text kind="strong" aria-live="polite" centered grow>
+          {formatMonth(month)}
+        </Text>
+        {turner(1, "Next month", "chevron-right")}
+        {turner(12, "Next year", "chevron-double-right")}
+      </Row>
+      <Row gap="none" wrap>
+        {WEEKDAY_NAMES.map((name) => (
+          <Text key={name} aria-hidden kind="caption" tone="muted" centered style={styles.cell}>
+            {name.slice(0, 2)}
+          </Text>
+        ))}
+        <View style={{ width: `${weekdayOf(first) * CELL_PERCENT}%` }} />
+        {days.map((date, at) => (
+          <Day
+            key={at}
+            date={date}
+            isChosen={date === chosen}
+            isDisabled={date < earliest}
+            mark={markOf?.(date)}
+            onPress={onChoose}
+          />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const CELL_PERCENT = 14.28;
+
+const stylesFor = ({ color, radius, space }) =>
+  StyleSheet.create({
+    // Seven days of 44 points need part of the gutter on the narrowest phones.
+    calendar: { marginHorizontal: -10 },
+    cell: { width: `${CELL_PERCENT}%`, minWidth: 0, paddingVertical: space.sm },
+    day: { alignItems: "center", justifyContent: "center", borderRadius: radius.md },
+    chosen: { backgroundColor: color.tomatoFill },
+    dot: {
+      position: "absolute",
+      bottom: 4,
+      width: 6,
+      height: 6,
+      borderRadius: 3,
+      backgroundColor: color.tomato,
+    },
+    chosenDot: { backgroundColor: color.onTomato },
+  });

@@ -1,0 +1,39 @@
+import { formatInstant } from "@fornovia/domain/format.js";
+import { Button } from "./Button.js";
+import { EmptyState } from "./EmptyState.js";
+import { Notice } from "./Notice.js";
+import { Screen } from "./Screen.js";
+import { Skeleton } from "./Skeleton.js";
+
+/** What stands in for data that hasn't come: a skeleton, or the failure with a way to try again. */
+export function Awaiting({ source, title = "That didn't load" }) {
+  if (!source.error) return <Skeleton />;
+  if (source.error.code === "not_found")
+    return <EmptyState icon="magnify" title="Nothing here" hint={source.error.message} />;
+  return (
+    <EmptyState icon="cloud-off-outline" title={title} hint={source.error.message}>
+      <Button label="Try again" onPress={source.refresh} />
+    </EmptyState>
+  );
+}
+
+export function AwaitingScreen({ source, title }) {
+  return (
+    <Screen title={title}>
+      <Awaiting source={source} />
+    </Screen>
+  );
+}
+
+/** Says so when what is shown is an older copy. */
+export function StaleNotice({ source }) {
+  if (!source.data || !source.error) return null;
+  const text = source.staleSince
+    ? `Last updated ${formatInstant(source.staleSince)} Eastern.`
+    : source.error.message;
+  return (
+    <Notice tone="crust" icon="cloud-off-outline" title="This may be out of date" text={text}>
+      <Button kind="outline" label="Try again" onPress={source.refresh} />
+    </Notice>
+  );
+}

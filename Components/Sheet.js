@@ -1,0 +1,82 @@
+import { MotiView } from "moti";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RISE } from "../constants/motion.js";
+import { useStyles } from "../context/ThemeContext.js";
+import { useIsWide } from "../hooks/useIsWide.js";
+import { IconButton } from "./Button.js";
+import { Row } from "./Layout.js";
+import { Text } from "./Text.js";
+
+/** Shown for as long as it is rendered: from the bottom on a phone, and floating when wide. */
+export function Sheet({ title, onClose, footer, isSmall, children }) {
+  const styles = useStyles(stylesFor);
+  const { top, bottom } = useSafeAreaInsets();
+  const floats = useIsWide() || isSmall;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, floats && styles.centered, { paddingTop: top }]}
+      >
+        <View
+          style={styles.scrim}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+        />
+        <MotiView
+          {...RISE}
+          style={[
+            styles.sheet,
+            floats ? styles.floating : { paddingBottom: bottom },
+            isSmall && styles.small,
+          ]}
+        >
+          <Row style={styles.heading}>
+            <Text kind="heading" level={2} grow>
+              {title}
+            </Text>
+            <IconButton label="Close" icon="close" onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && (
+            <Row wrap style={styles.footer}>
+              {footer}
+            </Row>
+          )}
+        </MotiView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const stylesFor = ({ color, radius, shadow, space, width }) =>
+  StyleSheet.create({
+    stage: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+    centered: { justifyContent: "center", paddingHorizontal: space.md },
+    scrim: { position: "absolute", inset: 0, backgroundColor: color.scrim },
+    sheet: {
+      width: "100%",
+      maxWidth: width.sheet,
+      maxHeight: "94%",
+      borderTopLeftRadius: radius.xl,
+      borderTopRightRadius: radius.xl,
+      backgroundColor: color.background,
+      boxShadow: shadow.large,
+    },
+    floating: { borderRadius: radius.xl },
+    small: { maxWidth: width.dialog },
+    heading: { paddingLeft: space.md, paddingRight: space.sm, paddingTop: 12 },
+    content: { gap: space.md, padding: space.md, paddingTop: space.sm },
+    footer: { padding: space.md, paddingTop: space.sm },
+  });

@@ -1,0 +1,32 @@
+import { Platform, Pressable, StyleSheet } from "react-native";
+import { useStyles } from "../context/ThemeContext.js";
+
+// On the web, Pressable answers the space bar only for buttons.
+const pressOnSpace = (onPress) => (event) => {
+  if (event.key !== " ") return;
+  event.preventDefault();
+  onPress();
+};
+
+/** Anything that can be pressed: big enough for a thumb, and it shows the press. */
+export function Touch({ role = "button", style, onPress, disabled, ...props }) {
+  const styles = useStyles(stylesFor);
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      {...(Platform.OS === "web" &&
+        role !== "button" &&
+        !disabled && { onKeyDown: pressOnSpace(onPress) })}
+      style={({ pressed }) => [styles.touch, style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+const stylesFor = (theme) =>
+  StyleSheet.create({
+    touch: { minHeight: theme.touch, minWidth: theme.touch },
+    pressed: { opacity: 0.7 },
+  });

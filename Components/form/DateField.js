@@ -1,0 +1,45 @@
+import { monthOf } from "@fornovia/domain/calendarDay.js";
+import { easternDay } from "@fornovia/domain/easternTime.js";
+import { formatDay } from "@fornovia/domain/format.js";
+import { useState } from "react";
+import { MonthGrid } from "../MonthGrid.js";
+import { OpenerField } from "./OpenerField.js";
+
+function DatePicker({ value, isFuture, onChoose }) {
+  const today = easternDay(new Date());
+  const earliest = isFuture ? today : "";
+  const [month, setMonth] = useState(monthOf(value && value >= earliest ? value : today));
+  return (
+    <MonthGrid
+      month={month}
+      onMonth={setMonth}
+      chosen={value}
+      onChoose={onChoose}
+      earliest={earliest}
+    />
+  );
+}
+
+export function DateField({ label, hint, error, value, onChange, isFuture }) {
+  const renderPicker = (close) => (
+    <DatePicker
+      value={value}
+      isFuture={isFuture}
+      onChoose={(date) => {
+        onChange(date);
+        close();
+      }}
+    />
+  );
+  return (
+    <OpenerField
+      label={label}
+      hint={hint}
+      error={error}
+      text={value && formatDay(value)}
+      placeholder="Choose a date"
+      icon="calendar-blank-outline"
+      renderPicker={renderPicker}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { useController } from "react-hook-form";
+import { Chips } from "../Chips.js";
+import { Column } from "../Layout.js";
+import { Notice } from "../Notice.js";
+import { AddressFields } from "./AddressFields.js";
+import { DateField } from "./DateField.js";
+import { Labelled } from "./Labelled.js";
+import { SelectField } from "./SelectField.js";
+import { TextField } from "./TextField.js";
+import { DateTimeField } from "./TimeField.js";
+import { Toggle } from "./Toggle.js";
+
+function ChipsField({ hint, error, ...chips }) {
+  return (
+    <Labelled label={chips.label} hint={hint} error={error}>
+      <Chips {...chips} />
+    </Labelled>
+  );
+}
+
+// The control for each kind of field, and what it is given besides the field's own description.
+const CONTROLS = {
+  text: [TextField],
+  paragraphs: [TextField, { multiline: true, onSubmitEditing: undefined }],
+  email: [TextField, { inputMode: "email", autoCapitalize: "none", autoCorrect: false }],
+  phone: [TextField, { inputMode: "tel" }],
+  integer: [TextField, { inputMode: "numeric" }],
+  decimal: [TextField, { inputMode: "decimal" }],
+  money: [TextField, { inputMode: "decimal", prefix: "$" }],
+  percent: [TextField, { inputMode: "decimal", suffix: "%" }],
+  toggle: [Toggle],
+  choice: [ChipsField],
+  choices: [ChipsField, { role: "checkbox" }],
+  select: [SelectField],
+  day: [DateField],
+  dateTime: [DateTimeField],
+  address: [AddressFields],
+  optionalAddress: [AddressFields],
+};
+
+function FormField({ form, name, kind = "text", Control: Custom, ...description }) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const [Control, preset] = Custom ? [Custom, { form }] : CONTROLS[kind];
+  const { ref, value, onChange } = field;
+  return (
+    <Control
+      {...(Control === TextField
+        ? { ref, onSubmitEditing: form.submitOnEnter }
+        : { errors: fieldState.error?.parts })}
+      {...preset}
+      {...description}
+      value={value}
+      onChange={onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+/** Draws a form from `useForm`: all of its fields, or those in `names`. */
+export function FormFields({ form, names }) {
+  return (
+    <Column>
+      {form.fields
+        .filter(({ name }) => !names || names.includes(name))
+        .map((field) => (
+          <FormField key={field.name} form={form} {...field} />
+        ))}
+    </Column>
+  );
+}
+
+/** Why the last save failed. It belongs beside the button, where the person is looking. */
+export function FormProblem({ form }) {
+  return form.problem && <Notice tone="tomato" text={form.problem} />;
+}

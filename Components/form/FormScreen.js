@@ -1,0 +1,20 @@
+import { Button } from "../Button.js";
+import { Screen } from "../Screen.js";
+import { FormProblem } from "./FormFields.js";
+import { LeaveGuard } from "./LeaveGuard.js";
+
+/** A screen around a form, with its save button below. Leaving it edited asks first. */
+export function FormScreen({ form, saveLabel = "Save", children, ...screen }) {
+  const footer = (
+    <>
+      <FormProblem form={form} />
+      <Button label={saveLabel} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Screen {...screen} footer={footer}>
+      {children}
+      <LeaveGuard isEdited={form.isEdited} isFinished={form.isFinished} />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import {
+  LONGEST_EVENT_MINUTES,
+  SHORTEST_EVENT_MINUTES,
+  addMinutes,
+} from "@fornovia/domain/eventTime.js";
+import { formatEndTime, formatTime } from "@fornovia/domain/format.js";
+import { Grid } from "../Layout.js";
+import { DateField } from "./DateField.js";
+import { Labelled } from "./Labelled.js";
+import { SelectField } from "./SelectField.js";
+
+const STEP_MINUTES = 30;
+
+function timesAfter(time, firstMinutes, lastMinutes) {
+  const length = (lastMinutes - firstMinutes) / STEP_MINUTES + 1;
+  return Array.from({ length }, (_time, at) => addMinutes(time, firstMinutes + at * STEP_MINUTES));
+}
+
+/** With a `startTime`, it offers the times at which an event that starts then may end. */
+export function TimeField({ startTime, ...select }) {
+  const times = startTime
+    ? timesAfter(startTime, SHORTEST_EVENT_MINUTES, LONGEST_EVENT_MINUTES)
+    : timesAfter("00:00", 0, 24 * 60 - STEP_MINUTES);
+  const format = (time) =>
+    startTime ? formatEndTime({ startTime, endTime: time }) : formatTime(time);
+  return (
+    <SelectField
+      {...select}
+      options={[...new Set([...times, select.value])].map((time) => [time, format(time)])}
+    />
+  );
+}
+
+/** Its value is Eastern wall time, such as "2027-06-12T17:00". */
+export function DateTimeField({ label, error, value, onChange }) {
+  const [date, time] = value.split("T");
+  return (
+    <Labelled error={error}>
+      <Grid least={170}>
+        <DateField
+          label={`${label} date`}
+          value={date}
+          onChange={(chosen) => onChange(`${chosen}T${time}`)}
+        />
+        <TimeField
+          label={`${label} time`}
+          value={time}
+          onChange={(chosen) => onChange(`${date}T${chosen}`)}
+        />
+      </Grid>
+    </Labelled>
+  );
+}

@@ -1,0 +1,55 @@
+import { eventTimesOf, wallSpan } from "@fornovia/domain/eventTime.js";
+import { formatDay, formatTime } from "@fornovia/domain/format.js";
+import { useServices } from "../../context/AppContext.js";
+import { useRemote } from "../../hooks/useRemote.js";
+import { Button } from "../Button.js";
+import { Notice } from "../Notice.js";
+
+/** Whether the plan's time is free. When it isn't, `onMove` gets the free time that is chosen. */
+export function Availability({ plan, onMove }) {
+  const { guestApi, adminApi } = useServices();
+  const span = wallSpan(plan);
+  const { planKey, inquiryId } = plan;
+  // A plan's own booking doesn't count. The caterer has no key, and names it by an inquiry.
+  const { data, error } = useRemote(["availability", span, planKey, inquiryId], () =>
+    inquiryId ? adminApi.availability(inquiryId, span) : guestApi.availability(span, planKey),
+  );
+
+  if (error)
+    return (
+      <Notice
+        tone="muted"
+        icon="cloud-off-outline"
+        title="Unknown offline"
+        text="We can't check the calendar right now. You can still ask for this time."
+      />
+    );
+  if (!data)
+    return (
+      <Notice
+        tone="muted"
+        icon="calendar-blank-outline"
+        title="Checking the calendar"
+        text="This doesn't reserve the date."
+      />
+    );
+  if (data.available)
+    return <Notice tone="basil" title="Available" text="This doesn't reserve the date." />;
+
+  return (
+    <Notice
+      tone="crust"
+      title="Overlaps reserved time"
+      text={`You can still ask for it${data.alternatives.length > 0 ? ", or take a free time:" : "."}`}
+    >
+      {data.alternatives.map(eventTimesOf).map((times) => (
+        <Button
+          key={times.date + times.startTime}
+          kind="outline"
+          label={`${formatDay(times.date)}, ${formatTime(times.startTime)}`}
+          onPress={() => void onMove(times)}
+        />
+      ))}
+    </Notice>
+  );
+}

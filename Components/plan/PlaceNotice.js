@@ -1,0 +1,21 @@
+import { formatCount, formatMoney, formatRate } from "@fornovia/domain/format.js";
+import { travelFee } from "@fornovia/domain/pricing.js";
+import { Notice } from "../Notice.js";
+
+/** What an address check means in money. */
+export function PlaceNotice({ place, settings }) {
+  const { distanceMiles, taxRate, taxJurisdiction, taxEstimated, outsideArea } = place;
+  const travel =
+    distanceMiles === null
+      ? "To be confirmed"
+      : `${formatMoney(travelFee(distanceMiles, settings))}, about ${formatCount(distanceMiles, "mile")}`;
+  const tax = `${formatRate(taxRate)}, ${taxEstimated ? "estimated" : taxJurisdiction}`;
+  return (
+    <Notice
+      tone={outsideArea ? "crust" : "sky"}
+      icon="map-marker-outline"
+      title={outsideArea && "Outside usual area"}
+      text={`Travel: ${travel}\nSales tax: ${tax}`}
+    />
+  );
+}

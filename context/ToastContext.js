@@ -1,0 +1,26 @@
+import { createContext, use, useCallback, useEffect, useState } from "react";
+
+const SHOWN_MS = { basil: 3000, tomato: 8000 };
+
+const ShowToastContext = createContext(null);
+const CurrentToastContext = createContext(null);
+
+export function ToastProvider({ children }) {
+  const [toast, setToast] = useState(null);
+  const show = useCallback((message, tone = "basil") => setToast({ message, tone }), []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), SHOWN_MS[toast.tone]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={show}>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+    </ShowToastContext>
+  );
+}
+
+export const useToast = () => use(ShowToastContext);
+export const useCurrentToast = () => use(CurrentToastContext);

@@ -1,0 +1,22 @@
+import {
+  byWhatComesNext,
+  selectedForSharing,
+  shareableItems,
+} from "@fornovia/domain/celebrations.js";
+import { deviceDay } from "@fornovia/domain/reminders.js";
+import { useSaved } from "./useSaved.js";
+
+export function useCelebrations() {
+  const today = deviceDay(new Date());
+  const preferences = Object.values(useSaved((state) => state.preferences));
+  const dates = Object.values(useSaved((state) => state.dates));
+  return {
+    today,
+    preferences: preferences.sort((one, other) => one.text.localeCompare(other.text)),
+    dates: byWhatComesNext(dates, today),
+  };
+}
+
+/** Exactly what this plan's inquiry would carry of them. */
+export const useSharedPreferences = (plan) =>
+  selectedForSharing(shareableItems(useCelebrations()), plan.sharedPrefIds);

@@ -1,0 +1,22 @@
+import { useEffect } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { useServices, useStores } from "../context/AppContext.js";
+import { selectFollowedKeys } from "../stores/selectors.js";
+import { useAdminRefresh } from "./useAdmin.js";
+import { useSaved } from "./useSaved.js";
+import { useSession } from "./useSession.js";
+
+/** Holds a live connection while there is a sent plan or an inbox to keep fresh. */
+export function useLiveUpdates() {
+  const { connectLive } = useServices();
+  const { following } = useStores();
+  const { user, isCaterer } = useSession();
+  const onAdminChanged = useAdminRefresh();
+  const token = isCaterer ? user.token : undefined;
+  const planKeys = useSaved(useShallow(selectFollowedKeys));
+
+  useEffect(() => {
+    if (!token && planKeys.length === 0) return;
+    return connectLive({ token, planKeys, onPlanChanged: following.refresh, onAdminChanged });
+  }, [connectLive, following, onAdminChanged, planKeys, token]);
+}

@@ -1,0 +1,8 @@
+import { useStore } from "zustand";
+import { useStores } from "../context/AppContext.js";
+
+/** `{user, hasExpired, isCaterer}` */
+export function useSession() {
+  const session = useStore(useStores().session);
+  return { ...session, isCaterer: session.user?.role === "caterer" };
+}

@@ -1,0 +1,39 @@
+// Builds the release web app into dist/, ready for the server: offline worker and all, compressed.
+import { hash } from "node:crypto";
+import { readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { promisify } from "node:util";
+import { brotliCompress, gzip } from "node:zlib";
+import { TREE_SHAKING, runExpo } from "./expo.js";
+import { filesIn } from "./filesIn.js";
+
+const PAGE = "dist/index.html";
+
+await runExpo(["export", "--platform", "web"], { env: TREE_SHAKING });
+
+const urlOf = (file) => `/${path.relative("dist", file).replaceAll(path.sep, "/")}`;
+const ownAssets = filesIn("dist/assets/assets").map(urlOf);
+
+// The fonts then arrive beside the script, instead of one round trip after it.
+const preloads = ownAssets
+  .filter((url) => url.endsWith(".ttf"))
+  .map((url) => `<link rel="preload" as="font" href="${url}" crossorigin>`);
+const page = readFileSync(PAGE, "utf8").replace("</head>", `${preloads.join("")}</head>`);
+writeFileSync(PAGE, page);
+
+const files = ["/", ...page.match(/(?<=<script src=")[^"]+/g), ...ownAssets];
+const release = JSON.stringify({ name: hash("sha1", page + files), files });
+writeFileSync(
+  "dist/offline.js",
+  `const RELEASE = ${release};\n${readFileSync("public/offline.js", "utf8")}`,
+);
+
+await Promise.all(
+  filesIn("dist")
+    .filter((file) => /\.(js|html|ttf|svg)$/.test(file))
+    .map(async (file) => {
+      const bytes = readFileSync(file);
+      writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes));
+      writeFileSync(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+    }),
+);
