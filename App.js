@@ -1,0 +1,52 @@
+import { useFonts } from "expo-font";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ErrorBoundary } from "./Components/ErrorBoundary.js";
+import { Splash } from "./Components/Splash.js";
+import { StorageAlert } from "./Components/StorageAlert.js";
+import { Toast } from "./Components/Toast.js";
+import { Navigator } from "./Pages/Navigation/Navigator.js";
+import { FONT_FILES } from "./constants/fonts.js";
+import { AppProvider } from "./context/AppContext.js";
+import { ThemeProvider } from "./context/ThemeContext.js";
+import { ToastProvider } from "./context/ToastContext.js";
+import { useLiveUpdates } from "./hooks/useLiveUpdates.js";
+import { useStartup } from "./hooks/useStartup.js";
+
+function Shell({ overlay }) {
+  const hasStarted = useStartup();
+  // Without its fonts the app still works, in the system's own.
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  useLiveUpdates();
+  if (!hasStarted || !(hasFonts || fontError)) return <Splash />;
+
+  return (
+    <>
+      <Navigator />
+      <StorageAlert />
+      <Toast />
+      {overlay}
+    </>
+  );
+}
+
+export default function App({ services, stores, overlay }) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <AppProvider services={services} stores={stores}>
+          <ThemeProvider>
+            <ToastProvider>
+              <ErrorBoundary>
+                <Shell overlay={overlay} />
+              </ErrorBoundary>
+            </ToastProvider>
+          </ThemeProvider>
+        </AppProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

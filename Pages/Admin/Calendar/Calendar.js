@@ -1,0 +1,92 @@
+import { addMonths, monthOf } from "@fornovia/domain/calendarDay.js";
+import { easternDay } from "@fornovia/domain/easternTime.js";
+import { formatDay, formatMonth } from "@fornovia/domain/format.js";
+import { daysOf, describeWindow, windowTitle } from "@fornovia/domain/windows.js";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import { Button } from "../../../Components/Button.js";
+import { Card, Column, Grid, Section } from "../../../Components/Layout.js";
+import { ListRow } from "../../../Components/ListRow.js";
+import { MonthGrid } from "../../../Components/MonthGrid.js";
+import { Awaiting } from "../../../Components/Remote.js";
+import { ScrollingBody } from "../../../Components/Screen.js";
+import { Text } from "../../../Components/Text.js";
+import { useAdmin } from "../../../hooks/useAdmin.js";
+
+function lookOf({ inquiryId, closure }) {
+  if (inquiryId) return { icon: "calendar-check", tone: "basil" };
+  return closure
+    ? { icon: "calendar-remove", tone: "muted" }
+    : { icon: "calendar-clock", tone: "crust" };
+}
+
+export function Calendar() {
+  const navigation = useNavigation();
+  const today = easternDay(new Date());
+  const [{ month, day }, setView] = useState({ month: monthOf(today), day: null });
+  const source = useAdmin("list", "windows", {
+    start: `${month}-01T00:00`,
+    end: `${addMonths(month, 1)}-01T00:00`,
+  });
+  const windows = useMemo(
+    () => source.data?.map((window) => ({ ...window, ...daysOf(window) })) ?? [],
+    [source.data],
+  );
+
+  const windowsOn = (date) =>
+    windows.filter(({ firstDay, lastDay }) => firstDay <= date && date <= lastDay);
+  const listed = day ? windowsOn(day) : windows;
+  const choose = (date) => setView({ month, day: date === day ? null : date });
+  const edit = (params) => navigation.navigate("Record", { table: "windows", ...params });
+
+  return (
+    <ScrollingBody width="page">
+      <Grid least={380} gap="lg">
+        <Card>
+          <MonthGrid
+            month={month}
+            onMonth={(turnedTo) => setView({ month: turnedTo, day: null })}
+            chosen={day}
+            onChoose={choose}
+            markOf={(date) => windowsOn(date).length > 0 && "reserved"}
+          />
+          <Button
+            icon="plus"
+            label="Reserve a time"
+            onPress={() =>
+              edit({ id: "new", date: day ?? (month === monthOf(today) ? today : `${month}-01`) })
+            }
+          />
+        </Card>
+        <Column gap="lg">
+          <Section
+            title={day ? formatDay(day) : `All of ${formatMonth(month)}`}
+            action={day && <Button kind="quiet" label="Whole month" onPress={() => choose(null)} />}
+          >
+            {listed.map((window) => (
+              <ListRow
+                key={window.id}
+                {...lookOf(window)}
+                title={windowTitle(window)}
+                detail={describeWindow(window)}
+                onPress={() => edit({ id: window.id })}
+              />
+            ))}
+            {listed.length === 0 &&
+              (source.data ? (
+                <Text tone="muted">Nothing is reserved.</Text>
+              ) : (
+                <Awaiting source={source} />
+              ))}
+          </Section>
+          <Button
+            kind="outline"
+            icon="calendar-sync"
+            label="Show in your own calendar"
+            onPress={() => navigation.navigate("CalendarFeed")}
+          />
+        </Column>
+      </Grid>
+    </ScrollingBody>
+  );
+}

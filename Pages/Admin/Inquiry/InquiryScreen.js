@@ -1,0 +1,45 @@
+import { IconButton } from "../../../Components/Button.js";
+import { Awaiting } from "../../../Components/Remote.js";
+import { Footer, Screen, ScrollingBody } from "../../../Components/Screen.js";
+import { useAdmin } from "../../../hooks/useAdmin.js";
+import { InquiryActions } from "./InquiryActions.js";
+import { InquiryDetail } from "./InquiryDetail.js";
+
+/** An inquiry beside the inbox, on a wide screen. */
+export function InquiryPane({ id, onOpen }) {
+  const source = useAdmin("find", "inquiries", id);
+  const close = <IconButton label="Close the inquiry" icon="close" onPress={onOpen} />;
+  return (
+    <>
+      <ScrollingBody>
+        {source.data ? (
+          <InquiryDetail source={source} action={close} onOpen={onOpen} />
+        ) : (
+          <Awaiting source={source} />
+        )}
+      </ScrollingBody>
+      {source.data && (
+        <Footer>
+          <InquiryActions inquiry={source.data} />
+        </Footer>
+      )}
+    </>
+  );
+}
+
+export function InquiryScreen({ route, navigation }) {
+  const source = useAdmin("find", "inquiries", route.params.id);
+  return (
+    <Screen
+      key={route.params.id}
+      title="Inquiry"
+      footer={source.data && <InquiryActions inquiry={source.data} />}
+    >
+      {source.data ? (
+        <InquiryDetail source={source} onOpen={(id) => navigation.setParams({ id })} />
+      ) : (
+        <Awaiting source={source} />
+      )}
+    </Screen>
+  );
+}

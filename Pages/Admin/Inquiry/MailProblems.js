@@ -1,0 +1,39 @@
+import { formatCount } from "@fornovia/domain/format.js";
+import { Button } from "../../../Components/Button.js";
+import { Notice } from "../../../Components/Notice.js";
+import { useAdminWrite } from "../../../hooks/useAdmin.js";
+
+const MOST_SHOWN = 3;
+
+export function MailProblems({ problems, onOpen }) {
+  const write = useAdminWrite();
+  return (
+    <>
+      {problems
+        .slice(0, MOST_SHOWN)
+        .map(({ id, recipient, subject, problem, state, inquiryId }) => (
+          <Notice
+            key={id}
+            tone="tomato"
+            icon="email-alert-outline"
+            title={`Mail to ${recipient} didn't go`}
+            text={`${subject}\n${problem}`}
+          >
+            {onOpen && inquiryId && (
+              <Button kind="outline" label="Open" onPress={() => onOpen(inquiryId)} />
+            )}
+            <Button kind="outline" label="Resend" onPress={() => write("resendMail", id)} />
+            {state === "refused" && (
+              <Button kind="quiet" label="Dismiss" onPress={() => write("remove", "mail", id)} />
+            )}
+          </Notice>
+        ))}
+      {problems.length > MOST_SHOWN && (
+        <Notice
+          tone="tomato"
+          text={`${formatCount(problems.length - MOST_SHOWN, "more mail")} didn't go either.`}
+        />
+      )}
+    </>
+  );
+}

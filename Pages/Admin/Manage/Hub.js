@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { Grid, Section } from "../../../Components/Layout.js";
+import { ListRow } from "../../../Components/ListRow.js";
+import { ScrollingBody } from "../../../Components/Screen.js";
+import { useServices } from "../../../context/AppContext.js";
+import { useAction } from "../../../hooks/useAction.js";
+import { useFiles } from "../../../hooks/useFiles.js";
+import { AdminLink } from "./AdminLink.js";
+
+const linksTo = (...names) => names.map((name) => <AdminLink key={name} to={name} />);
+
+export function Hub() {
+  const navigation = useNavigation();
+  const { adminApi } = useServices();
+  const { shareCsv } = useFiles();
+  const exporting = useAction(async () => shareCsv("Inquiries", await adminApi.exportInquiries()));
+
+  return (
+    <ScrollingBody width="page">
+      <Section title="What guests see">
+        <Grid least={400}>{linksTo("menu", "packages", "partners", "business")}</Grid>
+      </Section>
+      <Section title="Pricing">
+        <Grid least={400}>{linksTo("service", "tax", "base", "travel")}</Grid>
+      </Section>
+      <Section title="Running events">
+        <Grid least={400}>{linksTo("kitchen", "proposals")}</Grid>
+      </Section>
+      <Section title="Customers">
+        <Grid least={400}>
+          {linksTo("events", "documents")}
+          <ListRow
+            icon="table-arrow-down"
+            tone="sky"
+            title="Export inquiries"
+            detail={exporting.isBusy ? "Preparing the file" : "A CSV file for Excel"}
+            onPress={exporting.run}
+          />
+          <ListRow
+            icon="account-remove-outline"
+            tone="muted"
+            title="Erase a customer"
+            detail="When they ask to be forgotten"
+            onPress={() => navigation.navigate("EraseCustomer")}
+          />
+        </Grid>
+      </Section>
+    </ScrollingBody>
+  );
+}

@@ -1,0 +1,91 @@
+import { formatCount, formatDay } from "@fornovia/domain/format.js";
+import { settingsSchema } from "@fornovia/domain/settings.js";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Section } from "../../../Components/Layout.js";
+import { ListRow } from "../../../Components/ListRow.js";
+import { AwaitingScreen } from "../../../Components/Remote.js";
+import { FormFields } from "../../../Components/form/FormFields.js";
+import { FormScreen } from "../../../Components/form/FormScreen.js";
+import { TextField } from "../../../Components/form/TextField.js";
+import { PlaceNotice } from "../../../Components/plan/PlaceNotice.js";
+import { useToast } from "../../../context/ToastContext.js";
+import { useAdmin, useAdminFresh, useAdminWrite } from "../../../hooks/useAdmin.js";
+import { usePlace } from "../../../hooks/useCatalog.js";
+import { useForm } from "../../../hooks/useForm.js";
+import { SETTING_GROUPS } from "./settingGroups.js";
+
+function AddressTrial({ settings }) {
+  const [text, setText] = useState("");
+  // A street number can have five digits too, but the ZIP code comes last.
+  const { data: place, error } = usePlace({ zip: text.match(/\b\d{5}\b/g)?.at(-1) });
+  return (
+    <Section
+      title="Try an address"
+      hint="See what a guest would be told, with your saved settings."
+    >
+      <TextField
+        label="Address or ZIP code"
+        value={text}
+        error={error?.message}
+        onChange={setText}
+      />
+      {place && <PlaceNotice place={place} settings={settings} />}
+    </Section>
+  );
+}
+
+function TaxTableLink() {
+  const navigation = useNavigation();
+  const { taxRates = [], taxTableDate } = useAdmin("settings").data ?? {};
+  const detail = [
+    formatCount(taxRates.length, "ZIP code"),
+    taxTableDate && `as of ${formatDay(taxTableDate)}`,
+  ]
+    .filter(Boolean)
+    .join(", ");
+  return (
+    <ListRow
+      icon="table-arrow-up"
+      tone="crust"
+      title="Import a tax table"
+      detail={detail}
+      onPress={() => navigation.navigate("TaxImport")}
+    />
+  );
+}
+
+function SettingsForm({ group, settings }) {
+  const navigation = useNavigation();
+  const write = useAdminWrite();
+  const toast = useToast();
+  const { title, fields, triesAddresses } = SETTING_GROUPS[group];
+  const form = useForm({
+    fields,
+    initial: settings,
+    schema: settingsSchema,
+    save: (changes) => write("saveSettings", changes),
+    onSaved() {
+      toast("Saved.");
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen form={form} title={title}>
+      {group === "tax" && <TaxTableLink />}
+      <FormFields form={form} />
+      {triesAddresses && <AddressTrial settings={settings} />}
+    </FormScreen>
+  );
+}
+
+export function SettingsScreen({ route }) {
+  const { group } = route.params;
+  const settings = useAdminFresh("settings");
+  return settings.data ? (
+    <SettingsForm group={group} settings={settings.data} />
+  ) : (
+    <AwaitingScreen title={SETTING_GROUPS[group].title} source={settings} />
+  );
+}

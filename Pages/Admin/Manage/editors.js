@@ -1,0 +1,176 @@
+// Everything that the caterer keeps a list of. One list screen and one form screen serve them all.
+import { DIETARY_TAGS } from "@fornovia/domain/diets.js";
+import { formatCount, formatDay, formatPrice } from "@fornovia/domain/format.js";
+import {
+  DOCUMENT_KINDS,
+  LINKED_EVENT_STATUSES,
+  MENU_CATEGORIES,
+  PARTNER_KINDS,
+  SETUPS,
+} from "@fornovia/domain/labels.js";
+import {
+  documentSchema,
+  linkedEventSchema,
+  menuItemSchema,
+  packageSchema,
+  partnerSchema,
+  windowSchema,
+} from "@fornovia/domain/records.js";
+import { describePartner } from "../../Partners/describePartner.js";
+import { EventField, PdfField, PhotoField } from "./editorFields.js";
+
+const name = { name: "name", label: "Name", autoCapitalize: "words" };
+const title = { name: "title", label: "Title" };
+const description = { name: "description", label: "Description", kind: "paragraphs" };
+const active = {
+  name: "active",
+  label: "Shown to guests",
+  kind: "toggle",
+  hint: "Turn off to retire it. Old inquiries keep it.",
+};
+const customerEmail = {
+  name: "customerEmail",
+  label: "Customer's email",
+  kind: "email",
+  hint: "They see it when they sign in with this address.",
+};
+
+const OLD_INQUIRIES_STAY = "Inquiries that already name it don't change.";
+
+export const EDITORS = {
+  menu: {
+    title: "Menu",
+    detail: "Dishes and their photos",
+    icon: "pizza",
+    noun: "dish",
+    schema: menuItemSchema,
+    describe: ({ category }) => MENU_CATEGORIES[category],
+    onDelete: OLD_INQUIRIES_STAY,
+    fields: [
+      name,
+      { name: "category", label: "Category", kind: "choice", options: MENU_CATEGORIES },
+      description,
+      { name: "dietaryTags", label: "Dietary tags", kind: "choices", options: DIETARY_TAGS },
+      { name: "photoUrl", label: "Photo", kind: "custom", Control: PhotoField },
+      active,
+    ],
+  },
+  packages: {
+    title: "Packages",
+    detail: "Prices per guest, and what they include",
+    icon: "tag-outline",
+    noun: "package",
+    schema: packageSchema,
+    describe: ({ pricePerGuestCents, minGuests }) =>
+      `${formatPrice(pricePerGuestCents)} a guest · from ${formatCount(minGuests, "guest")}`,
+    onDelete: OLD_INQUIRIES_STAY,
+    fields: [
+      name,
+      description,
+      {
+        name: "pricePerGuestCents",
+        label: "Price per guest",
+        kind: "money",
+        hint: "Children are half price.",
+      },
+      { name: "minGuests", label: "Fewest guests", kind: "integer" },
+      { name: "maxDishes", label: "Most dishes", kind: "integer" },
+      {
+        name: "includedCategories",
+        label: "Categories included",
+        kind: "choices",
+        options: MENU_CATEGORIES,
+      },
+      active,
+    ],
+  },
+  partners: {
+    title: "Partners",
+    detail: "Venues and collaborators",
+    icon: "map-marker-outline",
+    noun: "partner",
+    schema: partnerSchema,
+    describe: describePartner,
+    onDelete: OLD_INQUIRIES_STAY,
+    fields: [
+      name,
+      { name: "kind", label: "Kind", kind: "choice", options: PARTNER_KINDS },
+      { name: "city", label: "Listed under city", autoCapitalize: "words" },
+      description,
+      { name: "capacity", label: "Capacity (optional)", kind: "integer" },
+      { name: "setupsAllowed", label: "Setups allowed", kind: "choices", options: SETUPS },
+      {
+        name: "indoor",
+        label: "Setting",
+        kind: "select",
+        options: [
+          ["", "Either, or not a venue"],
+          [true, "Indoors"],
+          [false, "Outdoors"],
+        ],
+      },
+      {
+        name: "address",
+        kind: "optionalAddress",
+        hint: "Optional. It fills in the plan of a guest who picks this venue.",
+      },
+      active,
+    ],
+  },
+  events: {
+    title: "Linked events",
+    detail: "What customers see in their account",
+    icon: "calendar-heart",
+    tone: "basil",
+    noun: "event",
+    schema: linkedEventSchema,
+    describe: (event) =>
+      `${event.customerEmail} · ${formatDay(event.date)} · ${LINKED_EVENT_STATUSES[event.status]}`,
+    onDelete: "The customer no longer sees it. Its documents stay.",
+    onBooking: "To move or cancel it, go to the booking.",
+    fields: [
+      customerEmail,
+      title,
+      { name: "date", label: "Date", kind: "day" },
+      { name: "venue", label: "Venue" },
+      { name: "status", label: "Status", kind: "choice", options: LINKED_EVENT_STATUSES },
+    ],
+  },
+  documents: {
+    title: "Documents",
+    detail: "Proposals, invoices and contracts",
+    icon: "file-document-outline",
+    tone: "crust",
+    noun: "document",
+    schema: documentSchema,
+    describe: (document) => `${document.customerEmail} · ${DOCUMENT_KINDS[document.kind]}`,
+    onDelete: "The file is removed, and the customer no longer sees it.",
+    upload: { name: "file", label: "PDF file", kind: "custom", Control: PdfField },
+    fields: [
+      {
+        ...customerEmail,
+        hint: "They get a mail, and see it when they sign in with this address.",
+      },
+      title,
+      { name: "kind", label: "Kind", kind: "choice", options: DOCUMENT_KINDS },
+      { name: "linkedEventId", label: "Event", kind: "select", Control: EventField },
+    ],
+  },
+  windows: {
+    noun: "reserved time",
+    schema: windowSchema,
+    onDelete: "Guests will see the time as available.",
+    onBooking: "Editing here changes only the blocked time. To free it, cancel the booking.",
+    fields: [
+      { name: "start", label: "Start", kind: "dateTime" },
+      { name: "end", label: "End", kind: "dateTime" },
+      { name: "note", label: "Note", hint: "Guests never see it. Times are Eastern." },
+      {
+        name: "closure",
+        label: "Closed",
+        kind: "toggle",
+        hint: "Blocks the time however many events you can run at once.",
+      },
+    ],
+  },
+};

@@ -1,0 +1,11 @@
+export { AdminScreen } from "./AdminScreen.js";
+export { CalendarFeedScreen } from "./Calendar/CalendarFeedScreen.js";
+export { InquiryScreen } from "./Inquiry/InquiryScreen.js";
+export { PhoneInquiryScreen } from "./Inquiry/PhoneInquiryScreen.js";
+export { PrepSheetScreen } from "./Inquiry/PrepSheetScreen.js";
+export { EraseCustomerScreen } from "./Manage/EraseCustomerScreen.js";
+export { RecordScreen } from "./Manage/RecordScreen.js";
+export { RecordsScreen } from "./Manage/RecordsScreen.js";
+export { SettingsScreen } from "./Manage/SettingsScreen.js";
+export { TaxImportScreen } from "./Manage/TaxImportScreen.js";
+export { ProposalScreen } from "./Proposal/ProposalScreen.js";

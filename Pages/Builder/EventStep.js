@@ -1,0 +1,66 @@
+import { addMinutes, durationMinutes } from "@fornovia/domain/eventTime.js";
+import { EVENT_TYPES } from "@fornovia/domain/labels.js";
+import { suggestTitle } from "@fornovia/domain/plan.js";
+import { ChoiceTile } from "../../Components/ChoiceCard.js";
+import { Icon } from "../../Components/Icon.js";
+import { Column, Grid } from "../../Components/Layout.js";
+import { ScrollingBody } from "../../Components/Screen.js";
+import { DateField } from "../../Components/form/DateField.js";
+import { TextField } from "../../Components/form/TextField.js";
+import { TimeField } from "../../Components/form/TimeField.js";
+import { Availability } from "../../Components/plan/Availability.js";
+import { EVENT_ICONS } from "../../constants/looks.js";
+
+export function EventStep({ plan, review: { problems }, onChange }) {
+  const moveStart = (startTime) =>
+    onChange({ startTime, endTime: addMinutes(startTime, durationMinutes(plan)) });
+
+  return (
+    <ScrollingBody>
+      <Grid least={100} role="radiogroup" aria-label="Kind of event">
+        {Object.entries(EVENT_TYPES).map(([eventType, title]) => (
+          <ChoiceTile
+            key={eventType}
+            title={title}
+            isOn={plan.eventType === eventType}
+            onPress={() => onChange({ eventType })}
+          >
+            <Icon name={EVENT_ICONS[eventType]} tone="tomato" size={26} />
+          </ChoiceTile>
+        ))}
+      </Grid>
+      <Column>
+        <DateField
+          isFuture
+          label="Date"
+          value={plan.date}
+          error={plan.date && problems.date}
+          onChange={(date) => onChange({ date })}
+        />
+        <Grid least={170}>
+          <TimeField
+            label="Start time (Eastern)"
+            value={plan.startTime}
+            error={problems.startTime}
+            onChange={moveStart}
+          />
+          <TimeField
+            label="End time"
+            startTime={plan.startTime}
+            value={plan.endTime}
+            error={problems.endTime}
+            onChange={(endTime) => onChange({ endTime })}
+          />
+        </Grid>
+        {!problems.date && !problems.startTime && <Availability plan={plan} onMove={onChange} />}
+      </Column>
+      <TextField
+        label="Name this plan (optional)"
+        placeholder={suggestTitle(plan)}
+        value={plan.title}
+        error={problems.title}
+        onChange={(title) => onChange({ title })}
+      />
+    </ScrollingBody>
+  );
+}

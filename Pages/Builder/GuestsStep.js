@@ -1,0 +1,42 @@
+import { guestCount } from "@fornovia/domain/plan.js";
+import { packageProblem } from "@fornovia/domain/planChecks.js";
+import { Button } from "../../Components/Button.js";
+import { Card } from "../../Components/Layout.js";
+import { Notice } from "../../Components/Notice.js";
+import { ScrollingBody } from "../../Components/Screen.js";
+import { Stepper } from "../../Components/form/Stepper.js";
+
+export function GuestsStep({ plan, review: { problems, warnings, chosenPackage }, onChange }) {
+  const isBelowChosenMinimum = chosenPackage && packageProblem(plan, chosenPackage);
+  return (
+    <ScrollingBody>
+      <Card gap="lg">
+        <Stepper
+          label="Adults"
+          hint="A close guess is fine"
+          step={5}
+          value={plan.adults}
+          onChange={(adults) => onChange({ adults })}
+        />
+        <Stepper
+          label="Children"
+          hint="Half price"
+          value={plan.children}
+          onChange={(children) => onChange({ children })}
+        />
+      </Card>
+      {guestCount(plan) > 0 && problems.adults && (
+        <Notice tone="tomato" text={problems.adults}>
+          {isBelowChosenMinimum && (
+            <Button
+              kind="outline"
+              label="Choose another package"
+              onPress={() => onChange({ step: plan.step + 1 })}
+            />
+          )}
+        </Notice>
+      )}
+      {warnings.guests && <Notice tone="crust" text={warnings.guests} />}
+    </ScrollingBody>
+  );
+}

@@ -1,0 +1,69 @@
+import { venueChoices } from "@fornovia/domain/plan.js";
+import { VENUE_NOT_CHOSEN } from "@fornovia/domain/summaries.js";
+import { useState } from "react";
+import { Chips } from "../../Components/Chips.js";
+import { Column } from "../../Components/Layout.js";
+import { Notice } from "../../Components/Notice.js";
+import { ScrollingBody } from "../../Components/Screen.js";
+import { AddressFields } from "../../Components/form/AddressFields.js";
+import { Labelled } from "../../Components/form/Labelled.js";
+import { TextField } from "../../Components/form/TextField.js";
+import { Toggle } from "../../Components/form/Toggle.js";
+import { PlaceNotice } from "../../Components/plan/PlaceNotice.js";
+import { VenuePicker } from "./VenuePicker.js";
+
+const SETTINGS = { outdoors: "Outdoors", indoors: "Indoors" };
+
+function VenueFields({ plan, review: { problems, place, priceList }, onChange }) {
+  // A part's error waits until the person has left it, so it doesn't scold mid-word.
+  const [partsLeft, setPartsLeft] = useState([]);
+  const errors = Object.fromEntries(partsLeft.map((part) => [part, problems[`address.${part}`]]));
+
+  return (
+    <Column>
+      <VenuePicker onPick={(partner) => onChange(venueChoices(partner))} />
+      <TextField
+        label="Venue name (optional)"
+        autoCapitalize="words"
+        value={plan.venueName}
+        error={problems.venueName}
+        onChange={(venueName) => onChange({ venueName })}
+      />
+      <AddressFields
+        value={plan.address}
+        errors={errors}
+        onChange={(address) => onChange({ address })}
+        onLeave={(part) => setPartsLeft([...partsLeft, part])}
+      />
+      {place && priceList.data && <PlaceNotice place={place} settings={priceList.data.settings} />}
+    </Column>
+  );
+}
+
+export function VenueStep(props) {
+  const { plan, review, onChange } = props;
+  return (
+    <ScrollingBody>
+      <Toggle
+        label={VENUE_NOT_CHOSEN}
+        hint="Skip the address, and see a total without travel."
+        value={plan.venuePending}
+        onChange={(venuePending) => onChange({ venuePending })}
+      />
+      {!plan.venuePending && <VenueFields {...props} />}
+      <Labelled label="Where will we cook?">
+        <Chips
+          label="Where will we cook?"
+          options={SETTINGS}
+          value={plan.indoor ? "indoors" : "outdoors"}
+          onChange={(setting) => onChange({ indoor: setting === "indoors" })}
+        />
+      </Labelled>
+      {plan.setup && review.problems.setup && (
+        <Notice tone="crust" text={`${review.problems.setup} Choose another setup in step 5.`} />
+      )}
+      {review.warnings.guests && <Notice tone="crust" text={review.warnings.guests} />}
+      {review.warnings.setup && <Notice tone="crust" text={review.warnings.setup} />}
+    </ScrollingBody>
+  );
+}

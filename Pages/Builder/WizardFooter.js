@@ -1,0 +1,59 @@
+import { formatMoney } from "@fornovia/domain/format.js";
+import { packageProblem } from "@fornovia/domain/planChecks.js";
+import { totalLabel } from "@fornovia/domain/summaries.js";
+import { Button } from "../../Components/Button.js";
+import { Row } from "../../Components/Layout.js";
+import { Text } from "../../Components/Text.js";
+
+/** The total so far. Before a package is chosen, it is the least that these guests could pay. */
+function runningTotal(plan, { estimate, priceList, priceWith, problems }) {
+  if (problems.adults) return null;
+  if (estimate) return { label: totalLabel(estimate), cents: estimate.totalCents };
+  const cheapest = priceList.data?.packages.find(
+    (menuPackage) => !packageProblem(plan, menuPackage),
+  );
+  return cheapest && { label: "From", cents: priceWith(cheapest).totalCents };
+}
+
+export function WizardFooter({ plan, review, problems, onGoTo, onContinue, onFinish }) {
+  const total = runningTotal(plan, review);
+  const isLast = plan.step === problems.length - 1;
+  const firstAtFault = problems.findIndex(Boolean);
+  // The dots can skip a step, so the last one answers for all of them.
+  const missing = problems[isLast ? firstAtFault : plan.step];
+
+  return (
+    <>
+      {missing && (
+        <Row spread>
+          <Text role="status" kind="label" tone="crust">
+            {missing}
+          </Text>
+          {isLast && firstAtFault !== plan.step && (
+            <Button
+              kind="quiet"
+              label={`Go to step ${firstAtFault + 1}`}
+              onPress={() => onGoTo(firstAtFault)}
+            />
+          )}
+        </Row>
+      )}
+      {total && (
+        <Row spread>
+          <Text tone="muted">
+            {total.label} <Text kind="heading">{formatMoney(total.cents)}</Text>
+          </Text>
+          {firstAtFault < 0 && !isLast && (
+            <Button kind="quiet" label="See estimate" onPress={onFinish} />
+          )}
+        </Row>
+      )}
+      <Row>
+        {plan.step > 0 && (
+          <Button kind="outline" label="Back" onPress={() => onGoTo(plan.step - 1)} />
+        )}
+        <Button grow label="Continue" disabled={Boolean(missing)} onPress={onContinue} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { importantDateSchema } from "@fornovia/domain/celebrations.js";
+import { MONTH_NAMES } from "@fornovia/domain/format.js";
+import { LEAD_DAYS, describeLead } from "@fornovia/domain/reminders.js";
+import { FormSheet } from "../../Components/form/FormSheet.js";
+import { useStores } from "../../context/AppContext.js";
+
+const FIELDS = [
+  { name: "label", label: "What are you celebrating?", placeholder: "Nonna's birthday" },
+  {
+    name: "month",
+    label: "Month",
+    kind: "select",
+    options: [["", "Choose a month"], ...MONTH_NAMES.map((name, at) => [at + 1, name])],
+  },
+  { name: "day", label: "Day", kind: "integer" },
+  {
+    name: "year",
+    label: "Year",
+    kind: "integer",
+    hint: "Optional for a date that comes every year.",
+  },
+  { name: "annual", label: "Every year", kind: "toggle" },
+  {
+    name: "reminderDaysBefore",
+    label: "Remind me",
+    kind: "select",
+    options: [["", "No reminder"], ...LEAD_DAYS.map((days) => [days, describeLead(days)])],
+  },
+];
+
+export function DateSheet({ date, onSaved, onClose }) {
+  const { celebrations } = useStores();
+  return (
+    <FormSheet
+      title={date ? "Edit date" : "Add a date"}
+      fields={FIELDS}
+      initial={date ?? { annual: true }}
+      schema={importantDateSchema}
+      save={(values) => celebrations.saveDate(date ? { ...values, id: date.id } : values)}
+      removal={
+        date && {
+          question: {
+            title: "Delete this date?",
+            text: `${date.label} and its reminder are removed.`,
+          },
+          remove: () => celebrations.removeDate(date.id),
+        }
+      }
+      onSaved={onSaved}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { dateIdOf } from "@fornovia/domain/reminders.js";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { useEffect } from "react";
+import { useServices } from "../../context/AppContext.js";
+import { useTheme } from "../../context/ThemeContext.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
+import { Scene } from "./Scene.js";
+import { TabBar } from "./TabBar.js";
+import { STACK, TABS } from "./routes.js";
+
+const Tab = createBottomTabNavigator();
+const Stack = createStackNavigator();
+
+const pathsOf = (routes) =>
+  Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path]));
+
+const LINKING = {
+  prefixes: ["fornovia://"],
+  config: {
+    initialRouteName: "Tabs",
+    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(STACK) },
+  },
+};
+
+// A title goes into the browser's history, so it holds only the screen's name.
+const PAGE_TITLE = {
+  formatter: (_options, route) => `${route?.name.replace(/\B[A-Z]/g, " $&")} · Fornovia`,
+};
+
+const inScene = ({ children }) => <Scene>{children}</Scene>;
+
+function Tabs({ navigation }) {
+  const { notifier } = useServices();
+  const isRail = useIsWide();
+
+  useEffect(() => {
+    if (notifier.canSchedule)
+      return notifier.onOpen((id) => navigation.navigate("Celebrations", { dateId: dateIdOf(id) }));
+  }, [navigation, notifier]);
+
+  return (
+    <Tab.Navigator
+      initialRouteName="Home"
+      backBehavior="fullHistory"
+      tabBar={(props) => <TabBar isRail={isRail} {...props} />}
+      screenLayout={inScene}
+      screenOptions={{ headerShown: false, tabBarPosition: isRail ? "left" : "bottom" }}
+    >
+      {Object.entries(TABS).map(([name, { screen }]) => (
+        <Tab.Screen key={name} name={name} component={screen} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator() {
+  const { color, isDark } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: color.background },
+  };
+
+  return (
+    <NavigationContainer linking={LINKING} theme={theme} documentTitle={PAGE_TITLE}>
+      {/* Without the card's flex, a screen can't scroll on the web. */}
+      <Stack.Navigator
+        screenLayout={inScene}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {Object.entries(STACK).map(([name, { screen }]) => (
+          <Stack.Screen key={name} name={name} component={screen} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

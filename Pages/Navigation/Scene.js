@@ -1,0 +1,18 @@
+import { useIsFocused } from "@react-navigation/native";
+import { Platform, StyleSheet, View } from "react-native";
+import { ErrorBoundary } from "../../Components/ErrorBoundary.js";
+
+/** Wraps every screen. A browser leaves covered screens in the page, where Tab would reach them. */
+export function Scene({ children }) {
+  const isCovered = !useIsFocused();
+  return (
+    <View style={[styles.scene, isCovered && styles.covered]}>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  covered: Platform.select({ web: { visibility: "hidden" }, default: {} }),
+});

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from "react-native";
+import { OvenTruck } from "../../Components/Hero.js";
+import { Icon } from "../../Components/Icon.js";
+import { Text } from "../../Components/Text.js";
+import { Touch } from "../../Components/Touch.js";
+import { RAIL_WIDTH } from "../../constants/theme.js";
+import { useStyles } from "../../context/ThemeContext.js";
+import { useSession } from "../../hooks/useSession.js";
+import { TABS } from "./routes.js";
+
+export function TabBar({ state, navigation, insets, isRail }) {
+  const styles = useStyles(stylesFor);
+  const { isCaterer } = useSession();
+  const current = state.routes[state.index].name;
+  const names = Object.keys(TABS).filter((name) => name !== "Admin" || isCaterer);
+
+  return (
+    <View
+      role="navigation"
+      style={
+        isRail
+          ? [styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]
+          : [styles.bar, { paddingBottom: insets.bottom }]
+      }
+    >
+      {isRail && (
+        <View style={styles.mark}>
+          <OvenTruck width={60} />
+        </View>
+      )}
+      <View role="tablist" aria-label="Main" style={isRail ? styles.stacked : styles.abreast}>
+        {names.map((name) => (
+          <Touch
+            key={name}
+            role="tab"
+            aria-label={name}
+            aria-selected={name === current}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, !isRail && styles.shared]}
+          >
+            <View style={[styles.disc, name === current && styles.current]}>
+              <Icon name={TABS[name].icon} tone={name === current ? "onPaper" : "onTomato"} />
+            </View>
+            <Text kind="caption" tone="onTomato" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              {name}
+            </Text>
+          </Touch>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const stylesFor = ({ color, radius, shadow, space }) =>
+  StyleSheet.create({
+    bar: { backgroundColor: color.tomatoFill, borderTopLeftRadius: 20, borderTopRightRadius: 20 },
+    rail: { backgroundColor: color.tomatoFill, boxShadow: shadow.large, zIndex: 1 },
+    mark: { alignItems: "center", paddingVertical: space.md },
+    abreast: { flexDirection: "row" },
+    stacked: { width: RAIL_WIDTH, gap: space.sm },
+    tab: { minHeight: 60, alignItems: "center", justifyContent: "center" },
+    shared: { flex: 1 },
+    disc: {
+      width: 46,
+      height: 30,
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: radius.round,
+      overflow: "hidden",
+    },
+    current: { backgroundColor: color.paper },
+  });

@@ -1,0 +1,53 @@
+const APP_ID = "com.fornovia.app";
+const TOMATO = "#B8232F";
+
+export default {
+  name: "Fornovia",
+  slug: "fornovia",
+  scheme: "fornovia",
+  version: "1.0.0",
+  description:
+    "Plan an event with wood-fired Italian catering in Georgia, and see an honest price.",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/art/icon.png",
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: "./assets/art/mark.png", backgroundColor: TOMATO },
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  web: { themeColor: TOMATO },
+  plugins: [
+    "@bacons/apple-targets",
+    "expo-font",
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Fornovia uses a photo you choose for a dish on the menu.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ["expo-notifications", { icon: "./assets/art/notification.png", color: TOMATO }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/art/mark.png",
+        imageWidth: 280,
+        backgroundColor: TOMATO,
+        dark: { backgroundColor: "#8E1823" },
+      },
+    ],
+  ],
+  extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
+};
