@@ -1,0 +1,153 @@
+// Invented customers and their inquiries, placed around today.
+import { addDays, weekdayOf } from "@fornovia/domain/calendarDay.js";
+import { easternDay, toInstant } from "@fornovia/domain/easternTime.js";
+import { newPlan, planDetails, venueChoices } from "@fornovia/domain/plan.js";
+import { LOGINS } from "../logins.js";
+import { PARTNERS } from "./partners.js";
+
+const DISHES = {
+  classico: ["margherita", "diavola", "ortolana", "caesar"],
+  festa: ["margherita", "funghi", "salsiccia", "caprese", "arancini", "tiramisu"],
+  tavolata: [
+    "margherita",
+    "prosciutto-rucola",
+    "panzanella",
+    "polpette",
+    "lasagna",
+    "salumi-board",
+    "cannoli",
+  ],
+  "gran-festa": [
+    "margherita",
+    "georgia-peach",
+    "funghi",
+    "caprese",
+    "bruschetta",
+    "cannelloni",
+    "antipasto-board",
+    "panna-cotta",
+    "sorbetto",
+    "affogato",
+  ],
+};
+
+// Id, name, event, venue, adults, package, weeks ahead, days since asking, and status.
+// prettier-ignore
+const INQUIRIES = [
+  ["okafor", "Adaeze Okafor", "wedding", "oconee-bend-pavilion", 140, "tavolata", -12, 140, "confirmed"],
+  ["lindqvist", "Per Lindqvist", "corporate", "magnolia-kiln-house", 180, "festa", -4, 104, "confirmed"],
+  ["reyes", "Camila Reyes", "private", "the-glass-fig", 45, "festa", 0, 75, "confirmed"],
+  ["nguyen", "Zoë Nguyễn", "wedding", "tre-colline-vineyard", 120, "gran-festa", 14, 66, "confirmed"],
+  ["whitlock", "Grant Whitlock", "private", "heron-moss-courtyard", 60, "classico", 14, 40, "declined"],
+  ["park", "Min-jun Park", "film", "backlot-nine", 260, "festa", 6, 33, "confirmed"],
+  ["abernathy", "June Abernathy", "wedding", "foxglove-meadow-farm", 160, "gran-festa", 22, 12, "proposal_sent"],
+  ["desai", "Priya Desai", "rehearsal", "larkspur-carriage-hall", 60, "tavolata", 17, 6, "reviewing"],
+  ["holloway", "Marcus Holloway", "corporate", "juniper-roof-garden", 85, "festa", 9, 4, "reviewing"],
+  ["bell", "Tamsin Bell", "private", "the-millrace-terrace", 50, "classico", 2, 2, "new"],
+];
+
+const EXTRAS = {
+  nguyen: {
+    email: LOGINS.customer,
+    title: "Zoë and Luca's wedding",
+    children: 14,
+    notes:
+      "The ceremony ends at five. Could the first pizzas come out as guests walk up from the vines?",
+    sharedPreferences: [
+      { kind: "dietary", text: "Two guests have a severe nut allergy" },
+      { kind: "dietary", text: "Six vegan guests" },
+      { kind: "food", text: "Burrata" },
+    ],
+  },
+  bell: { email: "tamsin@exmaple.invalid" },
+};
+
+// Note, weeks ahead, start, days it runs on for, end, and whether it is a closure.
+const WINDOWS = [
+  ["Farmers' market", 1, "08:00", 0, "13:00", false],
+  ["Brewery pop-up", 2, "17:00", 0, "21:00", false],
+  ["Oven relining", 4, "00:00", 4, "00:00", true],
+];
+
+export async function seedActivity({ repo, bookings, calendar, inquiries, proposals }) {
+  const today = easternDay(Date.now());
+  const saturdayIn = (weeks) => addDays(today, 6 - weekdayOf(today) + 7 * weeks);
+
+  function receive(id, request, planKey, daysAgo) {
+    const now = new Date(Date.now() - daysAgo * 86_400_000).toISOString();
+    return inquiries.receive({ ...request, submissionId: `sample-${id}` }, { id, planKey, now })
+      .inquiry;
+  }
+  const keyOf = (id) => id.padEnd(32, "-sample");
+
+  function revise(id, changes, planKey, daysAgo) {
+    const { contact, plan } = repo.inquiries.find(id);
+    return receive(
+      `${id}-revision`,
+      { revisionOf: id, contact, plan: { ...plan, ...changes } },
+      planKey,
+      daysAgo,
+    );
+  }
+
+  for (const [
+    at,
+    [id, name, eventType, venueId, adults, packageId, weeks, daysAgo, status],
+  ] of INQUIRIES.entries()) {
+    const venue = PARTNERS.find((partner) => partner.id === venueId);
+    const { email = `${id}@example.test`, sharedPreferences, ...extras } = EXTRAS[id] ?? {};
+    const choices = {
+      eventType,
+      adults,
+      packageId,
+      date: saturdayIn(weeks),
+      dishIds: DISHES[packageId],
+      setup: venue.setupsAllowed.at(-1),
+    };
+    const plan = {
+      ...planDetails(newPlan({}, { ...choices, ...venueChoices(venue), ...extras })),
+      sharedPreferences,
+    };
+    const inquiry = receive(
+      id,
+      { contact: { name, email, phone: `(404) 555-01${10 + at}` }, plan },
+      keyOf(id),
+      daysAgo,
+    );
+
+    if (status === "proposal_sent" || email === LOGINS.customer) {
+      const lines = [
+        ...inquiry.estimate.lines,
+        { label: "Early booking discount", qty: 1, unitCents: -25_000 },
+      ];
+      await proposals.send(inquiry, {
+        proposalId: `sample-proposal-${id}`,
+        lines,
+        note: "Congratulations! We would love to cook for you.",
+      });
+    }
+    if (!["new", "proposal_sent"].includes(status))
+      bookings.setStatus(inquiry, { status, message: "" });
+  }
+
+  revise("desai", { adults: 90 }, keyOf("desai"), 1);
+  bookings.confirm(revise("reyes", { adults: 52 }, null, 3), {
+    message: "Final head count noted.",
+  });
+  repo.plans.setNotes(
+    repo.inquiries.find("holloway").planId,
+    "Wants a tasting first. Call on Tuesday.",
+  );
+
+  for (const [note, weeks, startTime, days, endTime, closure] of WINDOWS) {
+    const date = saturdayIn(weeks);
+    repo.windows.save({
+      id: `window-${weeks}`,
+      note,
+      closure,
+      start: toInstant(`${date}T${startTime}`),
+      end: toInstant(`${addDays(date, days)}T${endTime}`),
+    });
+  }
+  calendar.replaceFeed();
+}
