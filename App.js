@@ -1,6 +1,4 @@
 import { useFonts } from "expo-font";
-import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary } from "./Components/ErrorBoundary.js";
 import { Splash } from "./Components/Splash.js";
@@ -33,20 +31,16 @@ function Shell({ overlay }) {
 
 export default function App({ services, stores, overlay }) {
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <AppProvider services={services} stores={stores}>
-          <ThemeProvider>
-            <ToastProvider>
-              <ErrorBoundary>
-                <Shell overlay={overlay} />
-              </ErrorBoundary>
-            </ToastProvider>
-          </ThemeProvider>
-        </AppProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <AppProvider services={services} stores={stores}>
+        <ThemeProvider>
+          <ToastProvider>
+            <ErrorBoundary>
+              <Shell overlay={overlay} />
+            </ErrorBoundary>
+          </ToastProvider>
+        </ThemeProvider>
+      </AppProvider>
+    </SafeAreaProvider>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

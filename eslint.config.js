@@ -36,7 +36,7 @@ const forbid = (group, message) => ({
 });
 
 export default defineConfig([
-  globalIgnores(["dist", "build", "android", "ios", "**/.expo", "test-results"]),
+  globalIgnores(["**/dist", "build", "android", "ios", "**/.expo", "test-results"]),
   expo,
   {
     languageOptions: { ecmaVersion: "latest" },

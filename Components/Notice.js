@@ -41,6 +41,11 @@ export function Notice({ tone = "sky", icon = ICONS[tone], title, text, children
 
 const stylesFor = (theme) =>
   StyleSheet.create({
-    notice: { padding: 12, borderRadius: theme.radius.md },
+    notice: {
+      padding: 12,
+      borderRadius: theme.radius.md,
+      borderWidth: 1,
+      borderColor: theme.color.rule,
+    },
     actions: { marginTop: theme.space.xs },
   });

@@ -46,7 +46,11 @@ export function Sheet({ title, onClose, footer, isSmall, children }) {
             </Text>
             <IconButton label="Close" icon="close" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            style={styles.scroller}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && (
@@ -77,6 +81,7 @@ const stylesFor = ({ color, radius, shadow, space, width }) =>
     floating: { borderRadius: radius.xl },
     small: { maxWidth: width.dialog },
     heading: { paddingLeft: space.md, paddingRight: space.sm, paddingTop: 12 },
+    scroller: { flexGrow: 0 },
     content: { gap: space.md, padding: space.md, paddingTop: space.sm },
     footer: { padding: space.md, paddingTop: space.sm },
   });

@@ -1,8 +1,6 @@
-import { MotiView } from "moti";
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RISE } from "../constants/motion.js";
 import { useStyles } from "../context/ThemeContext.js";
 import { useCurrentToast } from "../context/ToastContext.js";
 import { Icon } from "./Icon.js";
@@ -20,13 +18,13 @@ export function Toast() {
   return (
     <View role="status" style={[styles.stage, { marginBottom: bottom }]}>
       {toast && (
-        <MotiView {...RISE} style={styles.toast}>
+        <View style={styles.toast}>
           <Icon
             name={toast.tone === "basil" ? "check-circle" : "alert-circle-outline"}
             tone={toast.tone}
           />
           <Text kind="label">{toast.message}</Text>
-        </MotiView>
+        </View>
       )}
     </View>
   );

@@ -20,6 +20,9 @@ const scales = {
     hero: { fontFamily: display, fontSize: 34, lineHeight: 40 },
     title: { fontFamily: display, fontSize: 26, lineHeight: 32 },
     heading: { fontFamily: display, fontSize: 19, lineHeight: 25 },
+    // Figures use the plain face: in the display one, a small 3 can pass for a 5.
+    total: { fontFamily: strong, fontSize: 32, lineHeight: 38 },
+    figure: { fontFamily: strong, fontSize: 21, lineHeight: 26 },
     body: { fontFamily: body, fontSize: 17, lineHeight: 23 },
     strong: { fontFamily: strong, fontSize: 17, lineHeight: 23 },
     small: { fontFamily: body, fontSize: 15, lineHeight: 20 },
@@ -67,11 +70,17 @@ const palettes = {
   },
 };
 
+function blend(ground, ink, share) {
+  const channel = (hex, at) => parseInt(hex.slice(at, at + 2), 16);
+  return `rgb(${[1, 3, 5].map((at) => Math.round(channel(ground, at) * (1 - share) + channel(ink, at) * share))})`;
+}
+
 function createTheme(scheme) {
   const color = { ...onTomato, ...palettes[scheme] };
   const isDark = scheme === "dark";
   // Dark grounds need twice the 7% for the tint to show.
-  return { ...scales, isDark, color, tint: (name) => color[name] + (isDark ? "24" : "12") };
+  const tint = (name) => blend(color.card, color[name], isDark ? 0.14 : 0.07);
+  return { ...scales, isDark, color, tint };
 }
 
 export const THEMES = { light: createTheme("light"), dark: createTheme("dark") };

@@ -77,7 +77,7 @@ export const sharedRows = (plan) => groupedRows(SHARED_KINDS, (key) => sharedTex
 
 export const lineRow = ({ label, qty, unitCents, totalCents }) => ({
   label,
-  detail: `${formatNumber(qty)} × ${formatMoney(unitCents)}`,
+  detail: qty === 1 ? "" : `${formatNumber(qty)} × ${formatMoney(unitCents)}`,
   amount: formatMoney(totalCents),
 });
 

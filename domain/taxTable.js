@@ -4,6 +4,7 @@ import { formatRate } from "./format.js";
 import { MAX_NAME_LENGTH } from "./limits.js";
 import { MAX_TAX_RATE, tidyLine } from "./validation.js";
 
+const MAX_ROWS = 300_000;
 const MAX_LISTED_ZIPS = 300_000;
 
 // Each column's headers, best first, as lower-case letters only.
@@ -152,6 +153,8 @@ export function createTaxTableReader({ isKnownZip }) {
 
   function addRow(rawCells, { hasBrokenQuotes }) {
     row += 1;
+    if (row > MAX_ROWS)
+      throw new TaxTableError("The file has more than the limit of 300,000 rows.");
     const cells = rawCells.map(tidyLine);
     if (!cells.some(Boolean)) return;
     try {

@@ -2,14 +2,13 @@
 import { hash } from "node:crypto";
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { promisify } from "node:util";
-import { brotliCompress, gzip } from "node:zlib";
-import { TREE_SHAKING, runExpo } from "./expo.js";
+import { compressFiles } from "./compressFiles.js";
+import { runExpo } from "./expo.js";
 import { filesIn } from "./filesIn.js";
 
 const PAGE = "dist/index.html";
 
-await runExpo(["export", "--platform", "web"], { env: TREE_SHAKING });
+await runExpo(["export", "--platform", "web"]);
 
 const urlOf = (file) => `/${path.relative("dist", file).replaceAll(path.sep, "/")}`;
 const ownAssets = filesIn("dist/assets/assets").map(urlOf);
@@ -21,19 +20,14 @@ const preloads = ownAssets
 const page = readFileSync(PAGE, "utf8").replace("</head>", `${preloads.join("")}</head>`);
 writeFileSync(PAGE, page);
 
-const files = ["/", ...page.match(/(?<=<script src=")[^"]+/g), ...ownAssets];
+const screens = filesIn("dist/_expo")
+  .map(urlOf)
+  .filter((url) => url.includes("/screens-"));
+const files = ["/", ...screens, ...page.match(/(?<=<script src=")[^"]+/g), ...ownAssets];
 const release = JSON.stringify({ name: hash("sha1", page + files), files });
 writeFileSync(
   "dist/offline.js",
   `const RELEASE = ${release};\n${readFileSync("public/offline.js", "utf8")}`,
 );
 
-await Promise.all(
-  filesIn("dist")
-    .filter((file) => /\.(js|html|ttf|svg)$/.test(file))
-    .map(async (file) => {
-      const bytes = readFileSync(file);
-      writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes));
-      writeFileSync(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
-    }),
-);
+await compressFiles("dist");

@@ -5,11 +5,6 @@ import { fileURLToPath } from "node:url";
 const EXPO = fileURLToPath(import.meta.resolve("expo/bin/cli"));
 const NO_INTERNET = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
 
-export const TREE_SHAKING = {
-  EXPO_UNSTABLE_TREE_SHAKING: "1",
-  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1",
-};
-
 export const startExpo = (args, { env, ...options } = {}) =>
   spawn(process.execPath, [EXPO, ...args], {
     stdio: "inherit",

@@ -52,7 +52,7 @@ const stylesFor = ({ type }) =>
       width: 76,
       paddingHorizontal: 0,
       textAlign: "center",
-      fontFamily: type.heading.fontFamily,
-      fontSize: type.heading.fontSize,
+      fontFamily: type.figure.fontFamily,
+      fontSize: type.figure.fontSize,
     },
   });

@@ -9,7 +9,8 @@ import { useEffect, useRef, useState } from "react";
 // pdf.js then does its work on this thread, so there is no second file to serve.
 globalThis.pdfjsWorker = { WorkerMessageHandler };
 
-const DRAWN_WIDTH = 1500;
+// Sharp enough to zoom into, without a canvas too large for a phone.
+const pixelsAcross = (canvas) => Math.min(canvas.clientWidth * devicePixelRatio * 2, 1640);
 
 /** Holds its picture only while it is near the screen, so a long document doesn't fill memory. */
 function Page({ page }) {
@@ -19,7 +20,9 @@ function Page({ page }) {
 
   useEffect(() => {
     const canvas = canvasRef.current;
-    const viewport = page.getViewport({ scale: DRAWN_WIDTH / Math.max(width, height / 3) });
+    const viewport = page.getViewport({
+      scale: pixelsAcross(canvas) / Math.max(width, height / 3),
+    });
     let work = Promise.resolve();
 
     async function draw(isNear) {

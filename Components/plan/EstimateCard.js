@@ -40,7 +40,7 @@ export function TotalBanner({ label, cents }) {
       <Text kind="strong" tone="onTomato">
         {label}
       </Text>
-      <Text kind="hero" tone="onTomato">
+      <Text kind="total" tone="onTomato">
         {formatMoney(cents)}
       </Text>
     </Row>

@@ -41,7 +41,7 @@ export function WizardFooter({ plan, review, problems, onGoTo, onContinue, onFin
       {total && (
         <Row spread>
           <Text tone="muted">
-            {total.label} <Text kind="heading">{formatMoney(total.cents)}</Text>
+            {total.label} <Text kind="figure">{formatMoney(total.cents)}</Text>
           </Text>
           {firstAtFault < 0 && !isLast && (
             <Button kind="quiet" label="See estimate" onPress={onFinish} />

@@ -16,17 +16,13 @@ const RECENT_PLANS = 3;
 function RecentPlans({ onSeeAll }) {
   const overviews = useSavedWhileShown(selectPlanOverviews);
   return (
-    <Section
-      title="Your plans"
-      action={
-        overviews.length > RECENT_PLANS && (
-          <Button kind="quiet" label="See all" onPress={onSeeAll} />
-        )
-      }
-    >
+    <Section title="Your plans">
       {overviews.slice(0, RECENT_PLANS).map((overview) => (
         <PlanRow key={overview.id} overview={overview} />
       ))}
+      {overviews.length > RECENT_PLANS && (
+        <Button kind="quiet" label="See all plans" onPress={onSeeAll} />
+      )}
       {overviews.length === 0 && <NoPlans />}
     </Section>
   );

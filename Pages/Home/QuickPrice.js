@@ -32,7 +32,7 @@ function PackageTotal({ menuPackage, problem, totalCents, onPress }) {
           </Text>
         </Column>
         {!problem && (
-          <Text kind="heading" tone="tomato">
+          <Text kind="figure" tone="tomato">
             {formatMoney(totalCents)}
           </Text>
         )}

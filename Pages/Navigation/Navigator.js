@@ -6,6 +6,8 @@ import { useEffect } from "react";
 import { useServices } from "../../context/AppContext.js";
 import { useTheme } from "../../context/ThemeContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { HomeScreen } from "../Home/HomeScreen.js";
+import { LazyScreen, useLazyScreens } from "./LazyScreen.js";
 import { Scene } from "./Scene.js";
 import { TabBar } from "./TabBar.js";
 import { STACK, TABS } from "./routes.js";
@@ -13,14 +15,13 @@ import { STACK, TABS } from "./routes.js";
 const Tab = createBottomTabNavigator();
 const Stack = createStackNavigator();
 
-const pathsOf = (routes) =>
-  Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path]));
+const tabPaths = Object.fromEntries(Object.entries(TABS).map(([name, { path }]) => [name, path]));
 
 const LINKING = {
   prefixes: ["fornovia://"],
   config: {
     initialRouteName: "Tabs",
-    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(STACK) },
+    screens: { Tabs: { screens: tabPaths }, ...STACK },
   },
 };
 
@@ -34,6 +35,7 @@ const inScene = ({ children }) => <Scene>{children}</Scene>;
 function Tabs({ navigation }) {
   const { notifier } = useServices();
   const isRail = useIsWide();
+  useLazyScreens();
 
   useEffect(() => {
     if (notifier.canSchedule)
@@ -48,8 +50,8 @@ function Tabs({ navigation }) {
       screenLayout={inScene}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? "left" : "bottom" }}
     >
-      {Object.entries(TABS).map(([name, { screen }]) => (
-        <Tab.Screen key={name} name={name} component={screen} />
+      {Object.keys(TABS).map((name) => (
+        <Tab.Screen key={name} name={name} component={name === "Home" ? HomeScreen : LazyScreen} />
       ))}
     </Tab.Navigator>
   );
@@ -71,8 +73,8 @@ export function Navigator() {
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        {Object.entries(STACK).map(([name, { screen }]) => (
-          <Stack.Screen key={name} name={name} component={screen} />
+        {Object.keys(STACK).map((name) => (
+          <Stack.Screen key={name} name={name} component={LazyScreen} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,9 +1,7 @@
 // What a screen needs before it can show: its plan, a signed-in person, or the caterer.
-import { Suspense, lazy } from "react";
 import { Button } from "../../Components/Button.js";
 import { EmptyState } from "../../Components/EmptyState.js";
 import { Screen } from "../../Components/Screen.js";
-import { Skeleton } from "../../Components/Skeleton.js";
 import { MissingPlanScreen } from "../../Components/plan/NoPlans.js";
 import { useSaved } from "../../hooks/useSaved.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -22,39 +20,18 @@ export const withUser = (Inner) =>
     return user ? <Inner user={user} {...props} /> : <SignInScreen {...props} />;
   };
 
-export function forCaterer(screenName) {
-  // One lazy entry for all of Admin, so that a guest never downloads it.
-  const Inner = lazy(() =>
-    import("../Admin/screens.js").then((screens) => ({ default: screens[screenName] })),
-  );
-
-  return withUser(function CatererGate(props) {
-    if (props.user.role !== "caterer") {
-      return (
-        <Screen title="Admin">
-          <EmptyState
-            icon="lock-outline"
-            title="This is for the caterer"
-            hint={`You are signed in as ${props.user.email}.`}
-          >
-            <Button
-              label="Go to your account"
-              onPress={() => props.navigation.navigate("Account")}
-            />
-          </EmptyState>
-        </Screen>
-      );
-    }
+export const forCaterer = (Inner) =>
+  withUser(function CatererGate(props) {
+    if (props.user.role === "caterer") return <Inner {...props} />;
     return (
-      <Suspense
-        fallback={
-          <Screen title="Admin">
-            <Skeleton />
-          </Screen>
-        }
-      >
-        <Inner {...props} />
-      </Suspense>
+      <Screen title="Admin">
+        <EmptyState
+          icon="lock-outline"
+          title="This is for the caterer"
+          hint={`You are signed in as ${props.user.email}.`}
+        >
+          <Button label="Go to your account" onPress={() => props.navigation.navigate("Account")} />
+        </EmptyState>
+      </Screen>
     );
   });
-}

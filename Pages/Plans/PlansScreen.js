@@ -1,4 +1,5 @@
 import { formatCount } from "@fornovia/domain/format.js";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Button } from "../../Components/Button.js";
 import { BrandHeader } from "../../Components/Header.js";
 import { LongList } from "../../Components/LongList.js";
@@ -34,7 +35,9 @@ export function PlansScreen() {
         />
       }
     >
-      <LongList items={overviews} renderItem={renderPlan} header={damage} empty={<NoPlans />} />
+      <GestureHandlerRootView>
+        <LongList items={overviews} renderItem={renderPlan} header={damage} empty={<NoPlans />} />
+      </GestureHandlerRootView>
     </Frame>
   );
 }

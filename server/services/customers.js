@@ -18,8 +18,6 @@ export function createCustomers({ repo, inquiries, mailQueue, uploads }) {
     return { planIds, documentIds: [...new Set(documents.map(({ id }) => id))] };
   }
 
-  const hasCustomerAccount = (email) => repo.accounts.find(email)?.role === "customer";
-
   function count(email) {
     const { planIds, documentIds } = recordsOf(email);
     return {
@@ -27,7 +25,7 @@ export function createCustomers({ repo, inquiries, mailQueue, uploads }) {
       plans: planIds.length,
       events: repo.events.ofCustomer(email).length,
       documents: documentIds.length,
-      accounts: Number(hasCustomerAccount(email)),
+      accounts: Number(repo.accounts.find(email)?.role === "customer"),
     };
   }
 
@@ -36,7 +34,7 @@ export function createCustomers({ repo, inquiries, mailQueue, uploads }) {
     repo.transaction(() => {
       for (const planId of planIds) repo.customers.erasePlan({ planId });
       repo.customers.eraseLinked({ email });
-      if (hasCustomerAccount(email)) repo.accounts.remove(email);
+      if (!repo.accounts.catererEmails().includes(email)) repo.accounts.remove(email);
     });
     for (const id of documentIds) uploads.remove(documentFile(id));
     repo.customers.emptyLog();

@@ -7,10 +7,16 @@ import { findZipCentre } from "./zipCentres.js";
 const SEPARATORS = [",", ";", "\t", "|"];
 const HEAD_LENGTH = 20_000;
 
-/** The separator is whichever one splits some early row into the headers we need. */
-function findSeparator(text) {
+function refuseNonTable(text) {
   if (text.startsWith("PK\x03"))
     throw new TaxTableError("That is a workbook. Save it as CSV first.");
+  // The parser holds a whole row in memory.
+  if (/(^|\n)[^\n]{100001}/.test(text))
+    throw new TaxTableError("A row is longer than the limit of 100,000 characters.");
+}
+
+/** The separator is whichever one splits some early row into the headers we need. */
+function findSeparator(text) {
   const head = text.slice(0, HEAD_LENGTH);
   const separator = SEPARATORS.find((delimiter) =>
     Papa.parse(head, { delimiter }).data.some(findColumns),
@@ -26,6 +32,7 @@ export function readTaxFile(bytes) {
   const text = legacyHookDecode(bytes).replace(/\r+\n?/g, "\n");
   const reader = createTaxTableReader({ isKnownZip: findZipCentre });
   try {
+    refuseNonTable(text);
     Papa.parse(text, {
       delimiter: findSeparator(text),
       fastMode: false,

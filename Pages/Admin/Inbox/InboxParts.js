@@ -21,7 +21,7 @@ export const StatusTiles = memo(function StatusTiles({ counts, value, onChange }
           isOn={status === value}
           onPress={() => onChange(status)}
         >
-          <Text kind="title" tone={STATUS_TONES[status]}>
+          <Text kind="figure" tone={STATUS_TONES[status]}>
             {formatNumber(counts[status] ?? total)}
           </Text>
         </ChoiceTile>

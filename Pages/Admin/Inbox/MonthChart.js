@@ -77,7 +77,7 @@ export function MonthChart({ months }) {
             {formatCount(inquiries, "new inquiry", "new inquiries")}
           </Text>
           <Text kind="label" tone="basil" centered>
-            {formatMoney(bookedCents)} of events
+            {formatMoney(bookedCents)} in booked events
           </Text>
         </Column>
         <IconButton

@@ -46,7 +46,7 @@ export function PrepSheetScreen({ route }) {
             <Text kind="label" tone="muted" centered>
               {label}
             </Text>
-            <Text kind="title" tone="tomato" centered>
+            <Text kind="total" tone="tomato" centered>
               {value}
             </Text>
           </Card>

@@ -11,7 +11,7 @@ function drawFigures({ pdf, style }, figures) {
     const left = MARGIN + at * (width + TILE_GAP);
     pdf.roundedRect(left, top, width, TILE_HEIGHT, 10).fill(INK.cream);
     style("body", 10, INK.muted).text(label, left, top + 8, { width, align: "center" });
-    style("display", 21).text(value, left, top + 25, { width, align: "center" });
+    style("bold", 22).text(value, left, top + 22, { width, align: "center" });
   });
   pdf.y = top + TILE_HEIGHT + 6;
 }

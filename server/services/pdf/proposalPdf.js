@@ -5,6 +5,7 @@ import { INK, MARGIN, WIDTH, renderPdf } from "./stationery.js";
 
 const LABEL = { width: 220 };
 const DETAIL = { width: 170 };
+const ROW_HEIGHT = 22;
 const TOTAL_HEIGHT = 44;
 
 function drawPriceRow({ pdf, style, makeRoom }, { label, detail, amount }, roomBelow) {
@@ -33,7 +34,7 @@ function drawPrice(pen, figures) {
   const top = pdf.y + 10;
   pdf.roundedRect(MARGIN, top, WIDTH, TOTAL_HEIGHT, 10).fill(INK.tomato);
   style("bold", 13, INK.white).text(proposalTotalLabel(figures), MARGIN + 16, top + 13);
-  style("display", 20, INK.white).text(formatMoney(figures.totalCents), MARGIN, top + 10, {
+  style("bold", 20, INK.white).text(formatMoney(figures.totalCents), MARGIN, top + 8, {
     width: WIDTH - 16,
     align: "right",
   });
@@ -62,7 +63,8 @@ export function renderProposal({ plan, customer, draft, figures, version, settin
       pen.rows(dishRows(plan));
     }
 
-    pen.heading("Price", 100);
+    // A short price table moves to the next page whole, rather than break.
+    pen.heading("Price", (figures.lines.length + 2) * ROW_HEIGHT + TOTAL_HEIGHT + 10);
     drawPrice(pen, figures);
 
     pen.heading("Terms");

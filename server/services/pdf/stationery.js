@@ -13,6 +13,7 @@ export const MARGIN = 54;
 export const WIDTH = 612 - 2 * MARGIN;
 
 const LABEL_WIDTH = 96;
+const MOST_KEPT_TOGETHER = 320;
 
 const fontFile = (name) => fileURLToPath(import.meta.resolve(`@expo-google-fonts/${name}.ttf`));
 const FONTS = {
@@ -26,9 +27,9 @@ function createPen(pdf) {
   const style = (font, size, color = INK.text) =>
     pdf.font(FONTS[font]).fontSize(size).fillColor(color);
 
-  /** Starts a new page unless this much fits. Something taller than a page just runs over. */
+  /** Starts a new page unless this much fits. Something very tall just runs over. */
   function makeRoom(height) {
-    if (pdf.y + Math.min(height, 200) > pdf.page.maxY()) pdf.addPage();
+    if (pdf.y + Math.min(height, MOST_KEPT_TOGETHER) > pdf.page.maxY()) pdf.addPage();
   }
 
   function banner(title, subtitle) {

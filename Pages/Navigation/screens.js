@@ -1,0 +1,56 @@
+// Every screen but Home. They are one lazy entry, because what two entries share loads up front.
+import { AccountScreen } from "../Account/AccountScreen.js";
+import { DocumentScreen } from "../Account/DocumentScreen.js";
+import { AdminScreen } from "../Admin/AdminScreen.js";
+import { CalendarFeedScreen } from "../Admin/Calendar/CalendarFeedScreen.js";
+import { InquiryScreen } from "../Admin/Inquiry/InquiryScreen.js";
+import { PhoneInquiryScreen } from "../Admin/Inquiry/PhoneInquiryScreen.js";
+import { PrepSheetScreen } from "../Admin/Inquiry/PrepSheetScreen.js";
+import { EraseCustomerScreen } from "../Admin/Manage/EraseCustomerScreen.js";
+import { RecordScreen } from "../Admin/Manage/RecordScreen.js";
+import { RecordsScreen } from "../Admin/Manage/RecordsScreen.js";
+import { SettingsScreen } from "../Admin/Manage/SettingsScreen.js";
+import { TaxImportScreen } from "../Admin/Manage/TaxImportScreen.js";
+import { ProposalScreen } from "../Admin/Proposal/ProposalScreen.js";
+import { BuilderScreen } from "../Builder/BuilderScreen.js";
+import { CalendarImportScreen } from "../Celebrations/CalendarImportScreen.js";
+import { CelebrationsScreen } from "../Celebrations/CelebrationsScreen.js";
+import { EstimateScreen } from "../Estimate/EstimateScreen.js";
+import { MenuScreen } from "../Menu/MenuScreen.js";
+import { AboutScreen } from "../More/AboutScreen.js";
+import { MoreScreen } from "../More/MoreScreen.js";
+import { PrivacyScreen } from "../More/PrivacyScreen.js";
+import { PartnerScreen } from "../Partners/PartnerScreen.js";
+import { PartnersScreen } from "../Partners/PartnersScreen.js";
+import { PlanScreen } from "../Plans/PlanScreen.js";
+import { PlansScreen } from "../Plans/PlansScreen.js";
+import { forCaterer, withPlan, withUser } from "./gates.js";
+
+export const SCREENS = {
+  Menu: MenuScreen,
+  Plans: PlansScreen,
+  Partners: PartnersScreen,
+  More: MoreScreen,
+  Builder: withPlan(BuilderScreen),
+  Estimate: withPlan(EstimateScreen),
+  Plan: withPlan(PlanScreen),
+  Partner: PartnerScreen,
+  Celebrations: CelebrationsScreen,
+  CalendarImport: CalendarImportScreen,
+  Privacy: PrivacyScreen,
+  About: AboutScreen,
+  Account: withUser(AccountScreen),
+  Document: withUser(DocumentScreen),
+
+  Admin: forCaterer(AdminScreen),
+  Inquiry: forCaterer(InquiryScreen),
+  Proposal: forCaterer(ProposalScreen),
+  PrepSheet: forCaterer(PrepSheetScreen),
+  PhoneInquiry: forCaterer(PhoneInquiryScreen),
+  CalendarFeed: forCaterer(CalendarFeedScreen),
+  TaxImport: forCaterer(TaxImportScreen),
+  EraseCustomer: forCaterer(EraseCustomerScreen),
+  Settings: forCaterer(SettingsScreen),
+  Records: forCaterer(RecordsScreen),
+  Record: forCaterer(RecordScreen),
+};

@@ -1,0 +1,97 @@
+import { formatLongDay, formatMonth } from "@fornovia/domain/format.js";
+import { expect } from "@playwright/test";
+import { deviceDump, somePlan } from "../support/deviceDump.js";
+import { CONTACT, DAY } from "../support/examples.js";
+import { seen } from "../support/screenTour.js";
+
+/** Does what a person does, finding things as they would: by role and by words. */
+export function drive(page) {
+  // The last match is the one on top, when a sheet covers the screen.
+  const control = (name, role = "button") => page.getByRole(role, { name, exact: true }).last();
+
+  const app = {
+    page,
+    control,
+    tap: (name, role) => control(name, role).click(),
+    choose: (name) => app.tap(name, "radio"),
+    select: (name, label) => control(name, "combobox").selectOption({ label }),
+    sees: (text) => expect(seen(page, text)).toBeVisible(),
+    doesNotSee: (text) => expect(seen(page, text)).toBeHidden(),
+    statusReads: (text) => expect(control("Status", "group")).toContainText(text),
+
+    async fill(values) {
+      for (const [name, text] of Object.entries(values)) await control(name, "textbox").fill(text);
+    },
+
+    search: (text) => page.getByRole("searchbox").fill(text),
+
+    async pickDate(date) {
+      await app.tap(/^Date:/);
+      while (!(await seen(page, formatMonth(date)).isVisible())) await app.tap("Next month");
+      await app.tap(formatLongDay(date));
+    },
+
+    async pickFile(button, file) {
+      const [chooser] = await Promise.all([page.waitForEvent("filechooser"), app.tap(button)]);
+      await chooser.setFiles(
+        typeof file === "string" ? file : { name: "chosen", mimeType: "text/plain", buffer: file },
+      );
+    },
+
+    async download(button) {
+      const [download] = await Promise.all([page.waitForEvent("download"), app.tap(button)]);
+      return Buffer.concat(await (await download.createReadStream()).toArray());
+    },
+
+    /** Puts these keys in the browser's storage before the app first opens. */
+    async startWith(storage) {
+      await page.goto("/icon.png");
+      await page.evaluate((entries) => Object.assign(localStorage, entries), storage);
+    },
+
+    async openDraft(screen, changes) {
+      await app.startWith(deviceDump({ plans: [somePlan("draft", changes)], contacts: [CONTACT] }));
+      await page.goto(`/plans/draft/${screen}`);
+    },
+
+    stored: (kind) =>
+      page.evaluate(
+        (prefix) =>
+          Object.keys(localStorage)
+            .filter((key) => key.startsWith(prefix))
+            .map((key) => JSON.parse(localStorage[key]).value),
+        `fornovia:${kind}:`,
+      ),
+
+    /** From Home to a filled-in Estimate, through all seven steps. */
+    async planWedding() {
+      await app.tap("Plan an event");
+      await app.choose("Wedding");
+      await app.pickDate(DAY);
+      await app.tap("Continue");
+      await app.fill({
+        "Venue name (optional)": "Quince Hall",
+        "Street address": "7 Quince Street",
+        City: "Atlanta",
+        "ZIP code": "30308-1234",
+      });
+      await app.tap("Continue");
+      await app.fill({ Adults: "60" });
+      await app.tap("Continue");
+      await app.choose(/^Festa/);
+      await app.tap(/^Margherita/, "checkbox");
+      await app.tap("Continue");
+      await app.choose(/^Outdoor gas/);
+      for (let step = 5; step <= 7; step++) await app.tap("Continue");
+      await app.fill({ Name: CONTACT.name, Email: CONTACT.email, Phone: CONTACT.phone });
+    },
+
+    async signIn(server, email) {
+      await app.fill({ Email: email });
+      await app.tap("Send me a code");
+      await app.sees("Check your mail");
+      await app.fill({ "Six-digit code": await server.latestCode(email.toLowerCase()) });
+    },
+  };
+  return app;
+}

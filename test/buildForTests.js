@@ -1,0 +1,13 @@
+// Makes what the browser tests run: the release build, the dev entry's build, and the sample data.
+import { rmSync } from "node:fs";
+import path from "node:path";
+import { seedSample } from "../dev/sample/seed.js";
+import { runExpo } from "../scripts/expo.js";
+import { DEV_BUILD, SAMPLE_DATA } from "./support/builds.js";
+
+await import("../scripts/buildWeb.js");
+await runExpo(["export", "--platform", "web", "--output-dir", path.resolve(DEV_BUILD)], {
+  cwd: "dev",
+});
+rmSync(SAMPLE_DATA, { recursive: true, force: true });
+await seedSample(SAMPLE_DATA);

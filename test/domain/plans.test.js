@@ -1,0 +1,189 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { addressSchema } from "@fornovia/domain/address.js";
+import { emailSchema, phoneSchema } from "@fornovia/domain/contact.js";
+import {
+  choicesFrom,
+  duplicatePlan,
+  newPlan,
+  planDetails,
+  sameDetails,
+  suggestStaff,
+} from "@fornovia/domain/plan.js";
+import { checkPlan, venueWarnings } from "@fornovia/domain/planChecks.js";
+import { planStanding } from "@fornovia/domain/planStatus.js";
+import { validate } from "@fornovia/domain/validation.js";
+import fc from "fast-check";
+import { MENU, PACKAGES } from "../../dev/sample/menu.js";
+import { somePlan } from "../support/deviceDump.js";
+import { someDetails } from "../support/examples.js";
+import { between, holds } from "../support/properties.js";
+
+const check = (changes) =>
+  checkPlan(someDetails(changes), { today: "2027-01-07", menu: MENU, packages: PACKAGES });
+
+test("a plan at each rule's edge passes", () => {
+  const edges = [
+    {},
+    { date: "2027-01-07" },
+    { endTime: "18:00" },
+    { endTime: "01:00" },
+    { adults: 30, children: 10 },
+    { adults: 990, children: 10 },
+    { indoor: true, setup: "electric" },
+    { address: null, venueName: "" },
+    { dishIds: [] },
+  ];
+  for (const changes of edges) assert.deepEqual(check(changes), {});
+});
+
+const FAULTS = [
+  [{ eventType: null }, "eventType", /kind of event/],
+  [{ date: "" }, "date", /Choose a date/],
+  [{ date: "2027-01-06" }, "date", /today or a later/],
+  [{ date: "2027-03-14", startTime: "02:30", endTime: "05:00" }, "startTime", /clocks skip/],
+  [{ endTime: "17:00" }, "endTime", /1 to 8 hours/],
+  [{ endTime: "17:59" }, "endTime", /1 to 8 hours/],
+  [{ endTime: "01:01" }, "endTime", /1 to 8 hours/],
+  [{ adults: 39 }, "adults", /Festa has a minimum of 40 guests/],
+  [{ adults: 991, children: 10 }, "adults", /up to 1,000/],
+  [{ children: -1 }, "children", /whole number/],
+  [{ packageId: "gone" }, "packageId", /no longer offered/],
+  [{ dishIds: ["lasagna"] }, "dishIds", /Lasagna Bolognese isn't part of Festa/],
+  [{ dishIds: ["gone"] }, "dishIds", /no longer on the menu/],
+  [{ dishIds: ["caesar", "caesar"] }, "dishIds", /each dish once/],
+  [{ dishIds: MENU.slice(0, 8).map(({ id }) => id) }, "dishIds", /up to 7 dishes. Remove 1/],
+  [{ indoor: true }, "setup", /outdoor events only/],
+  [{ indoor: true, setup: "truck" }, "setup", /outdoor events only/],
+  [{ address: { ...someDetails().address, zip: "3030" } }, "address.zip", /5-digit/],
+  [{ notes: "x".repeat(2001) }, "notes", /2,000 characters/],
+];
+
+test("each broken rule is reported on its own field, and only there", () => {
+  for (const [changes, field, message] of FAULTS) {
+    assert.deepEqual(Object.keys(check(changes)), [field]);
+    assert.match(check(changes)[field], message);
+  }
+});
+
+test("before a package is chosen, the lowest minimum applies", () => {
+  assert.equal(
+    check({ adults: 30, packageId: null }).adults,
+    "Our packages have a minimum of 40 guests.",
+  );
+});
+
+test("typed input is forgiven", () => {
+  for (const [state, zip] of [
+    ["Georgia", "30308-1234"],
+    [" ga ", " 30308 "],
+    ["Ga.", "303081234"],
+  ]) {
+    assert.deepEqual(
+      validate(addressSchema, { street: " 7  Quince Street", city: "Atlanta ", state, zip }).value,
+      someDetails().address,
+    );
+  }
+  for (const phone of [
+    "404.555.0188",
+    "+39 06 5555 0188",
+    "(404) 555-0188 ext. 12",
+    "\u202a+1 404‑555‑0188\u202c",
+  ]) {
+    assert.equal(validate(phoneSchema, phone).fields, undefined);
+  }
+  assert.equal(
+    validate(emailSchema, " Maria+Pizza@Example.TEST ").value,
+    "maria+pizza@example.test",
+  );
+});
+
+test("an email is one plain ASCII address, and a phone has digits", () => {
+  for (const email of [
+    "a@x.test, b@y.test",
+    "Maria <a@x.test>",
+    "zoë@x.test",
+    "a@x.test\nBcc: b@y.test",
+    "a@x",
+    "\u212a@x.test",
+  ]) {
+    assert.equal(validate(emailSchema, email).value, undefined, email);
+  }
+  for (const phone of ["", "call me", "12345"])
+    assert.equal(validate(phoneSchema, phone).value, undefined);
+});
+
+test("the title and staff hours follow the plan until they are edited", () => {
+  const plan = somePlan("a", { title: "", adults: 100 });
+  assert.equal(planDetails(plan).title, "Wedding at Quince Hall");
+  assert.equal(planDetails({ ...plan, venuePending: true }).title, "Wedding");
+  assert.deepEqual(suggestStaff(plan), { staff: 3, hours: 5, staffHours: 15 });
+  assert.equal(planDetails(plan).serviceOptions.staffHours, 15);
+  assert.equal(
+    planDetails({ ...plan, serviceOptions: { staffHours: 0 } }).serviceOptions.staffHours,
+    0,
+  );
+});
+
+test("a plan rebuilt from what was sent has no unsent edits", () => {
+  holds(
+    fc.string(),
+    fc.string(),
+    fc.boolean(),
+    fc.option(between(0, 30)),
+    (title, venueName, venuePending, staffHours) => {
+      const sent = planDetails(
+        somePlan("a", {
+          title,
+          venueName,
+          venuePending,
+          serviceOptions: { staffHours, disposables: true },
+        }),
+      );
+      return sameDetails(newPlan({}, choicesFrom(sent)), sent);
+    },
+  );
+});
+
+test("a duplicate keeps everything but its date and identity", () => {
+  const plan = somePlan("a", { step: 6, sharedPrefIds: ["x"] });
+  const copy = duplicatePlan(plan, { id: "b", planKey: "other", now: "now" });
+  assert.deepEqual(copy, {
+    ...plan,
+    id: "b",
+    planKey: "other",
+    date: "",
+    step: 0,
+    createdAt: "now",
+    updatedAt: "now",
+  });
+});
+
+test("a partner venue warns of too many guests and a setup it doesn't allow", () => {
+  const venue = { name: "The Glass Fig", capacity: 59, setupsAllowed: ["electric"] };
+  assert.deepEqual(Object.keys(venueWarnings(someDetails(), venue)), ["guests", "setup"]);
+  assert.deepEqual(venueWarnings(someDetails({ adults: 59, setup: "electric" }), venue), {});
+});
+
+test("the chip reads from a plan's submissions", () => {
+  const sent = (status, more) => ({ outboxState: "sent", kind: "initial", status, ...more });
+  const revision = (status) => sent(status, { kind: "revision" });
+  const booking = sent("confirmed", { booked: true });
+  const cases = [
+    [[], "Draft", false],
+    [[{ outboxState: "pending" }], "Pending", false],
+    [[{ outboxState: "failed" }], "Not sent", false],
+    [[sent("new")], "Submitted", false],
+    [[sent("reviewing")], "Submitted", false],
+    [[sent("proposal_sent")], "Proposal sent", false],
+    [[sent("declined")], "Declined", false],
+    [[sent("proposal_sent"), revision("new")], "Revised", false],
+    [[booking], "Confirmed", false],
+    [[booking, revision("reviewing")], "Revised", true],
+    [[booking, revision("declined")], "Confirmed", false],
+  ];
+  for (const [submissions, ...expected] of cases) {
+    const { label, bookingStands } = planStanding(submissions);
+    assert.deepEqual([label, bookingStands], expected);
+  }
+});

@@ -1,0 +1,147 @@
+import assert from "node:assert/strict";
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { createHttpClient, noReply } from "../../config/httpClient.js";
+import { seededRandom } from "../../dev/seededRandom.js";
+import { createGuestApi } from "../../services/guestApi.js";
+import { selectSubmissions } from "../../stores/selectors.js";
+import { Refusal } from "../../utils/refusal.js";
+import { createPlan, send } from "../support/deviceActions.js";
+import { fakeDevice, memoryStorage } from "../support/fakeDevice.js";
+
+const STEPS = 24;
+
+const never = () => new Promise(() => {});
+const lose = () => Promise.reject(noReply());
+const fail = () => Promise.reject(new Refusal("Bad gateway", { status: 502 }));
+
+const NETWORKS = {
+  fine: (call) => call(),
+  offline: lose,
+  lostReply: (call) => call().then(lose),
+  failsBefore: fail,
+  failsAfter: (call) => call().then(fail),
+};
+
+/** A phone whose network can misbehave and whose app can be killed, with requests in the air. */
+function unreliablePhone(server, seed) {
+  const http = createHttpClient(`${server.url}/api`, { token: () => null });
+  http.defaults.headers["X-Forwarded-For"] = `127.1.${seed >> 8}.${seed & 255}`;
+  const storage = memoryStorage({});
+  const requests = [];
+  let kill;
+
+  const phone = {
+    network: "fine",
+    failedNotes: new Set(),
+    stop() {
+      kill?.();
+      return Promise.allSettled(requests);
+    },
+    async restart() {
+      await phone.stop();
+      let isAlive = true;
+      const whileAlive =
+        (act) =>
+        (...values) =>
+          isAlive ? act(...values) : never();
+      const post = whileAlive((url, body) => {
+        if (phone.network.startsWith("fails")) phone.failedNotes.add(body.plan?.notes);
+        requests.push(NETWORKS[phone.network](() => http.post(url, body)));
+        return requests.at(-1);
+      });
+      phone.app = fakeDevice(server, {
+        guestApi: createGuestApi({ post }),
+        storage: {
+          ...storage,
+          write: whileAlive(storage.write),
+          remove: whileAlive(storage.remove),
+        },
+        isOnline: () => phone.network !== "offline",
+      });
+      await phone.app.load();
+      const stop = phone.app.run();
+      kill = () => {
+        isAlive = false;
+        stop();
+      };
+    },
+  };
+  return phone;
+}
+
+async function checkPlan(server, phone, { id, planKey, sends, isDeleted }) {
+  const [history] = (await server.api.post("/inquiries/follow", { planKeys: [planKey] })).histories;
+  const arrived = history.map(({ plan }) => plan.notes);
+  assert.deepEqual(
+    arrived,
+    sends.filter((note) => arrived.includes(note)),
+    "Each arrives at most once, in order",
+  );
+  const onDevice = selectSubmissions(phone.app.saved.getState(), id).map(
+    ({ remoteInquiryId }) => remoteInquiryId,
+  );
+  if (isDeleted) return assert.deepEqual(onDevice, []);
+
+  const owed = sends.filter((note) => note === sends.at(-1) || !phone.failedNotes.has(note));
+  assert.deepEqual(
+    owed.filter((note) => !arrived.includes(note)),
+    [],
+    "Only a failed one may be replaced",
+  );
+  assert.deepEqual(
+    onDevice,
+    history.map((inquiry) => inquiry.id),
+    "The device and the server agree",
+  );
+}
+
+async function playHistory(server, seed) {
+  const random = seededRandom(seed);
+  const phone = unreliablePhone(server, seed);
+  const plans = [];
+  await phone.restart();
+
+  function somePlan() {
+    const kept = plans.filter(({ isDeleted }) => !isDeleted);
+    if (kept.length > 0 && random() < 0.85) return random.pick(kept);
+    const id = createPlan(phone.app);
+    plans.push({ id, planKey: phone.app.plans.find(id).planKey, sends: [] });
+    return plans.at(-1);
+  }
+
+  const sendOne = ({ id, sends }, notes) => sends.push(notes) && send(phone.app, id, { notes });
+  const changeNetwork = () => (phone.network = random.pick(Object.keys(NETWORKS)));
+  const actions = [
+    sendOne,
+    sendOne,
+    sendOne,
+    changeNetwork,
+    changeNetwork,
+    ({ id }, notes) => phone.app.plans.update(id, { notes }),
+    (plan) => random() < 0.4 && phone.app.plans.remove(Object.assign(plan, { isDeleted: true }).id),
+    () => phone.app.events.emit(random.pick(["reconnect", "foreground"])),
+    () => phone.app.sending.flush(),
+    () => nextTurn().then(phone.restart),
+  ];
+  for (let step = 0; step < STEPS; step++) await random.pick(actions)(somePlan(), `Step ${step}`);
+
+  phone.network = "fine";
+  await nextTurn();
+  await phone.restart();
+  await phone.app.sending.resume();
+  await phone.app.following.refresh();
+  await phone.stop();
+  for (const plan of plans) await checkPlan(server, phone, plan);
+  return plans.flatMap(({ sends }) => sends).length;
+}
+
+/** Plays seeded histories of sends, edits, deletes, restarts and network faults against a real server. */
+export async function playHistories(server, histories) {
+  let sends = 0;
+  for (let seed = 0; seed < histories; seed++) {
+    sends += await playHistory(server, seed).catch((cause) =>
+      Promise.reject(new Error(`History ${seed} failed`, { cause })),
+    );
+  }
+  return { histories, sends, inquiries: server.query("SELECT 1 FROM inquiries").length };
+}

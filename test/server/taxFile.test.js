@@ -1,0 +1,93 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import Papa from "papaparse";
+import { readTaxFile } from "../../server/services/taxFile.js";
+import { between, holds } from "../support/properties.js";
+
+const read = (text, encoding) =>
+  readTaxFile(Buffer.from(text, encoding)).map((rate) => Object.values(rate).join(" "));
+const OWN = "ZIP Code,Tax Rate,Jurisdiction\n";
+const WOO =
+  "Country code,State code,Postcode / ZIP,City,Rate %,Tax name,Priority,Compound,Shipping,Tax class\n";
+
+test("Avalara's combined rate is found in either edition", () => {
+  const editions = [
+    'State,ZipCode,TaxRegionName,StateRate,EstimatedCombinedRate,EstimatedCountyRate,RiskLevel\nGA,30303,"ATLANTA",0.040000,0.089000,0.03,1',
+    "State,ZipCode,TaxRegionName,EstimatedCombinedRate,StateRate,EstimatedCityRate\nGA,30303,ATLANTA,0.089,0.04,0.015",
+  ];
+  for (const text of editions) assert.deepEqual(read(text), ["30303 0.089 ATLANTA"]);
+});
+
+test("WooCommerce's lists, ranges, priorities and classes mean what they do there", () => {
+  assert.deepEqual(
+    read(`${WOO}US,GA,30303; 30308,,8.9000,Atlanta,1,0,1,\nUS,GA,30303,,3,Food,1,0,1,reduced-rate`),
+    ["30303 0.089 Atlanta", "30308 0.089 Atlanta"],
+  );
+  assert.deepEqual(read(`${WOO}US,GA,30303,,8.5,State,1,0,1,\nUS,GA,30303,,0.4,City,2,0,1,`), [
+    "30303 0.089 State + City",
+  ]);
+  assert.equal(read(`${WOO}US,GA,30301...30305;314*,,7,Tax,1,0,1,`).length, 105);
+  assert.deepEqual(
+    read("Country Code,ZIP/Postcode,City,Rate %,Tax Name\nUS,30060,MARIETTA,6,Cobb"),
+    ["30060 0.06 Cobb"],
+  );
+});
+
+test("a sheet reads the same however it is saved", () => {
+  const spellings = [
+    (bp) => `${bp / 10_000}`,
+    (bp) => `${bp / 100}%`,
+    (bp) => `${bp / 100} %`.replace(".", ","),
+    (bp) => `${bp / 10_000}`.replace(".", ","),
+    (bp) => `${bp / 100}`,
+  ];
+  const saving = fc.record({
+    delimiter: fc.constantFrom(",", ";", "\t"),
+    newline: fc.constantFrom("\n", "\r\n", "\r"),
+    quotes: fc.boolean(),
+  });
+  holds(
+    between(100, 1200),
+    fc.constantFrom(...spellings),
+    saving,
+    fc.boolean(),
+    fc.constantFrom("utf8", "utf16le"),
+    (basisPoints, spell, options, hasTitle, encoding) => {
+      const rows = [
+        [" jurisdiction ", "TAX RATE", "Zip"],
+        ["Cañon, East", spell(basisPoints), "30303-1234"],
+        ["", "", ""],
+      ];
+      const text = Papa.unparse(hasTitle ? [["Rates by ZIP"], [], ...rows] : rows, options);
+      assert.deepEqual(read(`\uFEFF${text}`, encoding), [
+        `30303 ${basisPoints / 10_000} Cañon, East`,
+      ]);
+    },
+  );
+});
+
+test("a ZIP that lost its leading zero gets it back", () => {
+  assert.deepEqual(read(`${OWN}2108,6.25%,Boston`), ["02108 0.0625 Boston"]);
+});
+
+test("a bad file names the row and the cause", () => {
+  const cases = [
+    [`${OWN}30303,8.9%,A\n\n3030,8%,B`, /^Row 4: "3030" isn't a 5-digit ZIP/],
+    [`${OWN}30303,lots,A`, /^Row 2: "lots" isn't a tax rate/],
+    [`${OWN}30303,-0.08,A`, /^Row 2: "-0.08" isn't a tax rate/],
+    [`${OWN}30303,,A`, /^Row 2: The rate is missing/],
+    [`${OWN}30303,0.5,A`, /^Row 2: "0.5" could mean 0.5% or 50%/],
+    ["ZIP,Rate %\n30303,0.089", /^Row 2: "0.089" could mean 0.089% or 8.9%/],
+    [`${OWN}30303,89%,A`, /^Row 2: "89%" is more than 25%/],
+    [`${OWN}30303,0,089,A`, /^Row 2: There are more values than headers/],
+    [`${OWN}30303,8%,A\n30303,7%,B`, /^Row 3: ZIP 30303 has 7% here and 8% in row 2/],
+    [`${OWN}30303,8%,"A\n30304,8%,B`, /^Row 2: A quotation mark isn't closed/],
+    [`${WOO}US,GA,*,,4,State,1,0,1,`, /^Row 2: The ZIP code is missing/],
+    [OWN, /no tax rates/],
+    ["", /No row has the headers/],
+    ["PK\x03\x04", /Save it as CSV/],
+  ];
+  for (const [text, message] of cases) assert.throws(() => read(text), { status: 400, message });
+  assert.throws(() => read(`${OWN}30303,8%,Cañon`, "latin1"), /Row 2: .*CSV UTF-8/);
+});

@@ -1,0 +1,65 @@
+import { randomUUID } from "node:crypto";
+import { splitDay } from "@fornovia/domain/calendarDay.js";
+import { easternDay } from "@fornovia/domain/easternTime.js";
+
+/** Far enough ahead that no sample booking is near it. */
+export const YEAR = splitDay(easternDay(Date.now())).year + 2;
+export const DAY = `${YEAR}-06-12`;
+
+export const CONTACT = {
+  name: "Maria Rossi",
+  email: "maria@example.test",
+  phone: "(404) 555-0188",
+};
+
+/** In Atlanta, with the sample prices: $1,680 of food and $400 of staff, and 8.9% tax. */
+export const DETAILS_TOTAL_CENTS = 226_512;
+
+export const someDetails = (changes) => ({
+  title: "Maria's wedding",
+  eventType: "wedding",
+  date: DAY,
+  startTime: "17:00",
+  endTime: "21:00",
+  venueName: "Quince Hall",
+  address: { street: "7 Quince Street", city: "Atlanta", state: "GA", zip: "30308" },
+  indoor: false,
+  adults: 60,
+  children: 0,
+  packageId: "festa",
+  dishIds: ["margherita", "caesar"],
+  setup: "gas",
+  serviceOptions: { staffHours: 10, disposables: false },
+  paymentPref: "card",
+  notes: "",
+  ...changes,
+});
+
+export const someInquiry = (planChanges, changes) => ({
+  submissionId: randomUUID(),
+  planKey: randomUUID(),
+  revisionOf: null,
+  contact: CONTACT,
+  plan: someDetails(planChanges),
+  ...changes,
+});
+
+/** Sends an inquiry, and gives its reply with a way to revise it and to read its history. */
+export async function sendInquiry({ api }, planChanges, changes) {
+  const request = someInquiry(planChanges, changes);
+  const { planKey } = request;
+  const reply = await api.post("/inquiries", request);
+  return {
+    ...reply,
+    request,
+    path: `/admin/inquiries/${reply.id}`,
+    revise: (revised, more) =>
+      sendInquiry(
+        { api },
+        { ...planChanges, ...revised },
+        { planKey, revisionOf: reply.id, ...more },
+      ),
+    history: async () =>
+      (await api.post("/inquiries/follow", { planKeys: [planKey] })).histories[0],
+  };
+}

@@ -1,0 +1,147 @@
+// Every screen of the app, for the accessibility walk, the benchmarks and the screenshots.
+import { addDays, splitDay } from "@fornovia/domain/calendarDay.js";
+import { easternDay } from "@fornovia/domain/easternTime.js";
+import { LOGINS } from "../../dev/logins.js";
+import { deviceDump, somePlan } from "./deviceDump.js";
+import { CONTACT, sendInquiry } from "./examples.js";
+
+const STEP_TEXTS = [
+  "Available",
+  "Sales tax: 8.9%",
+  "Half price",
+  "Diavola",
+  "venue approval",
+  "We suggest",
+  "What will be sent",
+];
+
+// Each screen's name, its address, and words that show once it has loaded.
+export const TOUR = {
+  guest: [
+    ["home", "/", "From our kitchen"],
+    ["menu", "/menu", "Margherita"],
+    ["plans", "/plans", "Draft"],
+    ["partners", "/partners", "Amber Hour Studio"],
+    ["partner", "/partners/tre-colline-vineyard", "Use this venue"],
+    ["more", "/more", "Call us"],
+    ...STEP_TEXTS.map((text, step) => [`builder-${step + 1}`, `/plans/step-${step}/edit`, text]),
+    ["estimate", "/plans/step-6/estimate", "Estimated total"],
+    ["plan", "/plans/sent", "We have your inquiry"],
+    ["celebrations", "/celebrations", "Plan this celebration"],
+    ["calendar-import", "/celebrations/import", "Choose a calendar file"],
+    ["privacy", "/privacy", "Saved on this device"],
+    ["about", "/about", "How it works"],
+    ["sign-in", "/account", "Send me a code"],
+  ],
+  customer: [["account", "/account", "Add to my calendar"]],
+  caterer: [
+    ["inbox", "/admin", "Tamsin Bell"],
+    ["inbox-split", "/admin?inquiry=desai-revision", "Priya Desai"],
+    ["inquiry", "/admin/inquiries/bell", "Clashes with your calendar"],
+    ["booking", "/admin/inquiries/nguyen", "Prep sheet"],
+    ["proposal", "/admin/inquiries/abernathy/proposal", "Early booking discount"],
+    ["prep-sheet", "/admin/inquiries/nguyen/prep-sheet", "Pizzas"],
+    ["phone-inquiry", "/admin/phone?revises=nguyen", "Available"],
+    ["calendar", "/admin?section=calendar", "Reserve a time"],
+    ["window", "/admin/windows/window-4", "Start date"],
+    ["feed", "/admin/feed", "Copy address"],
+    ["manage", "/admin?section=manage", "What guests see"],
+    ["dishes", "/admin/menu", "Margherita"],
+    ["dish", "/admin/menu/diavola", "Dietary tags"],
+    ["package", "/admin/packages/festa", "Price per guest"],
+    ["partner-form", "/admin/partners/backlot-nine", "Listed under city"],
+    ["events", "/admin/events", "Zoë and Luca"],
+    ["event-form", "/admin/events/new?inquiry=holloway", "Customer's email"],
+    ["document-form", "/admin/documents/new?inquiry=nguyen", "Choose a PDF"],
+    ["tax", "/admin/settings/tax", "200 ZIP codes"],
+    ["base", "/admin/settings/base", "Street address"],
+    ["tax-import", "/admin/tax-table", "Choose a file"],
+    ["erase", "/admin/erase", "Find their records"],
+  ],
+};
+
+/** The device of a guest who has sent one plan, has a draft on each step, and keeps some dates. */
+async function guestStorage(server) {
+  const sent = somePlan("sent");
+  const { id, createdAt, request, history } = await sendInquiry(
+    server,
+    {},
+    { planKey: sent.planKey, submissionId: "tour-submission" },
+  );
+  const [{ plan, estimate }] = await history();
+  const submission = {
+    id: request.submissionId,
+    planId: sent.id,
+    planKey: sent.planKey,
+    position: 1,
+    kind: "initial",
+    source: "guest",
+    outboxState: "sent",
+    remoteInquiryId: id,
+    createdAt,
+    sentAt: createdAt,
+    sharedPrefIds: [],
+    snapshot: { contact: CONTACT, plan },
+    estimate,
+  };
+  const { month, day } = splitDay(addDays(easternDay(Date.now()), 40));
+  return deviceDump({
+    plans: [
+      ...STEP_TEXTS.map((_text, step) =>
+        somePlan(`step-${step}`, {
+          step,
+          title: "",
+          children: 8,
+          eventType: step % 2 ? "rehearsal" : "wedding",
+          sharedPrefIds: ["burrata"],
+        }),
+      ),
+      somePlan("sent"),
+    ],
+    submissions: [submission],
+    contacts: [CONTACT],
+    preferences: [
+      { id: "burrata", kind: "food", text: "Burrata" },
+      { id: "nuts", kind: "dietary", text: "Nut allergy" },
+    ],
+    dates: [
+      {
+        id: "nonna",
+        label: "Nonna's birthday",
+        month,
+        day,
+        year: null,
+        annual: true,
+        reminderDaysBefore: 14,
+      },
+    ],
+  });
+}
+
+/** The screens that a role sees on a server with the sample data, and the storage to see them with. */
+export async function prepareTour(server, role) {
+  const screens = [...TOUR[role]];
+  let storage;
+  if (role === "guest") {
+    storage = await guestStorage(server);
+  } else {
+    const account = await server.signIn(LOGINS[role]);
+    storage = { "fornovia.session": JSON.stringify(account.user) };
+    for (const { id } of await account.get("/me/documents"))
+      screens.push(["document", `/documents/${id}`, "Page 1. Fornovia"]);
+  }
+  return { screens, storage };
+}
+
+export const asStorageState = (server, storage) => ({
+  cookies: [],
+  origins: [
+    {
+      origin: server.url,
+      localStorage: Object.entries(storage).map(([name, value]) => ({ name, value })),
+    },
+  ],
+});
+
+export const seen = (page, text) =>
+  page.getByText(text).or(page.getByLabel(text)).filter({ visible: true }).first();
