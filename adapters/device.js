@@ -2,18 +2,16 @@ import { setStringAsync } from "expo-clipboard";
 import { getRandomValues } from "expo-crypto";
 import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 import { AppState, Linking, Platform, Share } from "react-native";
+import { v4 as uuidFromBytes } from "uuid";
 
-const randomHex = (bytes) =>
-  Array.from(getRandomValues(new Uint8Array(bytes)), (byte) =>
-    byte.toString(16).padStart(2, "0"),
-  ).join("");
+// Browsers offer randomUUID only over HTTPS, which a phone trying a local server doesn't have.
+const newId = () => uuidFromBytes({ random: getRandomValues(new Uint8Array(16)) });
 
 const remover = (subscription) => () => subscription.remove();
 
 export const device = {
-  // Browsers offer randomUUID only over HTTPS, which a phone trying a local server doesn't have.
-  newId: () => randomHex(15).replace(/(.{8})(.{4})(.{3})(.{3})/, "$1-$2-4$3-a$4-"),
-  newSecret: () => randomHex(32),
+  newId,
+  newSecret: () => newId() + newId(),
 
   isOnline: async () => (await getNetworkStateAsync()).isConnected,
   onReconnect: (listener) =>

@@ -1,9 +1,15 @@
+import { v5 as uuidFromName } from "uuid";
 import { createOutbox } from "../services/outbox.js";
 import { Refusal } from "../utils/refusal.js";
 import { selectSubmissions } from "./selectors.js";
 
 const NOT_SAVED =
   "This device couldn't save your inquiry, so it wasn't sent. Free some space and try again.";
+
+const isStanding = (latest, snapshot) =>
+  JSON.stringify(latest?.snapshot) === JSON.stringify(snapshot) &&
+  latest.outboxState !== "failed" &&
+  latest.status !== "declined";
 
 export function createSendingStore(services, saved) {
   const find = (id) => saved.getState().submissions[id];
@@ -18,21 +24,21 @@ export function createSendingStore(services, saved) {
     change: (id, changes) => saved.put("submissions", id, { ...find(id), ...changes }),
   });
 
-  /** Saves a submission of `{contact, plan}`. Sending goes on behind the screens. */
+  /**
+   * Saves a submission of `{contact, plan}`, which is then sent behind the screens. Resolves to
+   * false when the caterer has that very one, or is about to.
+   */
   async function submit(plan, snapshot, estimate) {
     const earlier = ofPlan(plan.id);
-    const latest = earlier.at(-1);
-    if (
-      latest?.outboxState === "pending" &&
-      JSON.stringify(latest.snapshot) === JSON.stringify(snapshot)
-    )
-      return;
+    if (isStanding(earlier.at(-1), snapshot)) return false;
 
+    const position = Math.max(0, ...earlier.map((other) => other.position)) + 1;
     const submission = {
-      id: services.device.newId(),
+      // Made from its content, so that two tabs which send at the same moment send one inquiry.
+      id: uuidFromName(JSON.stringify([plan.planKey, position, snapshot]), uuidFromName.URL),
       planId: plan.id,
       planKey: plan.planKey,
-      position: Math.max(0, ...earlier.map(({ position }) => position)) + 1,
+      position,
       kind: earlier.some(({ outboxState }) => outboxState !== "failed") ? "revision" : "initial",
       source: "guest",
       outboxState: "pending",
@@ -49,6 +55,7 @@ export function createSendingStore(services, saved) {
       throw new Refusal(NOT_SAVED, { cause });
     }
     outbox.flush();
+    return true;
   }
 
   return { ...outbox, submit };

@@ -1,5 +1,6 @@
 import { AwaitingScreen } from "../../Components/Remote.js";
 import { useStores } from "../../context/AppContext.js";
+import { useToast } from "../../context/ToastContext.js";
 import { useSharedPreferences } from "../../hooks/useCelebrations.js";
 import { usePlanReview } from "../../hooks/usePlanReview.js";
 import { useSaved } from "../../hooks/useSaved.js";
@@ -11,6 +12,7 @@ export function EstimateScreen({ plan, navigation }) {
   const { personal, plans, saved, sending } = useStores();
   const review = usePlanReview(plan, useSharedPreferences(plan));
   const latest = useSaved((state) => selectSubmissions(state, plan.id).at(-1));
+  const toast = useToast();
   const params = { planId: plan.id };
   if (!review.priceList.data) return <AwaitingScreen title="Estimate" source={review.priceList} />;
 
@@ -19,8 +21,9 @@ export function EstimateScreen({ plan, navigation }) {
     navigation.popTo("Builder", params);
   }
 
-  function showPlan() {
-    feelSuccess();
+  function showPlan(isNew) {
+    if (isNew) feelSuccess();
+    else toast("Nothing has changed since you sent this.");
     // Back from the sent plan leads out of the steps, not into them.
     navigation.reset({
       index: 1,

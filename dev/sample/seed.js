@@ -75,8 +75,9 @@ export const seedPictures = ({ repo, uploads }) =>
     }),
   );
 
-export const seedSample = (dataDir) =>
-  fillDataDir(dataDir, async (services) => {
-    seedBusiness(services);
-    await Promise.all([seedPictures(services), seedActivity(services)]);
-  });
+export async function seedEverything(services) {
+  seedBusiness(services);
+  await Promise.all([seedPictures(services), seedActivity(services)]);
+}
+
+export const seedSample = (dataDir) => fillDataDir(dataDir, seedEverything);

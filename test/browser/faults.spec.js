@@ -104,6 +104,7 @@ test.describe("with requests intercepted", () => {
     await page.goto("/");
     await app.tap("Plans", "tab");
     await app.sees("may have been updated");
+    expect(app.pageErrors.pop()).toMatch(/^AsyncRequireError/);
     await page.unrouteAll();
     await app.tap("Reload");
     await app.sees("Maria's wedding");

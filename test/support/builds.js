@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { runExpo } from "../../scripts/expo.js";
 import { filesIn } from "../../scripts/filesIn.js";
 
 export const DEV_BUILD = "dev/dist";
@@ -11,4 +12,10 @@ export const DEV_MARKS = ["fornovia.test", "Dev drawer", "deniesPermission"];
 export function foundIn(folder, texts) {
   const files = filesIn(folder).map((file) => readFileSync(file));
   return texts.filter((text) => files.some((bytes) => bytes.includes(text)));
+}
+
+export async function exportPhoneBundles(...flags) {
+  const folder = "build/phones";
+  await runExpo(["export", "-p", "ios", "-p", "android", "--output-dir", folder, ...flags]);
+  return folder;
 }

@@ -5,7 +5,7 @@ import { daysOf, describeWindow, windowTitle } from "@fornovia/domain/windows.js
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { Button } from "../../../Components/Button.js";
-import { Card, Column, Grid, Section } from "../../../Components/Layout.js";
+import { Column, Grid, Section } from "../../../Components/Layout.js";
 import { ListRow } from "../../../Components/ListRow.js";
 import { MonthGrid } from "../../../Components/MonthGrid.js";
 import { Awaiting } from "../../../Components/Remote.js";
@@ -42,7 +42,7 @@ export function Calendar() {
   return (
     <ScrollingBody width="page">
       <Grid least={380} gap="lg">
-        <Card>
+        <Column>
           <MonthGrid
             month={month}
             onMonth={(turnedTo) => setView({ month: turnedTo, day: null })}
@@ -57,7 +57,7 @@ export function Calendar() {
               edit({ id: "new", date: day ?? (month === monthOf(today) ? today : `${month}-01`) })
             }
           />
-        </Card>
+        </Column>
         <Column gap="lg">
           <Section
             title={day ? formatDay(day) : `All of ${formatMonth(month)}`}
