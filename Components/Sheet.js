@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RISE } from "../constants/motion.js";
 import { useStyles } from "../context/ThemeContext.js";
 import { useIsWide } from "../hooks/useIsWide.js";
+import { AfterPaint } from "./AfterPaint.js";
 import { IconButton } from "./Button.js";
 import { Row } from "./Layout.js";
 import { Text } from "./Text.js";
@@ -32,7 +33,7 @@ export function Sheet({ title, onClose, footer, isSmall, children }) {
           onStartShouldSetResponder={() => true}
           onResponderRelease={() => onClose()}
         />
-        <MotiView
+        <AfterPaint><MotiView
           {...RISE}
           style={[
             styles.sheet,
@@ -58,7 +59,7 @@ export function Sheet({ title, onClose, footer, isSmall, children }) {
               {footer}
             </Row>
           )}
-        </MotiView>
+        </MotiView></AfterPaint>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -13,21 +13,21 @@ const compact = (dayOrInstant) => dayOrInstant.replace(/[-:]|\.\d+/g, "");
 
 function utf8Size(letter) {
   const code = letter.codePointAt(0);
-  return [0x80, 0x800, 0x10000, Infinity].findIndex((limit) => code < limit) + 1;
+  return 1 + (code > 0x7f) + (code > 0x7ff) + (code > 0xffff);
 }
 
 function fold(line) {
-  let folded = "";
-  let bytes = 0;
+  const pieces = [];
+  let [start, end, bytes] = [0, 0, 0];
   for (const letter of line) {
     bytes += utf8Size(letter);
     if (bytes > LINE_BYTES) {
-      folded += "\r\n ";
-      bytes = 1 + utf8Size(letter);
+      pieces.push(line.slice(start, end));
+      [start, bytes] = [end, 1 + utf8Size(letter)];
     }
-    folded += letter;
+    end += letter.length;
   }
-  return folded;
+  return [...pieces, line.slice(start)].join("\r\n ");
 }
 
 const timeLines = ({ date, span }) =>

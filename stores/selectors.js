@@ -53,10 +53,18 @@ function overviewOf(plan, submissions) {
   };
 }
 
+// Each plan's overview stays the same object while another plan is being edited.
+const overviewByPlan = new WeakMap();
+
+function keptOverviewOf(plan, submissions) {
+  if (!overviewByPlan.has(plan)) overviewByPlan.set(plan, derived(overviewOf));
+  return overviewByPlan.get(plan)(plan, submissions);
+}
+
 const overviews = derived((plans, submissions) =>
   Object.values(plans)
     .sort((one, other) => (one.updatedAt < other.updatedAt ? 1 : -1))
-    .map((plan) => overviewOf(plan, selectSubmissions({ submissions }, plan.id))),
+    .map((plan) => keptOverviewOf(plan, selectSubmissions({ submissions }, plan.id))),
 );
 
 /** One line of facts for each plan, the most recent first. */

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { Button } from "../../Components/Button.js";
 import { Chips } from "../../Components/Chips.js";
 import { FilterBar } from "../../Components/FilterBar.js";
@@ -12,7 +13,7 @@ const VIEWS = { inbox: Inbox, calendar: Calendar, manage: Hub };
 
 export function AdminScreen({ route, navigation }) {
   const section = Object.hasOwn(SECTIONS, route.params?.section) ? route.params.section : "inbox";
-  const View = VIEWS[section];
+  const View = VIEWS[useDeferredValue(section)];
   const takeCall = (
     <Button
       kind="paper"

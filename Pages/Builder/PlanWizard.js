@@ -1,5 +1,5 @@
 import { MotiView } from "moti";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Frame } from "../../Components/Screen.js";
 import { slideIn } from "../../constants/motion.js";
@@ -12,7 +12,9 @@ export function PlanWizard({ header, plan, review, onChange, onFinish, LastStep 
   const [direction, setDirection] = useState(0);
   const problems = problemsByStep(review.problems);
   const isLast = plan.step === STEPS.length - 1;
-  const Step = (isLast && LastStep) || STEPS[plan.step].Step;
+  // The dots and the footer answer a tap at once, and the new step follows.
+  const shownStep = useDeferredValue(plan.step);
+  const Step = (shownStep === STEPS.length - 1 && LastStep) || STEPS[shownStep].Step;
 
   function goTo(step) {
     setDirection(Math.sign(step - plan.step));
@@ -35,7 +37,7 @@ export function PlanWizard({ header, plan, review, onChange, onFinish, LastStep 
     >
       <StepDots step={plan.step} problems={problems} onGoTo={goTo} />
       <View style={styles.stage}>
-        <MotiView key={plan.step} {...slideIn(direction)} style={styles.stage}>
+        <MotiView key={shownStep} {...slideIn(direction)} style={styles.stage}>
           <Step plan={plan} review={review} onChange={onChange} />
         </MotiView>
       </View>

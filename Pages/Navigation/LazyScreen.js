@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { AfterPaint } from "../../Components/AfterPaint.js";
 import { Screen } from "../../Components/Screen.js";
 import { Skeleton } from "../../Components/Skeleton.js";
 
@@ -26,7 +27,7 @@ export function LazyScreen(props) {
   if (error) throw error;
   const Loaded = loaded?.[props.route.name];
   return Loaded ? (
-    <Loaded {...props} />
+    <AfterPaint><Loaded {...props} /></AfterPaint>
   ) : (
     <Screen>
       <Skeleton />

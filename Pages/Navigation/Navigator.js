@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { useEffect } from "react";
+import { Platform } from "react-native";
 import { useServices } from "../../context/AppContext.js";
 import { useTheme } from "../../context/ThemeContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
@@ -28,6 +29,14 @@ const LINKING = {
 // A title goes into the browser's history, so it holds only the screen's name.
 const PAGE_TITLE = {
   formatter: (_options, route) => `${route?.name.replace(/\B[A-Z]/g, " $&")} · Fornovia`,
+};
+
+const STACK_OPTIONS = {
+  headerShown: false,
+  // Without this flex, a screen can't scroll in a browser.
+  cardStyle: { flex: 1 },
+  // There a detached screen has no size, and a list on it would then draw all of its rows.
+  detachPreviousScreen: Platform.OS !== "web",
 };
 
 const inScene = ({ children }) => <Scene>{children}</Scene>;
@@ -67,10 +76,10 @@ export function Navigator() {
 
   return (
     <NavigationContainer linking={LINKING} theme={theme} documentTitle={PAGE_TITLE}>
-      {/* Without the card's flex, a screen can't scroll on the web. */}
+      
       <Stack.Navigator
         screenLayout={inScene}
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenOptions={STACK_OPTIONS}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.keys(STACK).map((name) => (

@@ -10,7 +10,7 @@ const TRIES_LAPSE_MS = 60 * MINUTE_MS;
 const MAX_TRIES = 5;
 
 // Six digits are quick to run through, so their hash is salted and slow.
-const hashCode = (code, salt) => promisify(scrypt)(code, salt, 32);
+const hashCode = (code, salt) => promisify(scrypt)(code, salt, 32, { N: 2 ** 12, p: 4 });
 
 const wrongCode = () => {
   const message = "That code is wrong, used or expired. Check it, or ask for a new one.";

@@ -2,7 +2,7 @@ import { LOGINS } from "../../dev/logins.js";
 import { drive } from "./driver.js";
 import { expect, test } from "./fixtures.js";
 
-test.use({ serverOptions: { fill: null, command: ["npm", "start"] } });
+test.use({ serverOptions: { fill: null, command: "exec npm start" } });
 
 test("a caterer sets up an empty server, and books a guest who sees it with no reload", async ({
   app,

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { readdirSync } from "node:fs";
 import { eventually } from "../support/eventually.js";
 import { CONTACT, sendInquiry, someInquiry } from "../support/examples.js";
-import { serverFor } from "../support/realServer.js";
+import { START, serverFor } from "../support/realServer.js";
 import { playHistories } from "./outboxHistories.js";
 import { killUnderLoad } from "./serverKills.js";
 
@@ -35,7 +35,7 @@ test("mail waits while the mail server is down, and goes once when it is back", 
 test("when the disk takes no more, a send is refused whole and goes later", async (t) => {
   // A limit on file size fails writes as a full disk does, and needs no privileges.
   const server = await serverFor(t, {
-    command: ["sh", "-c", `ulimit -f 2000; exec "${process.execPath}" server/index.js`],
+    command: `ulimit -f 2000; ${START}`,
   });
   const admin = await server.signIn();
   const requests = [];

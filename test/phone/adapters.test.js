@@ -17,6 +17,8 @@ jest.mock("expo-clipboard");
 jest.mock("expo-document-picker");
 jest.mock("expo-image-picker");
 jest.mock("expo-notifications");
+jest.mock("expo-notifications/build/NotificationChannelManager", () => ({}));
+jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
 jest.mock("expo-secure-store");
 jest.mock("expo-sharing");
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));

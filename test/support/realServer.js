@@ -1,6 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { cpSync, mkdtempSync, rmSync } from "node:fs";
+import { cpSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { createServer } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -11,6 +11,8 @@ import { fillDataDir, seedBusiness } from "../../dev/sample/seed.js";
 import { databaseFile } from "../../server/database/open.js";
 import { apiClient } from "./apiClient.js";
 import { eventually } from "./eventually.js";
+
+export const START = JSON.parse(readFileSync("package.json")).scripts.start;
 
 export const scratchFolder = () => mkdtempSync(path.join(tmpdir(), "fornovia-"));
 
@@ -65,8 +67,8 @@ export async function startRealServer({
     api: apiClient(url),
     pid: () => child.pid,
 
-    async start([program, ...args] = [process.execPath, "server/index.js"]) {
-      child = spawn(program, args, { env });
+    async start(line = START) {
+ child = spawn(line, { env, shell: true });
       exit = once(child, "close");
       const isListening = new Promise((resolve) => {
         for (const stream of [child.stdout, child.stderr]) {
