@@ -18,6 +18,8 @@ export default {
   },
   android: {
     package: APP_ID,
+    // Dietary needs and plan keys stay on the device, out of cloud backups.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/art/mark.png", backgroundColor: TOMATO },
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",

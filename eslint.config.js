@@ -42,6 +42,7 @@ export default defineConfig([
     languageOptions: { ecmaVersion: "latest" },
     rules: {
       "import/no-restricted-paths": ["error", { zones, basePath: import.meta.dirname }],
+      curly: ["error", "multi-line"],
       eqeqeq: "error",
       "no-console": "error",
       "no-empty": "error",

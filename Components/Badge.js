@@ -1,9 +1,14 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { STATUS_TONES } from "../constants/looks.js";
 import { useStyles, useTheme } from "../context/ThemeContext.js";
 import { Text } from "./Text.js";
 
-export function Badge({ label, status, tone = STATUS_TONES[status] ?? "muted" }) {
+export const Badge = memo(function Badge({
+  label,
+  status,
+  tone = STATUS_TONES[status] ?? "muted",
+}) {
   const styles = useStyles(stylesFor);
   return (
     <View style={[styles.badge, { backgroundColor: useTheme().tint(tone) }]}>
@@ -12,7 +17,7 @@ export function Badge({ label, status, tone = STATUS_TONES[status] ?? "muted" })
       </Text>
     </View>
   );
-}
+});
 
 const stylesFor = ({ radius }) =>
   StyleSheet.create({

@@ -1,7 +1,9 @@
 import { MotiView } from "moti";
+import { memo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { POP } from "../constants/motion.js";
 import { useStyles } from "../context/ThemeContext.js";
+import { useSteady } from "../hooks/useSteady.js";
 import { feelChoice } from "../utils/haptics.js";
 import { toggled } from "../utils/toggled.js";
 import { Icon } from "./Icon.js";
@@ -9,14 +11,14 @@ import { Row } from "./Layout.js";
 import { Text } from "./Text.js";
 import { Touch } from "./Touch.js";
 
-function Chip({ label, role, isOn, onPress }) {
+const Chip = memo(function Chip({ option, label, role, isOn, onChoose }) {
   const styles = useStyles(stylesFor);
   return (
     <Touch
       role={role}
       aria-label={label}
       {...{ [role === "tab" ? "aria-selected" : "aria-checked"]: isOn }}
-      onPress={onPress}
+      onPress={() => onChoose(option)}
       style={[styles.chip, isOn && styles.on]}
     >
       {isOn && role === "checkbox" && (
@@ -29,7 +31,7 @@ function Chip({ label, role, isOn, onPress }) {
       </Text>
     </Touch>
   );
-}
+});
 
 /**
  * One chip for each entry of `options`, a table from value to label. With the role "checkbox",
@@ -39,10 +41,10 @@ export function Chips({ label, options, value, onChange, role = "radio", scrolls
   const styles = useStyles(stylesFor);
   const isMany = role === "checkbox";
 
-  function choose(option) {
+  const choose = useSteady((option) => {
     feelChoice();
     onChange(isMany ? toggled(value, option) : option);
-  }
+  });
 
   const chips = (
     <Row
@@ -56,7 +58,8 @@ export function Chips({ label, options, value, onChange, role = "radio", scrolls
           label={text}
           role={role}
           isOn={isMany ? value.includes(option) : value === option}
-          onPress={() => choose(option)}
+          option={option}
+          onChoose={choose}
         />
       ))}
     </Row>

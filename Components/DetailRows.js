@@ -7,11 +7,11 @@ export function DetailRows({ rows, children }) {
   return (
     <Card gap="sm">
       {rows.map(({ label, value, isStrong }) => (
-        <Row key={label} top>
+        <Row key={label} top wrap style={styles.row}>
           <Text tone="muted" style={styles.label}>
             {label}
           </Text>
-          <Text kind={isStrong ? "strong" : "body"} selectable grow>
+          <Text kind={isStrong ? "strong" : "body"} selectable style={styles.value}>
             {value}
           </Text>
         </Row>
@@ -21,4 +21,8 @@ export function DetailRows({ rows, children }) {
   );
 }
 
-const styles = StyleSheet.create({ label: { width: "33%", maxWidth: 150 } });
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  label: { minWidth: "30%" },
+  value: { flexGrow: 1, flexBasis: "62%" },
+});

@@ -1,11 +1,12 @@
 import { Image } from "expo-image";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../context/AppContext.js";
 import { useStyles } from "../context/ThemeContext.js";
 import { Icon } from "./Icon.js";
 
 /** A small square, unless `style` gives it another shape. */
-export function DishPhoto({ dish, style }) {
+export const DishPhoto = memo(function DishPhoto({ dish, style }) {
   const styles = useStyles(stylesFor);
   const { resolveUrl } = useServices();
   return (
@@ -23,7 +24,7 @@ export function DishPhoto({ dish, style }) {
       )}
     </View>
   );
-}
+});
 
 const stylesFor = ({ radius, tint }) =>
   StyleSheet.create({

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStyles, useTheme } from "../context/ThemeContext.js";
@@ -20,8 +21,8 @@ export function BrandHeader({ title, subtitle, action, width, children }) {
     <View style={[styles.brand, { paddingTop: useSafeAreaInsets().top }]}>
       <StatusBarFor isOnTomato />
       <Centered width={width} style={styles.brandContent}>
-        <Row style={styles.line}>
-          <Column gap="none" grow>
+        <Row wrap={!subtitle} spread style={styles.line}>
+          <Column gap="none" style={styles.words}>
             <Text kind="title" tone="onTomato" level={1}>
               {title}
             </Text>
@@ -40,7 +41,7 @@ export function BrandHeader({ title, subtitle, action, width, children }) {
 }
 
 /** The plain header of a wizard or detail screen. */
-export function BackHeader({
+export const BackHeader = memo(function BackHeader({
   title,
   action,
   width,
@@ -63,7 +64,7 @@ export function BackHeader({
       </Centered>
     </View>
   );
-}
+});
 
 const stylesFor = ({ color, radius, space, touch }) =>
   StyleSheet.create({
@@ -74,6 +75,7 @@ const stylesFor = ({ color, radius, space, touch }) =>
     },
     brandContent: { paddingVertical: space.md, gap: space.sm },
     line: { minHeight: touch },
+    words: { flexShrink: 1 },
     plain: { borderBottomWidth: 1, borderColor: color.rule },
     plainLine: { minHeight: 56, marginLeft: -10 },
   });

@@ -1,4 +1,5 @@
 import createIconSet from "@expo/vector-icons/createIconSet";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import glyphs from "../assets/fonts/icons.json";
 import { FONT_FILES } from "../constants/fonts.js";
@@ -7,11 +8,11 @@ import { useStyles, useTheme } from "../context/ThemeContext.js";
 // Material Design Icons, trimmed to those in use. After naming a new one, run `npm run assets`.
 const Glyph = createIconSet(glyphs, "FornoviaIcons", FONT_FILES.FornoviaIcons);
 
-export function Icon({ name, tone = "text", size = 22 }) {
+export const Icon = memo(function Icon({ name, tone = "text", size = 22 }) {
   return <Glyph aria-hidden name={name} size={size} color={useTheme().color[tone]} />;
-}
+});
 
-export function IconTile({ icon, tone = "tomato", size = 48 }) {
+export const IconTile = memo(function IconTile({ icon, tone = "tomato", size = 48 }) {
   const styles = useStyles(stylesFor);
   return (
     <View
@@ -20,7 +21,7 @@ export function IconTile({ icon, tone = "tomato", size = 48 }) {
       <Icon name={icon} tone={tone} size={size / 2} />
     </View>
   );
-}
+});
 
 const stylesFor = (theme) =>
   StyleSheet.create({

@@ -1,10 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useDeferredValue, useEffect, useRef } from "react";
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RAIL_WIDTH } from "../constants/theme.js";
 import { useStyles, useTheme } from "../context/ThemeContext.js";
 
+const CELL_PADDING = 5;
 const KEEP_TOP = { disabled: true };
 const idOf = ({ id }) => id;
 
@@ -24,7 +25,8 @@ export function LongList({
   ...props
 }) {
   const styles = useStyles(stylesFor);
-  const maxWidth = useTheme().width[width];
+  const { space, width: widths } = useTheme();
+  const maxWidth = widths[width];
   const room = Math.min(useWindowDimensions().width - RAIL_WIDTH, maxWidth);
   const { bottom } = useSafeAreaInsets();
   // A keystroke or a tapped filter paints first, and the rows follow.
@@ -32,6 +34,12 @@ export function LongList({
   const renderCell = useCallback(
     ({ item }) => <View style={styles.cell}>{renderItem(item)}</View>,
     [renderItem, styles],
+  );
+
+  const ending = items.length + shown.length === 0 ? empty : footer;
+  const padding = useMemo(
+    () => ({ padding: space.md - CELL_PADDING, paddingBottom: space.xl + bottom }),
+    [bottom, space],
   );
 
   const list = useRef(null);
@@ -47,14 +55,9 @@ export function LongList({
         numColumns={Math.max(1, Math.floor(room / columnWidth))}
         keyExtractor={idOf}
         renderItem={renderCell}
-        ListHeaderComponent={<View style={header ? styles.header : styles.top}>{header}</View>}
-        ListFooterComponent={
-          <View style={[styles.footer, { marginBottom: bottom }]}>
-            {items.length + shown.length === 0 && empty}
-            {footer}
-          </View>
-        }
-        contentContainerStyle={styles.content}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListFooterComponent={ending ? <View style={styles.cell}>{ending}</View> : null}
+        contentContainerStyle={padding}
         maintainVisibleContentPosition={KEEP_TOP}
         keyboardShouldPersistTaps="handled"
         drawDistance={120}
@@ -68,9 +71,6 @@ export function LongList({
 const stylesFor = ({ space }) =>
   StyleSheet.create({
     list: { flex: 1, width: "100%", alignSelf: "center" },
-    content: { paddingHorizontal: 11 },
-    cell: { flexGrow: 1, padding: 5 },
-    top: { height: 11 },
-    header: { gap: 12, paddingHorizontal: 5, paddingTop: space.md, paddingBottom: space.sm },
-    footer: { gap: space.md, padding: 5, paddingBottom: space.xl },
+    cell: { flexGrow: 1, padding: CELL_PADDING },
+    header: { gap: 12, padding: CELL_PADDING, paddingBottom: space.sm },
   });

@@ -33,33 +33,35 @@ export function Sheet({ title, onClose, footer, isSmall, children }) {
           onStartShouldSetResponder={() => true}
           onResponderRelease={() => onClose()}
         />
-        <AfterPaint><MotiView
-          {...RISE}
-          style={[
-            styles.sheet,
-            floats ? styles.floating : { paddingBottom: bottom },
-            isSmall && styles.small,
-          ]}
-        >
-          <Row style={styles.heading}>
-            <Text kind="heading" level={2} grow>
-              {title}
-            </Text>
-            <IconButton label="Close" icon="close" onPress={onClose} />
-          </Row>
-          <ScrollView
-            style={styles.scroller}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+        <AfterPaint>
+          <MotiView
+            {...RISE}
+            style={[
+              styles.sheet,
+              floats ? styles.floating : { paddingBottom: bottom },
+              isSmall && styles.small,
+            ]}
           >
-            {children}
-          </ScrollView>
-          {footer && (
-            <Row wrap style={styles.footer}>
-              {footer}
+            <Row style={styles.heading}>
+              <Text kind="heading" level={2} grow>
+                {title}
+              </Text>
+              <IconButton label="Close" icon="close" onPress={onClose} />
             </Row>
-          )}
-        </MotiView></AfterPaint>
+            <ScrollView
+              style={styles.scroller}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer && (
+              <Row wrap style={styles.footer}>
+                {footer}
+              </Row>
+            )}
+          </MotiView>
+        </AfterPaint>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,8 +1,17 @@
+import { memo } from "react";
 import { Text as NativeText, StyleSheet } from "react-native";
 import { useStyles } from "../context/ThemeContext.js";
 
 /** `kind` is one of the theme's type styles, `tone` one of its colors, and `level` makes a heading. */
-export function Text({ kind = "body", tone = "text", level, centered, grow, style, ...props }) {
+export const Text = memo(function Text({
+  kind = "body",
+  tone = "text",
+  level,
+  centered,
+  grow,
+  style,
+  ...props
+}) {
   const styles = useStyles(stylesFor);
   return (
     <NativeText
@@ -18,7 +27,7 @@ export function Text({ kind = "body", tone = "text", level, centered, grow, styl
       {...props}
     />
   );
-}
+});
 
 const stylesFor = (theme) =>
   StyleSheet.create({

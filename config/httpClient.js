@@ -41,8 +41,9 @@ export function createHttpClient(baseURL, session) {
     ({ response }) => {
       if (!response?.status) throw noReply();
       const { code, message, fields } = refusalIn(response);
-      if (response.config.headers.Authorization === `Bearer ${session.token()}`)
+      if (response.config.headers.Authorization === `Bearer ${session.token()}`) {
         session.onRefused(code);
+      }
       throw new Refusal(message, { status: response.status, code, fields });
     },
   );

@@ -4,7 +4,7 @@ import { blankAddress, tidyAddress } from "./address.js";
 import { durationMinutes } from "./eventTime.js";
 import { EVENT_TYPES } from "./labels.js";
 import { MAX_NAME_LENGTH } from "./limits.js";
-import { tidyLine } from "./validation.js";
+import { tidyLine, tidyLines } from "./validation.js";
 
 const GUESTS_PER_STAFF = 35;
 const SMALLEST_CREW = 2;
@@ -79,7 +79,7 @@ export const planDetails = (plan) => ({
     disposables: plan.serviceOptions.disposables,
   },
   paymentPref: plan.paymentPref,
-  notes: plan.notes.trim(),
+  notes: tidyLines(plan.notes),
 });
 
 /** The reverse of `planDetails`: the choices that make a plan read like one that was sent. */

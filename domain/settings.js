@@ -46,6 +46,7 @@ export const DEFAULT_SETTINGS = {
 export const publicSettings = (settings) =>
   Object.fromEntries(Object.keys(PUBLIC_DEFAULTS).map((name) => [name, settings[name]]));
 
+const orEmpty = (schema) => v.lazy((input) => (input === "" ? v.string() : schema));
 const minutes = integerBetween(0, 720, "Enter from 0 to 720 minutes.");
 const pizzas = numberBetween(0, 5, "Enter from 0 to 5 pizzas.");
 
@@ -63,13 +64,15 @@ const taxRates = v.pipe(
 export const settingsSchema = v.partial(
   shape({
     businessName: requiredLine("Enter the business's name."),
-    businessPhone: phoneSchema,
-    businessEmail: emailSchema,
+    businessPhone: orEmpty(phoneSchema),
+    businessEmail: orEmpty(emailSchema),
     baseAddress: v.nullable(addressSchema),
-    baseLatLng: shape({
-      lat: numberBetween(-90, 90, "Enter a latitude from -90 to 90."),
-      lng: numberBetween(-180, 180, "Enter a longitude from -180 to 180."),
-    }),
+    baseLatLng: v.nullable(
+      shape({
+        lat: numberBetween(-90, 90, "Enter a latitude from -90 to 90."),
+        lng: numberBetween(-180, 180, "Enter a longitude from -180 to 180."),
+      }),
+    ),
     freeMiles: numberBetween(0, 5000, "Enter from 0 to 5,000 miles."),
     centsPerMile: cents,
     minTravelCents: cents,

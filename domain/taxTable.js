@@ -47,8 +47,9 @@ export function findColumns(cells) {
 function readRate(cell, { isPercentColumn, isPartOfSum }) {
   const [, digits, percentSign] =
     /^(\d*[.,]?\d+(?:e[-+]?\d+)?) ?(%)?$/i.exec(cell.slice(0, 40)) ?? [];
-  if (!digits)
+  if (!digits) {
     throw new TaxTableError(cell ? `${quote(cell)} isn't a tax rate.` : "The rate is missing.");
+  }
   const number = Number(digits.replace(",", "."));
   const couldBeEither = isPercentColumn ? !isPartOfSum : number > MAX_TAX_RATE;
   if (!percentSign && number > 0 && number < 1 && couldBeEither) {
@@ -145,16 +146,18 @@ export function createTaxTableReader({ isKnownZip }) {
       .filter((item) => item.trim())) {
       const zips = readZips(text, isKnownZip);
       listedZips += zips.length;
-      if (listedZips > MAX_LISTED_ZIPS)
+      if (listedZips > MAX_LISTED_ZIPS) {
         throw new TaxTableError("The file lists more than 300,000 ZIP codes.");
+      }
       zips.forEach((zip) => addPart(zip, part));
     }
   }
 
   function addRow(rawCells, { hasBrokenQuotes }) {
     row += 1;
-    if (row > MAX_ROWS)
+    if (row > MAX_ROWS) {
       throw new TaxTableError("The file has more than the limit of 300,000 rows.");
+    }
     const cells = rawCells.map(tidyLine);
     if (!cells.some(Boolean)) return;
     try {
@@ -172,8 +175,9 @@ export function createTaxTableReader({ isKnownZip }) {
   }
 
   function finish() {
-    if (partsByZip.size === 0)
+    if (partsByZip.size === 0) {
       throw new TaxTableError("The file has no tax rates under its headers.");
+    }
     return [...partsByZip].map(([zip, parts]) => {
       const names = new Set(parts.map(({ jurisdiction }) => jurisdiction || `ZIP ${zip}`));
       return {

@@ -7,6 +7,13 @@ import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "./limits.js";
 /** One line, with no stray spaces or control characters. */
 export const tidyLine = (text) => text.replace(/[\s\p{Cc}]+/gu, " ").trim();
 
+export const tidyLines = (text) =>
+  text
+    .split(/\r\n?|\n/)
+    .map(tidyLine)
+    .join("\n")
+    .trim();
+
 const atMost = (length) => v.maxLength(length, `Use ${formatNumber(length)} characters or fewer.`);
 
 export const optionalLine = (length = MAX_NAME_LENGTH) =>
@@ -16,7 +23,7 @@ export const requiredLine = (message, length = MAX_NAME_LENGTH) =>
   v.pipe(v.string(message), v.transform(tidyLine), v.nonEmpty(message), atMost(length));
 
 export const paragraphs = (length = MAX_NOTES_LENGTH) =>
-  v.pipe(v.string("Enter this as text."), v.trim(), atMost(length));
+  v.pipe(v.string("Enter this as text."), v.transform(tidyLines), atMost(length));
 
 export const numberBetween = (least, most, message) =>
   v.pipe(v.number(message), v.minValue(least, message), v.maxValue(most, message));

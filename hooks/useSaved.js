@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useSyncExternalStore } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useStores } from "../context/AppContext.js";
 import { selectOption } from "../stores/selectors.js";
@@ -8,12 +8,19 @@ export const useSaved = (select) => useStore(useStores().saved, select);
 
 export const useOption = (name) => useSaved((state) => selectOption(state, name));
 
-const neverNotify = () => () => {};
-
-/** Stops listening while another screen covers this one, so that typing there stays quick. */
+/** Hears no changes while another screen covers this one, so that typing there stays quick. */
 export function useSavedWhileShown(select) {
   const { saved } = useStores();
-  return useSyncExternalStore(useIsFocused() ? saved.subscribe : neverNotify, () =>
-    select(saved.getState()),
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (notify) => {
+      const stops = [
+        saved.subscribe(() => navigation.isFocused() && notify()),
+        navigation.addListener("focus", notify),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [navigation, saved],
   );
+  return useSyncExternalStore(subscribe, () => select(saved.getState()));
 }

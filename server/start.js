@@ -12,8 +12,9 @@ const REQUEST_GRACE_MS = 5000;
 
 function appointFirstCaterer({ accounts }, email) {
   if (accounts.catererEmails().length > 0) return;
-  if (!email)
+  if (!email) {
     throw new SetupError("CATERER_EMAIL is missing. Set it to the caterer's email address.");
+  }
   accounts.setRole(email, "caterer");
 }
 

@@ -7,6 +7,7 @@ export const createAccountApi = (http) => ({
     http.post("/auth/sign-out", { everywhere }, { headers: { Authorization: `Bearer ${token}` } }),
   me: () => http.get("/me"),
   remove: () => http.delete("/me"),
+  sessions: () => http.get("/me/sessions"),
   events: () => http.get("/me/events"),
   documents: () => http.get("/me/documents"),
 

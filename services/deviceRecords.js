@@ -16,8 +16,9 @@ export function createDeviceRecords(storage) {
     try {
       const text = await storage.read(key);
       const record = text === null ? null : JSON.parse(text);
-      if (text !== null)
+      if (text !== null) {
         v.assert(v.object({ format: v.literal(FORMAT), value: RECORD_SCHEMAS[kind] }), record);
+      }
       unreadableKeys.delete(key);
       return { kind, id, value: record?.value };
     } catch {
@@ -38,8 +39,9 @@ export function createDeviceRecords(storage) {
     /** An undefined `value` removes the record. */
     async write({ kind, id, value }) {
       const key = keyOf(kind, id);
-      if (!hasLoaded || unreadableKeys.has(key))
+      if (!hasLoaded || unreadableKeys.has(key)) {
         throw new Error("This would write over a record that wasn't read.");
+      }
       await (value === undefined
         ? storage.remove(key)
         : storage.write(key, JSON.stringify({ format: FORMAT, value })));

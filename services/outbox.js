@@ -91,11 +91,12 @@ export function createOutbox({ guestApi, device }, submissions) {
     );
     return Promise.all(
       [...planIds].map((planId) => {
-        if (!drains.has(planId))
+        if (!drains.has(planId)) {
           drains.set(
             planId,
             oneAtATime(() => drain(planId)),
           );
+        }
         return drains.get(planId)();
       }),
     );

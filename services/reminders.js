@@ -15,8 +15,9 @@ export function createReminders(notifier) {
     const scheduled = await notifier.list();
     const planned = plannedReminders(wantedDates, new Date());
     for (const { id } of missingFrom(planned, scheduled)) await notifier.cancel(id);
-    for (const { id, date, text } of missingFrom(scheduled, planned))
+    for (const { id, date, text } of missingFrom(scheduled, planned)) {
       await notifier.schedule(id, date, text);
+    }
   });
 
   return {

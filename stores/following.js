@@ -26,8 +26,9 @@ export function createFollowing({ guestApi }, saved, plans) {
       message,
       proposalTotalCents,
     };
-    if (JSON.stringify(submission) !== JSON.stringify(known))
+    if (JSON.stringify(submission) !== JSON.stringify(known)) {
       saved.put("submissions", id, submission);
+    }
   }
 
   function takeInHistory(planKey, history) {
@@ -38,8 +39,9 @@ export function createFollowing({ guestApi }, saved, plans) {
     if (before.length === 0) return;
     for (const inquiry of history) takeIn(inquiry, before.at(-1));
     // The plan takes on a change made by phone, unless that would lose the guest's own edits.
-    if (!hasUnsentEdits(plan, before) && hasUnsentEdits(plan, submissionsOf(plan.id)))
+    if (!hasUnsentEdits(plan, before) && hasUnsentEdits(plan, submissionsOf(plan.id))) {
       plans.discardEdits(plan.id);
+    }
   }
 
   async function refresh() {

@@ -11,16 +11,18 @@ export const selectOption = (state, name) => state.options[name] ?? OPTION_DEFAU
 function derived(compute) {
   let last;
   return (...inputs) => {
-    if (!last?.inputs.every((input, at) => input === inputs[at]))
+    if (!last?.inputs.every((input, at) => input === inputs[at])) {
       last = { inputs, result: compute(...inputs) };
+    }
     return last.result;
   };
 }
 
 const submissionsByPlan = derived((submissions) => {
   const byPlan = {};
-  for (const submission of inSendingOrder(Object.values(submissions)))
+  for (const submission of inSendingOrder(Object.values(submissions))) {
     (byPlan[submission.planId] ??= []).push(submission);
+  }
   return byPlan;
 });
 

@@ -4,6 +4,7 @@ import {
   addMinutes,
 } from "@fornovia/domain/eventTime.js";
 import { formatEndTime, formatTime } from "@fornovia/domain/format.js";
+import { memo } from "react";
 import { Grid } from "../Layout.js";
 import { DateField } from "./DateField.js";
 import { Labelled } from "./Labelled.js";
@@ -17,7 +18,7 @@ function timesAfter(time, firstMinutes, lastMinutes) {
 }
 
 /** With a `startTime`, it offers the times at which an event that starts then may end. */
-export function TimeField({ startTime, ...select }) {
+export const TimeField = memo(function TimeField({ startTime, ...select }) {
   const times = startTime
     ? timesAfter(startTime, SHORTEST_EVENT_MINUTES, LONGEST_EVENT_MINUTES)
     : timesAfter("00:00", 0, 24 * 60 - STEP_MINUTES);
@@ -29,7 +30,7 @@ export function TimeField({ startTime, ...select }) {
       options={[...new Set([...times, select.value])].map((time) => [time, format(time)])}
     />
   );
-}
+});
 
 /** Its value is Eastern wall time, such as "2027-06-12T17:00". */
 export function DateTimeField({ label, error, value, onChange }) {

@@ -15,7 +15,7 @@ export function Availability({ plan, onMove }) {
     inquiryId ? adminApi.availability(inquiryId, span) : guestApi.availability(span, planKey),
   );
 
-  if (error)
+  if (error) {
     return (
       <Notice
         tone="muted"
@@ -24,7 +24,8 @@ export function Availability({ plan, onMove }) {
         text="We can't check the calendar right now. You can still ask for this time."
       />
     );
-  if (!data)
+  }
+  if (!data) {
     return (
       <Notice
         tone="muted"
@@ -33,8 +34,10 @@ export function Availability({ plan, onMove }) {
         text="This doesn't reserve the date."
       />
     );
-  if (data.available)
+  }
+  if (data.available) {
     return <Notice tone="basil" title="Available" text="This doesn't reserve the date." />;
+  }
 
   return (
     <Notice

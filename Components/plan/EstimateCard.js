@@ -50,10 +50,11 @@ export function TotalBanner({ label, cents }) {
 /** `seenTotalCents` is what the guest's app showed, when the server's total came out different. */
 export function EstimateCard({ estimate, seenTotalCents = null }) {
   const caveats = estimateCaveats(estimate);
-  if (seenTotalCents !== null)
+  if (seenTotalCents !== null) {
     caveats.unshift(
       `The app showed ${formatMoney(seenTotalCents)}. This total uses the prices in force when it arrived.`,
     );
+  }
   return (
     <Column gap="sm">
       <Card>

@@ -2,7 +2,7 @@ import { Button } from "../../Components/Button.js";
 import { useDialog } from "../../Components/Dialog.js";
 import { DocumentRow } from "../../Components/DocumentRow.js";
 import { EmptyState } from "../../Components/EmptyState.js";
-import { Column, Row, Section } from "../../Components/Layout.js";
+import { Column, Section } from "../../Components/Layout.js";
 import { ListRow } from "../../Components/ListRow.js";
 import { Awaiting } from "../../Components/Remote.js";
 import { Screen } from "../../Components/Screen.js";
@@ -11,6 +11,7 @@ import { useServices, useStores } from "../../context/AppContext.js";
 import { useToast } from "../../context/ToastContext.js";
 import { useRemote } from "../../hooks/useRemote.js";
 import { EventCard } from "./EventCard.js";
+import { SignedInDevices } from "./SignedInDevices.js";
 
 const DELETE_ACCOUNT = {
   title: "Delete your account?",
@@ -72,21 +73,13 @@ export function AccountScreen({ user, navigation }) {
         )}
       </Section>
 
-      <Row wrap>
-        <Button
-          grow
-          kind="outline"
-          label="Sign out on all devices"
-          onPress={session.signOutEverywhere}
-        />
-        <Button
-          grow
-          kind="quiet"
-          icon="trash-can-outline"
-          label="Delete account"
-          onPress={deleteAccount}
-        />
-      </Row>
+      <SignedInDevices />
+      <Button
+        kind="quiet"
+        icon="trash-can-outline"
+        label="Delete account"
+        onPress={deleteAccount}
+      />
       {dialog}
     </Screen>
   );

@@ -27,6 +27,7 @@ export function AdminScreen({ route, navigation }) {
     <Frame header={<BrandHeader title="Admin" width="page" action={takeCall} />}>
       <FilterBar>
         <Chips
+          scrolls
           role="tab"
           label="Admin sections"
           options={SECTIONS}

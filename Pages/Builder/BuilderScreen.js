@@ -8,6 +8,12 @@ import { useSaved } from "../../hooks/useSaved.js";
 import { selectSubmissions } from "../../stores/selectors.js";
 import { PlanWizard } from "./PlanWizard.js";
 
+const SAVED = (
+  <Text kind="caption" tone="muted">
+    Saved
+  </Text>
+);
+
 export function BuilderScreen({ plan, navigation }) {
   const { plans } = useStores();
   const review = usePlanReview(plan, useSharedPreferences(plan));
@@ -22,13 +28,7 @@ export function BuilderScreen({ plan, navigation }) {
           title={isRevision ? "Revise your plan" : "Plan your event"}
           backLabel="Close the plan"
           backIcon="close"
-          action={
-            isSaving && (
-              <Text kind="caption" tone="muted">
-                Saved
-              </Text>
-            )
-          }
+          action={isSaving && SAVED}
         />
       }
       plan={plan}

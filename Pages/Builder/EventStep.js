@@ -10,10 +10,13 @@ import { TextField } from "../../Components/form/TextField.js";
 import { TimeField } from "../../Components/form/TimeField.js";
 import { Availability } from "../../Components/plan/Availability.js";
 import { EVENT_ICONS } from "../../constants/looks.js";
+import { useSteady } from "../../hooks/useSteady.js";
 
 export function EventStep({ plan, review: { problems }, onChange }) {
-  const moveStart = (startTime) =>
-    onChange({ startTime, endTime: addMinutes(startTime, durationMinutes(plan)) });
+  const moveStart = useSteady((startTime) =>
+    onChange({ startTime, endTime: addMinutes(startTime, durationMinutes(plan)) }),
+  );
+  const moveEnd = useSteady((time) => onChange({ endTime: time }));
 
   return (
     <ScrollingBody>
@@ -49,7 +52,7 @@ export function EventStep({ plan, review: { problems }, onChange }) {
             startTime={plan.startTime}
             value={plan.endTime}
             error={problems.endTime}
-            onChange={(endTime) => onChange({ endTime })}
+            onChange={moveEnd}
           />
         </Grid>
         {!problems.date && !problems.startTime && <Availability plan={plan} onMove={onChange} />}

@@ -1,25 +1,36 @@
 import { MotiView } from "moti";
-import { useDeferredValue, useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Frame } from "../../Components/Screen.js";
 import { slideIn } from "../../constants/motion.js";
+import { useIsCramped } from "../../hooks/useIsCramped.js";
+import { useSteady } from "../../hooks/useSteady.js";
 import { StepDots } from "./StepDots.js";
 import { WizardFooter } from "./WizardFooter.js";
 import { STEPS, problemsByStep } from "./steps.js";
 
+// A step that is about to be replaced isn't worth drawing again.
+const UntilLeft = memo(
+  function UntilLeft({ Step, isLeaving, ...props }) {
+    return <Step {...props} />;
+  },
+  (_before, { isLeaving }) => isLeaving,
+);
+
 /** The seven steps, over a plan that the caller keeps. `LastStep` may take the seventh's place. */
 export function PlanWizard({ header, plan, review, onChange, onFinish, LastStep }) {
   const [direction, setDirection] = useState(0);
+  const isCramped = useIsCramped();
   const problems = problemsByStep(review.problems);
   const isLast = plan.step === STEPS.length - 1;
   // The dots and the footer answer a tap at once, and the new step follows.
   const shownStep = useDeferredValue(plan.step);
   const Step = (shownStep === STEPS.length - 1 && LastStep) || STEPS[shownStep].Step;
 
-  function goTo(step) {
+  const goTo = useSteady((step) => {
     setDirection(Math.sign(step - plan.step));
     onChange({ step });
-  }
+  });
 
   return (
     <Frame
@@ -35,10 +46,16 @@ export function PlanWizard({ header, plan, review, onChange, onFinish, LastStep 
         />
       }
     >
-      <StepDots step={plan.step} problems={problems} onGoTo={goTo} />
+      {!isCramped && <StepDots step={plan.step} problems={problems} onGoTo={goTo} />}
       <View style={styles.stage}>
         <MotiView key={shownStep} {...slideIn(direction)} style={styles.stage}>
-          <Step plan={plan} review={review} onChange={onChange} />
+          <UntilLeft
+            Step={Step}
+            isLeaving={shownStep !== plan.step}
+            plan={plan}
+            review={review}
+            onChange={onChange}
+          />
         </MotiView>
       </View>
     </Frame>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Centered } from "../../Components/Centered.js";
 import { Icon } from "../../Components/Icon.js";
@@ -6,20 +7,26 @@ import { Touch } from "../../Components/Touch.js";
 import { useStyles } from "../../context/ThemeContext.js";
 import { STEPS } from "./steps.js";
 
-function Dot({ at, step, hasProblem, onPress }) {
+const Dot = memo(function Dot({ at, isPassed, isCurrent, hasProblem, onGoTo }) {
   const styles = useStyles(stylesFor);
-  const isDone = at < step && !hasProblem;
-  const needsAttention = at < step && hasProblem;
+  const isDone = isPassed && !hasProblem;
+  const needsAttention = isPassed && hasProblem;
   const restingTone = needsAttention ? "crust" : "muted";
   return (
-    <Touch aria-label={`Step ${at + 1}: ${STEPS[at].name}`} onPress={onPress} style={styles.step}>
-      <View style={[styles.line, at <= step && styles.passed, at === 0 && styles.unseen]} />
+    <Touch
+      aria-label={`Step ${at + 1}: ${STEPS[at].name}`}
+      onPress={() => onGoTo(at)}
+      style={styles.step}
+    >
+      <View
+        style={[styles.line, (isPassed || isCurrent) && styles.passed, at === 0 && styles.unseen]}
+      />
       <View
         style={[
           styles.dot,
           isDone && styles.done,
           needsAttention && styles.skipped,
-          at === step && styles.current,
+          isCurrent && styles.current,
         ]}
       >
         {isDone ? (
@@ -27,7 +34,7 @@ function Dot({ at, step, hasProblem, onPress }) {
         ) : (
           <Text
             kind="caption"
-            tone={at === step ? "onTomato" : restingTone}
+            tone={isCurrent ? "onTomato" : restingTone}
             maxFontSizeMultiplier={1.2}
           >
             {at + 1}
@@ -35,11 +42,11 @@ function Dot({ at, step, hasProblem, onPress }) {
         )}
       </View>
       <View
-        style={[styles.line, at < step && styles.passed, at === STEPS.length - 1 && styles.unseen]}
+        style={[styles.line, isPassed && styles.passed, at === STEPS.length - 1 && styles.unseen]}
       />
     </Touch>
   );
-}
+});
 
 export function StepDots({ step, problems, onGoTo }) {
   const styles = useStyles(stylesFor);
@@ -50,9 +57,10 @@ export function StepDots({ step, problems, onGoTo }) {
           <Dot
             key={name}
             at={at}
-            step={step}
+            isPassed={at < step}
+            isCurrent={at === step}
             hasProblem={Boolean(problems[at])}
-            onPress={() => onGoTo(at)}
+            onGoTo={onGoTo}
           />
         ))}
       </View>

@@ -2,7 +2,8 @@ import { importantDateSchema } from "@fornovia/domain/celebrations.js";
 import { MONTH_NAMES } from "@fornovia/domain/format.js";
 import { LEAD_DAYS, describeLead } from "@fornovia/domain/reminders.js";
 import { FormSheet } from "../../Components/form/FormSheet.js";
-import { useStores } from "../../context/AppContext.js";
+import { useServices, useStores } from "../../context/AppContext.js";
+import { useToast } from "../../context/ToastContext.js";
 
 const FIELDS = [
   { name: "label", label: "What are you celebrating?", placeholder: "Nonna's birthday" },
@@ -29,14 +30,27 @@ const FIELDS = [
 ];
 
 export function DateSheet({ date, onSaved, onClose }) {
+  const { notifier } = useServices();
   const { celebrations } = useStores();
+  const toast = useToast();
+
+  async function save(values) {
+    const saved = celebrations.saveDate(date ? { ...values, id: date.id } : values);
+    // Choosing a lead time is asking to be reminded.
+    const asksForReminder = ![null, date?.reminderDaysBefore].includes(values.reminderDaysBefore);
+    if (asksForReminder && notifier.canSchedule && !(await celebrations.setReminders(true))) {
+      toast("Saved, but reminders stay off until you allow notifications.", "tomato");
+    }
+    return saved;
+  }
+
   return (
     <FormSheet
       title={date ? "Edit date" : "Add a date"}
       fields={FIELDS}
       initial={date ?? { annual: true }}
       schema={importantDateSchema}
-      save={(values) => celebrations.saveDate(date ? { ...values, id: date.id } : values)}
+      save={save}
       removal={
         date && {
           question: {

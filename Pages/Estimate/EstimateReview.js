@@ -20,7 +20,7 @@ function Recipient({ form }) {
   const email = useWatch({ control: form.control, name: "email" }).trim();
   return (
     email !== "" && (
-      <Text kind="small" tone="muted" numberOfLines={1}>
+      <Text kind="small" tone="muted">
         The receipt goes to {email}
       </Text>
     )

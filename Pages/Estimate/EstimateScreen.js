@@ -1,9 +1,9 @@
+import { useState } from "react";
 import { AwaitingScreen } from "../../Components/Remote.js";
 import { useStores } from "../../context/AppContext.js";
 import { useToast } from "../../context/ToastContext.js";
 import { useSharedPreferences } from "../../hooks/useCelebrations.js";
 import { usePlanReview } from "../../hooks/usePlanReview.js";
-import { useSaved } from "../../hooks/useSaved.js";
 import { selectSubmissions } from "../../stores/selectors.js";
 import { feelSuccess } from "../../utils/haptics.js";
 import { EstimateReview } from "./EstimateReview.js";
@@ -11,7 +11,7 @@ import { EstimateReview } from "./EstimateReview.js";
 export function EstimateScreen({ plan, navigation }) {
   const { personal, plans, saved, sending } = useStores();
   const review = usePlanReview(plan, useSharedPreferences(plan));
-  const latest = useSaved((state) => selectSubmissions(state, plan.id).at(-1));
+  const [latest] = useState(() => selectSubmissions(saved.getState(), plan.id).at(-1));
   const toast = useToast();
   const params = { planId: plan.id };
   if (!review.priceList.data) return <AwaitingScreen title="Estimate" source={review.priceList} />;

@@ -39,8 +39,9 @@ export function PrivacyScreen() {
           text: `This can't be undone. ${text}`,
           yes: "Erase",
         }))
-      )
+      ) {
         return;
+      }
       await erase();
       toast(`Erased ${what}.`);
     };

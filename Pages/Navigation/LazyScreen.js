@@ -27,7 +27,9 @@ export function LazyScreen(props) {
   if (error) throw error;
   const Loaded = loaded?.[props.route.name];
   return Loaded ? (
-    <AfterPaint><Loaded {...props} /></AfterPaint>
+    <AfterPaint>
+      <Loaded {...props} />
+    </AfterPaint>
   ) : (
     <Screen>
       <Skeleton />

@@ -47,8 +47,9 @@ function Tabs({ navigation }) {
   useLazyScreens();
 
   useEffect(() => {
-    if (notifier.canSchedule)
+    if (notifier.canSchedule) {
       return notifier.onOpen((id) => navigation.navigate("Celebrations", { dateId: dateIdOf(id) }));
+    }
   }, [navigation, notifier]);
 
   return (
@@ -76,11 +77,7 @@ export function Navigator() {
 
   return (
     <NavigationContainer linking={LINKING} theme={theme} documentTitle={PAGE_TITLE}>
-      
-      <Stack.Navigator
-        screenLayout={inScene}
-        screenOptions={STACK_OPTIONS}
-      >
+      <Stack.Navigator screenLayout={inScene} screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.keys(STACK).map((name) => (
           <Stack.Screen key={name} name={name} component={LazyScreen} />

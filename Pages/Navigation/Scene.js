@@ -14,5 +14,5 @@ export function Scene({ children }) {
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
-  covered: Platform.select({ web: { visibility: "hidden" }, default: {} }),
+  covered: Platform.select({ web: { contentVisibility: "hidden" }, default: {} }),
 });

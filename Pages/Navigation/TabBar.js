@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { OvenTruck } from "../../Components/Hero.js";
 import { Icon } from "../../Components/Icon.js";
@@ -7,6 +8,26 @@ import { RAIL_WIDTH } from "../../constants/theme.js";
 import { useStyles } from "../../context/ThemeContext.js";
 import { useSession } from "../../hooks/useSession.js";
 import { TABS } from "./routes.js";
+
+const Tab = memo(function Tab({ name, isCurrent, isRail, onOpen }) {
+  const styles = useStyles(stylesFor);
+  return (
+    <Touch
+      role="tab"
+      aria-label={name}
+      aria-selected={isCurrent}
+      onPress={() => onOpen(name)}
+      style={[styles.tab, !isRail && styles.shared]}
+    >
+      <View style={[styles.disc, isCurrent && styles.current]}>
+        <Icon name={TABS[name].icon} tone={isCurrent ? "onPaper" : "onTomato"} />
+      </View>
+      <Text kind="caption" tone="onTomato" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {name}
+      </Text>
+    </Touch>
+  );
+});
 
 export function TabBar({ state, navigation, insets, isRail }) {
   const styles = useStyles(stylesFor);
@@ -30,21 +51,13 @@ export function TabBar({ state, navigation, insets, isRail }) {
       )}
       <View role="tablist" aria-label="Main" style={isRail ? styles.stacked : styles.abreast}>
         {names.map((name) => (
-          <Touch
+          <Tab
             key={name}
-            role="tab"
-            aria-label={name}
-            aria-selected={name === current}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, !isRail && styles.shared]}
-          >
-            <View style={[styles.disc, name === current && styles.current]}>
-              <Icon name={TABS[name].icon} tone={name === current ? "onPaper" : "onTomato"} />
-            </View>
-            <Text kind="caption" tone="onTomato" numberOfLines={1} maxFontSizeMultiplier={1.15}>
-              {name}
-            </Text>
-          </Touch>
+            name={name}
+            isCurrent={name === current}
+            isRail={isRail}
+            onOpen={navigation.navigate}
+          />
         ))}
       </View>
     </View>

@@ -26,7 +26,7 @@ function filterOptions(partners = []) {
 
 function NoPartners({ partners, onClear }) {
   if (!partners.data) return <Awaiting source={partners} title="Connect to load our partners" />;
-  if (partners.data.length === 0)
+  if (partners.data.length === 0) {
     return (
       <EmptyState
         icon="map-marker-outline"
@@ -34,6 +34,7 @@ function NoPartners({ partners, onClear }) {
         hint="We can cook at any venue that allows it. Enter yours when you plan."
       />
     );
+  }
   return (
     <EmptyState icon="magnify" title="No partners match" hint="Try another kind or city.">
       <Button kind="outline" label="Clear filters" onPress={onClear} />

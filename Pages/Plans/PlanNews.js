@@ -105,8 +105,9 @@ export function UnsentEdits({ planId, onEdit }) {
         text: "The plan goes back to what you last sent.",
         yes: "Discard",
       })
-    )
+    ) {
       plans.discardEdits(planId);
+    }
   }
 
   return (

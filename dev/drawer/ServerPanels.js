@@ -73,8 +73,9 @@ export function ServerPanel({ onDone }) {
 export function MailPanel() {
   const server = useDevServer();
   if (!server.data) return <Awaiting source={server} />;
-  if (server.data.mail.length === 0)
+  if (server.data.mail.length === 0) {
     return <Text tone="muted">No mail has been sent since the server started.</Text>;
+  }
   return server.data.mail.map(({ id, to, subject, text }) => (
     <Card key={id} gap="xs">
       <Text kind="strong" selectable>

@@ -126,8 +126,9 @@ export async function seedActivity({ repo, bookings, calendar, inquiries, propos
         note: "Congratulations! We would love to cook for you.",
       });
     }
-    if (!["new", "proposal_sent"].includes(status))
+    if (!["new", "proposal_sent"].includes(status)) {
       bookings.setStatus(inquiry, { status, message: "" });
+    }
   }
 
   revise("desai", { adults: 90 }, keyOf("desai"), 1);

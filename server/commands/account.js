@@ -16,14 +16,22 @@ const ACTIONS = {
     return `${email} is no longer a caterer.`;
   },
   "sign-out"(repo, email) {
-    repo.accounts.endAllSessions(mustExist(repo.accounts.find(email), "account").email);
+    repo.accounts.endSessionsOf(mustExist(repo.accounts.find(email), "account").email);
     return `${email} is signed out everywhere.`;
+  },
+  "sign-out-everyone"(repo) {
+    repo.accounts.endEverySession();
+    return "Everyone is signed out.";
   },
 };
 
 await runCommand(({ dataDir }, [action, email]) => {
-  if (!Object.hasOwn(ACTIONS, action))
-    throw new SetupError("Usage: npm run account -- grant|revoke|sign-out <email>");
+  if (!Object.hasOwn(ACTIONS, action)) {
+    throw new SetupError(
+      "Usage: npm run account -- grant|revoke|sign-out <email>, or sign-out-everyone",
+    );
+  }
+  const address = action === "sign-out-everyone" ? null : parse(emailSchema, email);
   const repo = createRepository(openExisting(dataDir));
-  return repo.transaction(() => ACTIONS[action](repo, parse(emailSchema, email)));
+  return repo.transaction(() => ACTIONS[action](repo, address));
 });

@@ -16,7 +16,8 @@ export async function runCommand(command) {
 
 /** A mistyped DATA_DIR must not quietly become a new, empty database. */
 export function openExisting(dataDir) {
-  if (!existsSync(databaseFile(dataDir)))
+  if (!existsSync(databaseFile(dataDir))) {
     throw new SetupError(`DATA_DIR has no database: ${dataDir}`);
+  }
   return openDatabase(dataDir);
 }

@@ -33,17 +33,23 @@ export function accountController(services) {
     "/auth/verify",
     limitRate("sign-in tries", TRIES_PER_CLIENT),
     async (request, response) => {
-      response.json(await accounts.verify(parse(verificationSchema, request.body)));
+      const user = await accounts.verify(parse(verificationSchema, request.body));
+      accounts.signOut(tokenOf(request));
+      response.json(user);
     },
   );
 
   router.post("/auth/sign-out", signedIn, (request, response) => {
-    if (request.body.everywhere === true) repo.accounts.endAllSessions(request.user.email);
+    if (request.body.everywhere === true) repo.accounts.endSessionsOf(request.user.email);
     else accounts.signOut(tokenOf(request));
     response.sendStatus(204);
   });
 
   router.get("/me", signedIn, (request, response) => response.json(request.user));
+
+  router.get("/me/sessions", signedIn, (request, response) => {
+    response.json(accounts.sessionsOf(request.user.email, tokenOf(request)));
+  });
 
   router.delete("/me", signedIn, (request, response) => {
     accounts.remove(request.user.email);

@@ -28,8 +28,9 @@ function prepareReplies(records) {
 function cachedReplies(table) {
   let cached;
   return () => {
-    if (cached?.version !== table.version())
+    if (cached?.version !== table.version()) {
       cached = { ...prepareReplies(table.listActive()), version: table.version() };
+    }
     return cached;
   };
 }

@@ -14,8 +14,9 @@ export const requireUser =
 export const requireCaterer = (services) => [
   requireUser(services),
   (request, _response, next) => {
-    if (request.user.role !== "caterer")
+    if (request.user.role !== "caterer") {
       throw new ApiError(403, "not_caterer", "Only the caterer can do that.");
+    }
     next();
   },
 ];

@@ -11,9 +11,14 @@ export function accountsRepository(db) {
   const insertCustomer = db.prepare("INSERT OR IGNORE INTO users VALUES (?, 'customer')");
   const deleteUser = db.prepare("DELETE FROM users WHERE email = ?");
 
-  const selectSessionUser = db.prepare(`
-    SELECT email, role FROM sessions JOIN users USING (email) WHERE tokenHash = ? AND expiresAt > ?`);
-  const insertSession = db.prepare("INSERT INTO sessions VALUES (@tokenHash, @email, @expiresAt)");
+  const selectSession = db.prepare(`
+    SELECT * FROM sessions JOIN users USING (email) WHERE tokenHash = ? AND expiresAt > ?`);
+  const insertSession = db.prepare(
+    "INSERT INTO sessions VALUES (@tokenHash, @email, @startedAt, @expiresAt)",
+  );
+  const selectSessions = db.prepare("SELECT * FROM sessions WHERE email = ? AND expiresAt > ?");
+  const updateExpiry = db.prepare("UPDATE sessions SET expiresAt = ? WHERE tokenHash = ?");
+  const deleteEverySession = db.prepare("DELETE FROM sessions");
   const deleteSession = db.prepare("DELETE FROM sessions WHERE tokenHash = ?");
   const keepNewestSessions = db.prepare(`
     DELETE FROM sessions WHERE rowid IN
@@ -47,15 +52,18 @@ export function accountsRepository(db) {
     remove: (email) =>
       [deleteUser, deleteAnyCode, deleteTries].forEach((statement) => statement.run(email)),
 
-    userOfSession: (tokenHash) => selectSessionUser.get(tokenHash, Date.now()),
+    liveSession: (tokenHash) => selectSession.get(tokenHash, Date.now()),
     startSession(session) {
       insertCustomer.run(session.email);
       insertSession.run(session);
       keepNewestSessions.run(session.email, SESSIONS_PER_USER);
       deleteTries.run(session.email);
     },
+    sessionsOf: (email) => selectSessions.all(email, Date.now()),
+    extendSession: (tokenHash, expiresAt) => updateExpiry.run(expiresAt, tokenHash),
+    endEverySession: () => deleteEverySession.run(),
     endSession: (tokenHash) => deleteSession.run(tokenHash),
-    endAllSessions: (email) => keepNewestSessions.run(email, 0),
+    endSessionsOf: (email) => keepNewestSessions.run(email, 0),
 
     liveCode: (email) => selectCode.get(email, Date.now()),
     saveCode: (code) => upsertCode.run(code),

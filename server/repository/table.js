@@ -1,7 +1,8 @@
 function convert(record, columns, convertValue) {
   for (const column of columns) {
-    if (record[column] !== null && record[column] !== undefined)
+    if (record[column] !== null && record[column] !== undefined) {
       record[column] = convertValue(record[column]);
+    }
   }
   return record;
 }

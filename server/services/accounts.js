@@ -5,7 +5,9 @@ import { ApiError, conflict, tooMany } from "../errors.js";
 import { hashSecret, newSecret } from "./secrets.js";
 
 const MINUTE_MS = 60_000;
-const SESSION_MS = 30 * 24 * 60 * MINUTE_MS;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const LONGEST_SESSION_MS = 30 * DAY_MS;
+const LONGEST_IDLE_MS = 14 * DAY_MS;
 const TRIES_LAPSE_MS = 60 * MINUTE_MS;
 const MAX_TRIES = 5;
 
@@ -68,10 +70,25 @@ export function createAccounts({ log, repo, mailer, notices }) {
       repo.accounts.startSession({
         tokenHash: hashSecret(token),
         email,
-        expiresAt: Date.now() + SESSION_MS,
+        startedAt: Date.now(),
+        expiresAt: Date.now() + LONGEST_IDLE_MS,
       });
     });
     return { token, ...repo.accounts.find(email) };
+  }
+
+  /** Use keeps a session from going idle. It is noted once a day, so that reads seldom write. */
+  function userOf(token) {
+    const session = repo.accounts.liveSession(hashSecret(token));
+    if (!session) return null;
+    const expiresAt = Math.min(
+      session.startedAt + LONGEST_SESSION_MS,
+      Date.now() + LONGEST_IDLE_MS,
+    );
+    if (expiresAt - session.expiresAt > DAY_MS) {
+      repo.accounts.extendSession(session.tokenHash, expiresAt);
+    }
+    return { email: session.email, role: session.role };
   }
 
   const remove = (email) =>
@@ -85,7 +102,12 @@ export function createAccounts({ log, repo, mailer, notices }) {
     sendCode,
     verify,
     remove,
-    userOf: (token) => repo.accounts.userOfSession(hashSecret(token)),
+    userOf,
+    sessionsOf: (email, token) =>
+      repo.accounts.sessionsOf(email).map(({ tokenHash, startedAt }) => ({
+        startedAt: new Date(startedAt).toISOString(),
+        isCurrent: tokenHash === hashSecret(token),
+      })),
     signOut: (token) => repo.accounts.endSession(hashSecret(token)),
   };
 }

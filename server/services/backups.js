@@ -6,7 +6,7 @@ import { SetupError } from "../errors.js";
 import { uploadsDir } from "./uploads.js";
 
 const FINISHED = /^\d{4}-\d\d-\d\dT[\d.-]+Z$/;
-const UNFINISHED = "unfinished";
+const UNFINISHED = ".unfinished";
 
 /** The names of the finished backups, oldest first. Each starts with its UTC date. */
 export async function listBackups(backupDir) {
@@ -20,9 +20,9 @@ const copyUploads = (from, to) =>
 /** Copies the database and uploads into a new folder, drops the oldest, and returns its path. */
 export async function backUp(db, { dataDir, backupDir, backupsKept }) {
   const earlier = await listBackups(backupDir);
-  const unfinished = path.join(backupDir, UNFINISHED);
+
   const finished = path.join(backupDir, new Date().toISOString().replaceAll(":", "-"));
-  await rm(unfinished, { recursive: true, force: true });
+  const unfinished = finished + UNFINISHED;
   try {
     // Copying on both sides of the snapshot catches a file that comes or goes meanwhile.
     await copyUploads(dataDir, unfinished);
@@ -33,8 +33,13 @@ export async function backUp(db, { dataDir, backupDir, backupsKept }) {
     await rm(unfinished, { recursive: true, force: true });
   }
   const surplus = backupsKept > 0 ? Math.max(0, earlier.length + 1 - backupsKept) : 0;
-  for (const name of earlier.slice(0, surplus))
+  // An unfinished one that is older than a finished one was cut short by a crash.
+  const abandoned = (await readdir(backupDir)).filter(
+    (name) => name.endsWith(UNFINISHED) && name < earlier.at(-1),
+  );
+  for (const name of [...earlier.slice(0, surplus), ...abandoned]) {
     await rm(path.join(backupDir, name), { recursive: true });
+  }
   return finished;
 }
 

@@ -63,16 +63,18 @@ export function createBookings({ repo, calendar, inquiries, notices }) {
     repo.events.save({ ...repo.events.ofPlan(planId), status: "cancelled" });
     const all = repo.inquiries.ofPlan(planId);
     for (const inquiry of all) {
-      if (inquiry.status === "confirmed" || inquiry === all.at(-1))
+      if (inquiry.status === "confirmed" || inquiry === all.at(-1)) {
         repo.inquiries.setStatus(inquiry.id, "declined", message);
+      }
     }
     notices.statusChanged(repo.inquiries.find(booking.inquiryId), "cancelled", message);
   }
 
   function setStatus(inquiry, { status, message }) {
     if (status === "confirmed") return confirm(inquiry, { message });
-    if (inquiry.booked)
+    if (inquiry.booked) {
       throw conflict("booked", "This inquiry is booked. Cancel the booking first.");
+    }
     if (status === inquiry.status && !message) return;
     const bookingStands = status === "declined" && repo.bookings.ofPlan(inquiry.planId);
     repo.inquiries.setStatus(inquiry.id, status, message);

@@ -16,8 +16,9 @@ export function createDocuments({ repo, mailQueue, notices, uploads }) {
   }
 
   function add(fields, bytes, { planId, id = randomUUID() } = {}) {
-    if (!isPdf(bytes))
+    if (!isPdf(bytes)) {
       throw badInput({ file: "That file isn't a PDF. Save or print it as one first." });
+    }
     const document = {
       ...fields,
       id,
@@ -33,8 +34,9 @@ export function createDocuments({ repo, mailQueue, notices, uploads }) {
 
   function save(document, before) {
     repo.documents.save({ ...document, planId: planIdFor(document, document.planId) });
-    if (document.customerEmail !== before.customerEmail)
+    if (document.customerEmail !== before.customerEmail) {
       readdress(document.id, document.customerEmail);
+    }
   }
 
   function readdress(documentId, email) {

@@ -8,8 +8,9 @@ export function createLinkedEvents({ repo, customers, documents }) {
     repo.events.save(event);
     if (!before || event.customerEmail === before.customerEmail) return;
     if (event.planId) customers.correctEmail(event.planId, event.customerEmail);
-    for (const { id } of repo.documents.ofEvent(event.id))
+    for (const { id } of repo.documents.ofEvent(event.id)) {
       documents.readdress(id, event.customerEmail);
+    }
   }
 
   function remove(event) {

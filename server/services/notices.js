@@ -61,8 +61,9 @@ export function createNotices({ config, repo, mailQueue }) {
   }
 
   function toCaterers(mail) {
-    for (const recipient of repo.accounts.catererEmails())
+    for (const recipient of repo.accounts.catererEmails()) {
       mailQueue.add({ ...mail, audience: "caterer", recipient });
+    }
   }
 
   return {

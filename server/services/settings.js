@@ -26,8 +26,8 @@ export const createSettings = ({ repo }) => ({
   checklist() {
     const saved = repo.settings.saved();
     return {
-      business: "businessEmail" in saved,
-      base: "baseLatLng" in saved,
+      business: Boolean(saved.businessEmail || saved.businessPhone),
+      base: Boolean(saved.baseLatLng),
       travel: "centsPerMile" in saved,
       tax: "stateBaseRate" in saved || repo.taxRates.hasAny(),
       service: "staffHourlyCents" in saved,

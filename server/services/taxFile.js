@@ -8,11 +8,13 @@ const SEPARATORS = [",", ";", "\t", "|"];
 const HEAD_LENGTH = 20_000;
 
 function refuseNonTable(text) {
-  if (text.startsWith("PK\x03"))
+  if (text.startsWith("PK\x03")) {
     throw new TaxTableError("That is a workbook. Save it as CSV first.");
+  }
   // The parser holds a whole row in memory.
-  if (/(^|\n)[^\n]{100001}/.test(text))
+  if (/(^|\n)[^\n]{100001}/.test(text)) {
     throw new TaxTableError("A row is longer than the limit of 100,000 characters.");
+  }
 }
 
 /** The separator is whichever one splits some early row into the headers we need. */

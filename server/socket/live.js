@@ -13,7 +13,7 @@ export function createLive({ repo }) {
 
   io.on("connection", (socket) => {
     const tokenHash = hashSecret(v.parse(v.fallback(v.string(), ""), socket.handshake.auth.token));
-    if (repo.accounts.userOfSession(tokenHash)) {
+    if (repo.accounts.liveSession(tokenHash)) {
       socket.data.tokenHash = tokenHash;
       socket.join(SIGNED_IN);
     }
@@ -31,8 +31,9 @@ export function createLive({ repo }) {
   function tellCaterers() {
     for (const id of io.sockets.adapter.rooms.get(SIGNED_IN) ?? []) {
       const socket = io.sockets.sockets.get(id);
-      if (repo.accounts.userOfSession(socket.data.tokenHash)?.role === "caterer")
+      if (repo.accounts.liveSession(socket.data.tokenHash)?.role === "caterer") {
         socket.emit("admin:changed");
+      }
     }
   }
 
@@ -43,8 +44,9 @@ export function createLive({ repo }) {
     tellGuest: ({ keyHash }) => keyHash && io.to(keyHash).emit("plan:changed"),
     /** Middleware that tells the caterers once a request has changed something. */
     announceWrites(request, response, next) {
-      if (request.method !== "GET")
+      if (request.method !== "GET") {
         response.on("finish", () => response.statusCode < 300 && tellCaterers());
+      }
       next();
     },
   };

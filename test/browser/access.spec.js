@@ -1,5 +1,5 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { TOUR, prepareTour } from "../support/screenTour.js";
+import { TOUR, enlargeText, prepareTour } from "../support/screenTour.js";
 import { expect, test } from "./fixtures.js";
 
 // Each theme and each width once. FULL_TOUR=1 tries all four pairs.
@@ -59,6 +59,8 @@ for (const [width, colorScheme] of LOOKS) {
             )
             .toEqual([]);
           expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
+          await page.evaluate(enlargeText);
+          expect.soft(await page.evaluate(layoutFaults), `${name}, in large text`).toEqual([]);
         }
       });
     }

@@ -15,6 +15,7 @@ test("March 14 with a week's notice is scheduled for March 7, once permission is
 }) => {
   await page.clock.setSystemTime("2031-01-10T00:00:00Z");
   await page.goto("/celebrations");
+  await inDrawer(app, "Reminders", () => app.tap("Deny permission", "switch"));
   await app.tap("Add a date");
   await app.fill({ "What are you celebrating?": "Pi Day", Day: "31" });
   await app.select("Month", "April");
@@ -25,7 +26,7 @@ test("March 14 with a week's notice is scheduled for March 7, once permission is
   await app.select("Remind me", "7 days before");
   await app.tap("Save");
 
-  await inDrawer(app, "Reminders", () => app.tap("Deny permission", "switch"));
+  await app.sees("reminders stay off");
   await app.tap("Reminders", "switch");
   await app.sees("Open settings");
   await expect(app.control("Reminders", "switch")).not.toBeChecked();

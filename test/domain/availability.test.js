@@ -4,7 +4,7 @@ import { bookingSpan, freeAlternatives, isBusy } from "@fornovia/domain/availabi
 import { overlaps } from "@fornovia/domain/easternTime.js";
 import { eventSpan, eventTimesOf } from "@fornovia/domain/eventTime.js";
 import { DEFAULT_SETTINGS } from "@fornovia/domain/settings.js";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { between, holds } from "../support/properties.js";
 
 const atMinute = (minute) => new Date(Date.UTC(2027, 2, 1) + minute * 60_000).toISOString();

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { readCalendarDates } from "@fornovia/domain/calendarFile.js";
 import { calendarText } from "@fornovia/domain/calendarText.js";
 import { reminderEvent } from "@fornovia/domain/reminders.js";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import ICAL from "ical.js";
 import { between, holds, inEveryZone } from "../support/properties.js";
 
@@ -83,8 +83,9 @@ test("impossible dates and other files give nothing", () => {
     "DTSTART:20271301",
     "DTSTART:soon",
     "SUMMARY:No date",
-  ])
+  ]) {
     assert.equal(dayOf(line), undefined);
+  }
   assert.deepEqual(
     [
       read(""),

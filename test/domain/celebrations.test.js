@@ -11,7 +11,7 @@ import {
 } from "@fornovia/domain/celebrations.js";
 import { deviceDay, dueDates, plannedReminders } from "@fornovia/domain/reminders.js";
 import { validate } from "@fornovia/domain/validation.js";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { between, holds, inEveryZone } from "../support/properties.js";
 
 const someDate = (changes) => ({

@@ -13,7 +13,7 @@ import {
 import { checkPlan, venueWarnings } from "@fornovia/domain/planChecks.js";
 import { planStanding } from "@fornovia/domain/planStatus.js";
 import { validate } from "@fornovia/domain/validation.js";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { MENU, PACKAGES } from "../../dev/sample/menu.js";
 import { somePlan } from "../support/deviceDump.js";
 import { someDetails } from "../support/examples.js";
@@ -109,8 +109,9 @@ test("an email is one plain ASCII address, and a phone has digits", () => {
   ]) {
     assert.equal(validate(emailSchema, email).value, undefined, email);
   }
-  for (const phone of ["", "call me", "12345"])
+  for (const phone of ["", "call me", "12345"]) {
     assert.equal(validate(phoneSchema, phone).value, undefined);
+  }
 });
 
 test("the title and staff hours follow the plan until they are edited", () => {

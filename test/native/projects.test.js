@@ -8,8 +8,9 @@ import { scratchFolder } from "../support/realServer.js";
 // Generating rewrites package.json and targets/, so it works on a copy.
 const folder = scratchFolder();
 after(() => rmSync(folder, { recursive: true }));
-for (const name of ["package.json", "app.config.js", "assets", "targets"])
+for (const name of ["package.json", "app.config.js", "assets", "targets"]) {
   cpSync(name, path.join(folder, name), { recursive: true });
+}
 symlinkSync(path.resolve("node_modules"), path.join(folder, "node_modules"));
 await runExpo(["prebuild", "--no-install"], { cwd: folder, env: { APPLE_TEAM_ID: "TEAMID0000" } });
 

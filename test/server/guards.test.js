@@ -35,11 +35,12 @@ test("each upload past its limit is refused by name", QUICKLY, async () => {
     ["tax-rates/import", MAX_TAX_FILE_BYTES, /10 MB/],
   ];
   for (const [route, limit, message] of limits) {
-    for (const size of [limit + 1, limit * 3])
+    for (const size of [limit + 1, limit * 3]) {
       await assert.rejects(admin.upload(`/admin/${route}`, Buffer.alloc(size)), {
         status: 413,
         message,
       });
+    }
   }
 });
 

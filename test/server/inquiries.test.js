@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { LOGINS } from "../../dev/logins.js";
 import {
   CONTACT,
@@ -212,6 +212,7 @@ test("the log holds no personal data", async () => {
     "555-01",
     request.planKey,
     admin.user.token,
-  ])
+  ]) {
     assert.ok(!server.log.includes(secret), secret);
+  }
 });

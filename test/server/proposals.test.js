@@ -17,8 +17,9 @@ test("a proposal is linked, attached and prints names as they are", async () => 
 
   const [{ content }] = (await server.mailTo(contact.email, /Your proposal/)).attachments;
   const text = await pdfText(content);
-  for (const part of ["Fornovia", "Zoë Nguyễn", "<b>Ours</b> (at last) \\", "Total $2,265.12"])
+  for (const part of ["Fornovia", "Zoë Nguyễn", "<b>Ours</b> (at last) \\", "Total $2,265.12"]) {
     assert.ok(text.includes(part), part);
+  }
   const customer = await server.signIn(contact.email);
   const [{ fileUrl }] = await customer.get("/me/documents");
   assert.deepEqual(await customer.get(fileUrl.replace("/api", "")), content);

@@ -31,7 +31,7 @@ test("a mailed code signs in once, whatever the address's case", async () => {
   assert.deepEqual(server.query("SELECT 1 FROM mail WHERE subject LIKE '%code%'"), []);
 });
 
-test("codes and tokens expire", async () => {
+test("a code expires after ten minutes, and an unused token after two weeks", async () => {
   const customer = await server.signIn("late@example.test");
   const code = await codeFor("late@example.test");
   const age = (table, ms) =>
@@ -40,9 +40,22 @@ test("codes and tokens expire", async () => {
       ms,
     );
   age("signInCodes", 10 * 60_000);
-  age("sessions", 30 * 86_400_000);
+  age("sessions", 14 * 86_400_000);
   await assert.rejects(verify("late@example.test", code), WRONG);
   await assert.rejects(customer.get("/me"), { status: 401 });
+});
+
+test("a token in regular use lasts 30 days and no longer", async () => {
+  const customer = await server.signIn("regular@example.test");
+  const statuses = [];
+  for (let week = 1; week <= 5; week++) {
+    server.query(
+      "UPDATE sessions SET startedAt = startedAt - @ms, expiresAt = expiresAt - @ms WHERE email = @email",
+      { ms: 7 * 86_400_000, email: customer.user.email },
+    );
+    statuses.push((await customer.call("GET", "/me")).status);
+  }
+  assert.deepEqual(statuses, [200, 200, 200, 200, 401]);
 });
 
 test("five wrong tries spend the code, and a new code doesn't reset the count for an hour", async () => {
@@ -63,6 +76,10 @@ test("signing out ends one session, or all of them", async () => {
     Promise.all(sessions.map(async (session) => (await session.call("GET", "/me")).status));
   await sessions[0].post("/auth/sign-out");
   assert.deepEqual(await statuses(), [401, 200, 200]);
+  assert.deepEqual(
+    (await sessions[1].get("/me/sessions")).map(({ isCurrent }) => isCurrent),
+    [true, false],
+  );
   await sessions[1].post("/auth/sign-out", { everywhere: true });
   assert.deepEqual(await statuses(), [401, 401, 401]);
 });
@@ -102,4 +119,9 @@ test("deleting an account tells the caterer and keeps their records, and the las
   assert.match((await server.mailTo(LOGINS.caterer, /deleted their account/)).text, /leaving@/);
   assert.deepEqual(await admin.get(`/admin/events/${event.id}`), event);
   await assert.rejects(admin.delete("/me"), { status: 409, code: "last_caterer" });
+});
+
+test("the operator can sign everyone out", async () => {
+  await runCommand(server, "account", "sign-out-everyone");
+  await assert.rejects(admin.get("/me"), { status: 401 });
 });

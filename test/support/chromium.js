@@ -8,8 +8,9 @@ function findChromium() {
     NAMES.map((name) => path.join(folder, name)),
   );
   const found = process.env.CHROMIUM ?? candidates.find((file) => existsSync(file));
-  if (!found)
+  if (!found) {
     throw new Error("Chromium isn't on the PATH. Install it, or set CHROMIUM to its program.");
+  }
   return found;
 }
 

@@ -68,7 +68,7 @@ export async function startRealServer({
     pid: () => child.pid,
 
     async start(line = START) {
- child = spawn(line, { env, shell: true });
+      child = spawn(line, { env, shell: true });
       exit = once(child, "close");
       const isListening = new Promise((resolve) => {
         for (const stream of [child.stdout, child.stderr]) {

@@ -127,8 +127,9 @@ export async function prepareTour(server, role) {
   } else {
     const account = await server.signIn(LOGINS[role]);
     storage = { "fornovia.session": JSON.stringify(account.user) };
-    for (const { id } of await account.get("/me/documents"))
+    for (const { id } of await account.get("/me/documents")) {
       screens.push(["document", `/documents/${id}`, "Page 1. Fornovia"]);
+    }
   }
   return { screens, storage };
 }
@@ -145,3 +146,12 @@ export const asStorageState = (server, storage) => ({
 
 export const seen = (page, text) =>
   page.getByText(text).or(page.getByLabel(text)).filter({ visible: true }).first();
+
+/** Runs in the page: makes text half as large again, as a phone's large-text setting does. */
+export function enlargeText() {
+  for (const { style } of [...document.styleSheets].flatMap(({ cssRules }) => [...cssRules])) {
+    for (const size of ["fontSize", "lineHeight"]) {
+      if (style?.[size].endsWith("px")) style[size] = `${parseFloat(style[size]) * 1.5}px`;
+    }
+  }
+}

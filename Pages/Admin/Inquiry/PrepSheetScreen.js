@@ -14,8 +14,9 @@ export function PrepSheetScreen({ route }) {
   const { adminApi } = useServices();
   const { sharePdf } = useFiles();
   const sheet = useAdmin("prepSheet", route.params.id);
-  if (!sheet.data || sheet.error?.code === "not_found")
+  if (!sheet.data || sheet.error?.code === "not_found") {
     return <AwaitingScreen title="Prep sheet" source={sheet} />;
+  }
   const { title, date, figures, dietaryNeeds, details, dishes, phone } = sheet.data;
 
   const footer = (

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { Button } from "../../../Components/Button.js";
 import { Grid, Section } from "../../../Components/Layout.js";
 import { ListRow } from "../../../Components/ListRow.js";
 import { ScrollingBody } from "../../../Components/Screen.js";
-import { useServices } from "../../../context/AppContext.js";
+import { useServices, useStores } from "../../../context/AppContext.js";
 import { useAction } from "../../../hooks/useAction.js";
 import { useFiles } from "../../../hooks/useFiles.js";
 import { AdminLink } from "./AdminLink.js";
@@ -12,6 +13,7 @@ const linksTo = (...names) => names.map((name) => <AdminLink key={name} to={name
 export function Hub() {
   const navigation = useNavigation();
   const { adminApi } = useServices();
+  const { session } = useStores();
   const { shareCsv } = useFiles();
   const exporting = useAction(async () => shareCsv("Inquiries", await adminApi.exportInquiries()));
 
@@ -45,6 +47,7 @@ export function Hub() {
           />
         </Grid>
       </Section>
+      <Button kind="outline" icon="logout" label="Sign out" onPress={session.signOut} />
     </ScrollingBody>
   );
 }

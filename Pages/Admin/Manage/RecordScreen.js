@@ -88,8 +88,9 @@ function ExistingRecord({ table, id }) {
 
 function RecordForInquiry({ table, inquiryId }) {
   const inquiry = useAdminFresh("find", "inquiries", inquiryId);
-  if (!inquiry.data)
+  if (!inquiry.data) {
     return <AwaitingScreen title={`New ${EDITORS[table].noun}`} source={inquiry} />;
+  }
   const { email, plan, eventId } = inquiry.data;
   const record = {
     customerEmail: email,

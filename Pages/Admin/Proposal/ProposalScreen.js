@@ -109,7 +109,8 @@ function ProposalForm({ inquiry, settings }) {
 export function ProposalScreen({ route }) {
   const inquiry = useAdminFresh("find", "inquiries", route.params.id);
   const settings = useAdminFresh("settings");
-  if (!inquiry.data || !settings.data)
+  if (!inquiry.data || !settings.data) {
     return <AwaitingScreen title="Proposal" source={inquiry.data ? settings : inquiry} />;
+  }
   return <ProposalForm inquiry={inquiry.data} settings={settings.data} />;
 }

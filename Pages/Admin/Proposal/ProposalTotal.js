@@ -12,8 +12,9 @@ export function ProposalTotal({ form, estimate, settings, today }) {
     readValues(form.fields, useWatch({ control: form.control })),
     today,
   );
-  if (problems)
+  if (problems) {
     return <Notice tone="crust" title="No total yet" text={Object.values(problems)[0]} />;
+  }
 
   const figures = priceProposal(draft, estimate, settings);
   return (

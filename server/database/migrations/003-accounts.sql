@@ -5,6 +5,7 @@ CREATE INDEX usersByRole ON users (role);
 CREATE TABLE sessions (
   tokenHash TEXT PRIMARY KEY,
   email TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
+  startedAt INTEGER NOT NULL,
   expiresAt INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX sessionsByEmail ON sessions (email);
