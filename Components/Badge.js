@@ -10,8 +10,9 @@ export const Badge = memo(function Badge({
   tone = STATUS_TONES[status] ?? "muted",
 }) {
   const styles = useStyles(stylesFor);
+  const { tint, edge } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: useTheme().tint(tone) }]}>
+    <View style={[styles.badge, { backgroundColor: tint(tone), borderColor: edge(tone) }]}>
       <Text kind="caption" tone={tone}>
         {label}
       </Text>
@@ -21,5 +22,11 @@ export const Badge = memo(function Badge({
 
 const stylesFor = ({ radius }) =>
   StyleSheet.create({
-    badge: { maxWidth: "100%", paddingHorizontal: 10, paddingVertical: 3, borderRadius: radius.md },
+    badge: {
+      maxWidth: "100%",
+      paddingHorizontal: 10,
+      paddingVertical: 2,
+      borderWidth: 1,
+      borderRadius: radius.md,
+    },
   });

@@ -59,7 +59,7 @@ export function MonthGrid({ month, onMonth, chosen, onChoose, earliest = "", mar
         {turner(1, "Next month", "chevron-right")}
         {turner(12, "Next year", "chevron-double-right")}
       </Row>
-      <Row gap="none" wrap>
+      <Row gap="none" wrap style={styles.weeks}>
         {WEEKDAY_NAMES.map((name) => (
           <Text key={name} aria-hidden kind="caption" tone="muted" centered style={styles.cell}>
             {name.slice(0, 2)}
@@ -83,10 +83,12 @@ export function MonthGrid({ month, onMonth, chosen, onChoose, earliest = "", mar
 
 const CELL_PERCENT = 14.28;
 
-const stylesFor = ({ color, radius, space }) =>
+const stylesFor = ({ color, radius, space, touch }) =>
   StyleSheet.create({
     // Seven days of 44 points need part of the gutter on the narrowest phones.
     calendar: { marginHorizontal: -10 },
+    // Always room for six weeks, so that the arrows stay under the thumb.
+    weeks: { minHeight: 6.8 * touch },
     cell: { width: `${CELL_PERCENT}%`, minWidth: 0, paddingVertical: space.sm },
     day: { alignItems: "center", justifyContent: "center", borderRadius: radius.md },
     chosen: { backgroundColor: color.tomatoFill },

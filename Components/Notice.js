@@ -15,11 +15,12 @@ const ICONS = {
 /** A tinted note. Its children are what can be done about it. */
 export function Notice({ tone = "sky", icon = ICONS[tone], title, text, children }) {
   const styles = useStyles(stylesFor);
+  const { tint, edge } = useTheme();
   return (
     <Row
       top
       role={tone === "tomato" ? "alert" : "status"}
-      style={[styles.notice, { backgroundColor: useTheme().tint(tone) }]}
+      style={[styles.notice, { backgroundColor: tint(tone), borderColor: edge(tone) }]}
     >
       <Icon name={icon} tone={tone} size={20} />
       <Column gap="xs" grow>
@@ -45,7 +46,6 @@ const stylesFor = (theme) =>
       padding: 12,
       borderRadius: theme.radius.md,
       borderWidth: 1,
-      borderColor: theme.color.rule,
     },
     actions: { marginTop: theme.space.xs },
   });

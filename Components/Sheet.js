@@ -6,11 +6,11 @@ import { useStyles } from "../context/ThemeContext.js";
 import { useIsWide } from "../hooks/useIsWide.js";
 import { AfterPaint } from "./AfterPaint.js";
 import { IconButton } from "./Button.js";
-import { Row } from "./Layout.js";
+import { Column, Row } from "./Layout.js";
 import { Text } from "./Text.js";
 
 /** Shown for as long as it is rendered: from the bottom on a phone, and floating when wide. */
-export function Sheet({ title, onClose, footer, isSmall, children }) {
+export function Sheet({ title, onClose, notice, footer, isSmall, children }) {
   const styles = useStyles(stylesFor);
   const { top, bottom } = useSafeAreaInsets();
   const floats = useIsWide() || isSmall;
@@ -56,9 +56,10 @@ export function Sheet({ title, onClose, footer, isSmall, children }) {
               {children}
             </ScrollView>
             {footer && (
-              <Row wrap style={styles.footer}>
-                {footer}
-              </Row>
+              <Column gap="sm" style={styles.footer}>
+                {notice}
+                <Row wrap>{footer}</Row>
+              </Column>
             )}
           </MotiView>
         </AfterPaint>

@@ -1,5 +1,17 @@
 import { captureException, init } from "@sentry/react-native";
 
+const SAFE_PARTS = [
+  "event_id",
+  "timestamp",
+  "level",
+  "platform",
+  "release",
+  "dist",
+  "environment",
+  "sdk",
+  "debug_meta",
+];
+
 const placeInCode = ({ filename, function: name, lineno, colno, in_app }) => ({
   filename: filename?.split("?")[0],
   function: name,
@@ -9,28 +21,8 @@ const placeInCode = ({ filename, function: name, lineno, colno, in_app }) => ({
 });
 
 // Any message could quote what someone typed, so a report is rebuilt from a list of safe parts.
-const withoutPersonalData = ({
-  event_id,
-  timestamp,
-  level,
-  platform,
-  release,
-  dist,
-  environment,
-  sdk,
-  debug_meta,
-  contexts,
-  exception,
-}) => ({
-  event_id,
-  timestamp,
-  level,
-  platform,
-  release,
-  dist,
-  environment,
-  sdk,
-  debug_meta,
+const withoutPersonalData = ({ contexts, exception, ...event }) => ({
+  ...Object.fromEntries(SAFE_PARTS.map((part) => [part, event[part]])),
   contexts: { os: { name: contexts?.os?.name, version: contexts?.os?.version } },
   exception: {
     values: exception.values.map(({ type, mechanism, stacktrace }) => ({

@@ -80,7 +80,8 @@ function createTheme(scheme) {
   const isDark = scheme === "dark";
   // Dark grounds need twice the 7% for the tint to show.
   const tint = (name) => blend(color.card, color[name], isDark ? 0.14 : 0.07);
-  return { ...scales, isDark, color, tint };
+  const edge = (name) => blend(color.card, color[name], 0.3);
+  return { ...scales, isDark, color, tint, edge };
 }
 
 export const THEMES = { light: createTheme("light"), dark: createTheme("dark") };

@@ -20,7 +20,7 @@ export const STATES = {
 const STATE_CODES = Object.keys(STATES);
 
 /** "Georgia", "ga" and "Ga." all give "GA". */
-export function tidyState(text) {
+function tidyState(text) {
   const typed = tidyLine(text).replaceAll(".", "").toUpperCase();
   return STATE_CODES.find((code) => STATES[code].toUpperCase() === typed) ?? typed;
 }

@@ -4,7 +4,7 @@ const DAY_MS = 86_400_000;
 
 export const twoDigits = (number) => String(number).padStart(2, "0");
 
-export const isLeapYear = (year) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+const isLeapYear = (year) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
 
 export function daysInMonth(year, month) {
   if (month === 2) return isLeapYear(year) ? 29 : 28;

@@ -37,5 +37,3 @@ export const contactSchema = shape({
   email: emailSchema,
   phone: phoneSchema,
 });
-
-export const blankContact = () => ({ name: "", email: "", phone: "" });

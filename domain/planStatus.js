@@ -30,7 +30,7 @@ export function submissionStatus({ outboxState, kind, status }) {
   return kind === "revision" ? "revised" : "submitted";
 }
 
-export const isAnswered = ({ status }) => status === "confirmed" || status === "declined";
+const isAnswered = ({ status }) => status === "confirmed" || status === "declined";
 
 /** The inquiry that a plan's status speaks of: the latest, or the booking once that is answered. */
 export function currentInquiry(inquiries) {

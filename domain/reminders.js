@@ -9,7 +9,7 @@ const YEARS_AHEAD = 3;
 const MAX_SCHEDULED = 60;
 
 export const LEAD_DAYS = [0, 1, 3, 7, 14, 30, 60, 90];
-export const USUAL_LEAD_DAYS = 7;
+const USUAL_LEAD_DAYS = 7;
 
 export const describeLead = (days) =>
   days === 0 ? "On the day" : `${formatCount(days, "day")} before`;

@@ -1,9 +1,10 @@
 // Reads a sales-tax table from the rows of a spreadsheet: Avalara's, WooCommerce's or one's own.
-import { isZip, tidyZip } from "./address.js";
 import { formatRate } from "./format.js";
 import { MAX_NAME_LENGTH } from "./limits.js";
+import { TaxTableError, readRate, readZips } from "./taxCells.js";
 import { MAX_TAX_RATE, tidyLine } from "./validation.js";
 
+const SUMMARY_LABEL = /^((grand |sub)?totals?|sum|average):?$/i;
 const MAX_ROWS = 300_000;
 const MAX_LISTED_ZIPS = 300_000;
 
@@ -25,10 +26,6 @@ const HEADERS = {
   taxClass: [/^taxclass$/],
 };
 
-export class TaxTableError extends Error {}
-
-const quote = (cell) => `"${cell.slice(0, 40)}"`;
-
 /** Where each column is, if these cells are the header row. */
 export function findColumns(cells) {
   const names = cells.map((cell) => cell.toLowerCase().replace(/[^a-z]/g, ""));
@@ -42,47 +39,6 @@ export function findColumns(cells) {
     throw new TaxTableError("There is more than one ZIP or rate column. Keep one of each.");
   }
   return Object.fromEntries(Object.entries(columns).map(([column, [at]]) => [column, at]));
-}
-
-function readRate(cell, { isPercentColumn, isPartOfSum }) {
-  const [, digits, percentSign] =
-    /^(\d*[.,]?\d+(?:e[-+]?\d+)?) ?(%)?$/i.exec(cell.slice(0, 40)) ?? [];
-  if (!digits) {
-    throw new TaxTableError(cell ? `${quote(cell)} isn't a tax rate.` : "The rate is missing.");
-  }
-  const number = Number(digits.replace(",", "."));
-  const couldBeEither = isPercentColumn ? !isPartOfSum : number > MAX_TAX_RATE;
-  if (!percentSign && number > 0 && number < 1 && couldBeEither) {
-    throw new TaxTableError(
-      `${quote(cell)} could mean ${number}% or ${formatRate(number)}. Write it with a % sign.`,
-    );
-  }
-  const rate = Number(
-    (percentSign || isPercentColumn || number >= 1 ? number / 100 : number).toFixed(6),
-  );
-  if (rate > MAX_TAX_RATE) {
-    throw new TaxTableError(
-      `${quote(cell)} is more than ${formatRate(MAX_TAX_RATE)}, too high for a sales tax.`,
-    );
-  }
-  return rate;
-}
-
-const zipsFrom = (first, last) =>
-  Array.from({ length: last - first + 1 }, (_zip, at) =>
-    String(Number(first) + at).padStart(5, "0"),
-  );
-
-function readZips(text, isKnownZip) {
-  const zip = tidyZip(text.replace(/^'|^="|"$|[.,]0{1,2}$/g, ""));
-  if (isZip(zip)) return [zip];
-  // A spreadsheet drops a ZIP's leading zeros, but a typo looks the same.
-  if (/^\d{3,4}$/.test(zip) && isKnownZip(zip.padStart(5, "0"))) return [zip.padStart(5, "0")];
-  const [, first, last] = /^(\d{5})(?:\.\.\.|…)(\d{5})$/.exec(zip) ?? [];
-  if (first <= last) return zipsFrom(first, last);
-  const [, prefix] = /^(\d{2,4})\*$/.exec(zip) ?? [];
-  if (prefix) return zipsFrom(prefix.padEnd(5, "0"), prefix.padEnd(5, "9"));
-  throw new TaxTableError(`${quote(text.trim())} isn't a 5-digit ZIP code.`);
 }
 
 /**
@@ -119,6 +75,7 @@ export function createTaxTableReader({ isKnownZip }) {
   function readRow(cells) {
     const cell = (column) => cells[header.columns[column]] ?? "";
     if (!/^(standard.*)?$/i.test(cell("taxClass"))) return;
+    if (cells.some((text) => SUMMARY_LABEL.test(text))) return;
     if (cells.slice(header.cells.length).some(Boolean)) {
       throw new TaxTableError(
         "There are more values than headers. Put quotes around a value that holds a comma.",

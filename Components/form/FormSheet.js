@@ -40,10 +40,9 @@ export function FormSheet({
     </>
   );
   return (
-    <Sheet title={title} onClose={close} footer={footer}>
+    <Sheet title={title} onClose={close} notice={<FormProblem form={form} />} footer={footer}>
       {children}
       <FormFields form={form} />
-      <FormProblem form={form} />
       {dialog}
     </Sheet>
   );

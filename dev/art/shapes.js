@@ -31,6 +31,8 @@ export const group = (attributes, ...parts) => [`<g ${attributes}>`, parts, "</g
 export const place = ({ x = 0, y = 0, turn = 0, scale = 1 }, ...parts) =>
   group(`transform="translate(${x} ${y}) rotate(${turn}) scale(${scale})"`, parts);
 
+export const movedTo = (x, y, ...parts) => place({ x, y }, parts);
+
 export const lifted = (...parts) => group('filter="url(#lift)"', parts);
 export const resting = (...parts) => group('filter="url(#rest)"', parts);
 export const melted = (...parts) => group('filter="url(#melt)"', parts);

@@ -71,6 +71,13 @@ test("a ZIP that lost its leading zero gets it back", () => {
   assert.deepEqual(read(`${OWN}2108,6.25%,Boston`), ["02108 0.0625 Boston"]);
 });
 
+test("a ZIP formatted as a number is read, and a row of totals is not", () => {
+  assert.deepEqual(read('State,ZIP,Rate\nGA,"30,303",8%\nGA,30060.0,6%\nTotal,60363,14%'), [
+    "30303 0.08 ZIP 30303",
+    "30060 0.06 ZIP 30060",
+  ]);
+});
+
 test("a bad file names the row and the cause", () => {
   const cases = [
     [`${OWN}30303,8.9%,A\n\n3030,8%,B`, /^Row 4: "3030" isn't a 5-digit ZIP/],
