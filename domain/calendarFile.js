@@ -3,13 +3,18 @@
 import { addDays, isRealDay, joinDay, splitDay } from "./calendarDay.js";
 import { easternDay } from "./easternTime.js";
 
-const [TAB, LINE_FEED, RETURN, SPACE, QUOTE, COLON, SEMICOLON] = Array.from(
-  '\t\n\r ":;',
-  (letter) => letter.charCodeAt(0),
-);
+const TAB = 0x09;
+const LINE_FEED = 0x0a;
+const RETURN = 0x0d;
+const SPACE = 0x20;
+const QUOTE = 0x22;
+const COLON = 0x3a;
+const SEMICOLON = 0x3b;
 const LOWER_CASE_BIT = 0x20;
 const APPLE_NO_YEAR = 1604;
-const WANTED = ["begin", "end", "dtstart", "summary", "rrule"];
+const WANTED_BY_INITIAL = new Map(
+  ["begin", "end", "dtstart", "summary", "rrule"].map((name) => [name.charCodeAt(0), name]),
+);
 
 const utf8 = new TextDecoder();
 
@@ -22,7 +27,8 @@ function forEachLine(bytes, visit) {
   let length = 0;
   for (let at = 0; at < bytes.length; at++) {
     const byte = bytes[at];
-    if (!isBreak(byte)) line[length++] = byte;
+    // Nearly every byte passes the first test, which spares it the call.
+    if (byte > RETURN || !isBreak(byte)) line[length++] = byte;
     else if (isBlank(bytes[at + 1])) at++;
     else if (!isBreak(bytes[at + 1])) {
       visit(line, length);
@@ -45,8 +51,8 @@ function wantedName(line, length) {
   let start = 0;
   // Steps over a byte-order mark, and spaces at the top of the file.
   while (start < length && (line[start] > 0x7f || isBlank(line[start]))) start++;
-  for (const name of WANTED) if (hasName(line, start, length, name)) return name;
-  return null;
+  const name = WANTED_BY_INITIAL.get(line[start] | LOWER_CASE_BIT);
+  return name && hasName(line, start, length, name) ? name : null;
 }
 
 /** The text after the first colon that isn't inside a quoted parameter. */

@@ -1,3 +1,4 @@
+import compression from "compression";
 import express from "express";
 import { accountController } from "./controllers/account.js";
 import { adminCalendarController } from "./controllers/adminCalendar.js";
@@ -21,7 +22,7 @@ export function createApp(services) {
   app.set("trust proxy", trustedProxies(config));
   app.use(requestLog(log), securityHeaders(config));
 
-  app.use("/api", neverStore);
+  app.use("/api", neverStore, compression());
   app.use("/api/admin", requireCaterer(services), live.announceWrites);
   app.use(
     "/api",

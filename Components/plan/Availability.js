@@ -1,12 +1,13 @@
 import { eventTimesOf, wallSpan } from "@fornovia/domain/eventTime.js";
 import { formatDay, formatTime } from "@fornovia/domain/format.js";
+import { memo } from "react";
 import { useServices } from "../../context/AppContext.js";
 import { useRemote } from "../../hooks/useRemote.js";
 import { Button } from "../Button.js";
 import { Notice } from "../Notice.js";
 
 /** Whether the plan's time is free. When it isn't, `onMove` gets the free time that is chosen. */
-export function Availability({ plan, onMove }) {
+export const Availability = memo(function Availability({ plan, onMove }) {
   const { guestApi, adminApi } = useServices();
   const span = wallSpan(plan);
   const { planKey, inquiryId } = plan;
@@ -55,4 +56,4 @@ export function Availability({ plan, onMove }) {
       ))}
     </Notice>
   );
-}
+});

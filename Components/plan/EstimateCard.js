@@ -5,6 +5,7 @@ import {
   estimateRows,
   totalLabel,
 } from "@fornovia/domain/summaries.js";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../context/ThemeContext.js";
 import { Card, Column, Row } from "../Layout.js";
@@ -48,7 +49,7 @@ export function TotalBanner({ label, cents }) {
 }
 
 /** `seenTotalCents` is what the guest's app showed, when the server's total came out different. */
-export function EstimateCard({ estimate, seenTotalCents = null }) {
+export const EstimateCard = memo(function EstimateCard({ estimate, seenTotalCents = null }) {
   const caveats = estimateCaveats(estimate);
   if (seenTotalCents !== null) {
     caveats.unshift(
@@ -69,7 +70,7 @@ export function EstimateCard({ estimate, seenTotalCents = null }) {
       </Text>
     </Column>
   );
-}
+});
 
 const stylesFor = ({ color, radius, shadow, space }) =>
   StyleSheet.create({

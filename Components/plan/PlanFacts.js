@@ -1,5 +1,6 @@
 import { SHARED_KINDS } from "@fornovia/domain/labels.js";
 import { planRows, sharedRows } from "@fornovia/domain/summaries.js";
+import { memo } from "react";
 import { DetailRows } from "../DetailRows.js";
 import { Section } from "../Layout.js";
 
@@ -15,7 +16,7 @@ export function SharedPreferences({ plan }) {
   );
 }
 
-export function PlanFacts({ plan }) {
+export const PlanFacts = memo(function PlanFacts({ plan }) {
   return (
     <>
       <Section title="The event">
@@ -28,4 +29,4 @@ export function PlanFacts({ plan }) {
       )}
     </>
   );
-}
+});

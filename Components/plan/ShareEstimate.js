@@ -1,11 +1,12 @@
 import { DEFAULT_SETTINGS } from "@fornovia/domain/settings.js";
 import { estimateAsText } from "@fornovia/domain/summaries.js";
+import { memo } from "react";
 import { useServices } from "../../context/AppContext.js";
 import { useToast } from "../../context/ToastContext.js";
 import { useCatalog } from "../../hooks/useCatalog.js";
 import { Button } from "../Button.js";
 
-export function ShareEstimate({ plan, estimate }) {
+export const ShareEstimate = memo(function ShareEstimate({ plan, estimate }) {
   const { device } = useServices();
   const toast = useToast();
   const { businessName } = useCatalog("settings").data ?? DEFAULT_SETTINGS;
@@ -18,4 +19,4 @@ export function ShareEstimate({ plan, estimate }) {
   }
 
   return <Button kind="quiet" icon="share-variant-outline" label="Share" onPress={share} />;
-}
+});
