@@ -9,7 +9,7 @@ import { useSession } from "./useSession.js";
 /** Holds a live connection while there is a sent plan or an inbox to keep fresh. */
 export function useLiveUpdates() {
   const { connectLive } = useServices();
-  const { following } = useStores();
+  const { following, resume } = useStores();
   const { user, isCaterer } = useSession();
   const onAdminChanged = useAdminRefresh();
   const token = isCaterer ? user.token : undefined;
@@ -17,6 +17,12 @@ export function useLiveUpdates() {
 
   useEffect(() => {
     if (!token && planKeys.length === 0) return;
-    return connectLive({ token, planKeys, onPlanChanged: following.refresh, onAdminChanged });
-  }, [connectLive, following, onAdminChanged, planKeys, token]);
+    return connectLive({
+      token,
+      planKeys,
+      onPlanChanged: following.refresh,
+      onAdminChanged,
+      onReconnect: resume,
+    });
+  }, [connectLive, following, onAdminChanged, planKeys, resume, token]);
 }

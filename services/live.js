@@ -1,7 +1,10 @@
 import { io } from "socket.io-client";
 
 /** Listens for changes to these plans and, with a caterer's token, to Admin. Returns its stop. */
-export function connectLive(origin, { token, planKeys, onPlanChanged, onAdminChanged }) {
+export function connectLive(
+  origin,
+  { token, planKeys, onPlanChanged, onAdminChanged, onReconnect },
+) {
   const socket = io(origin, {
     auth: { token },
     transports: ["websocket", "polling"],
@@ -10,7 +13,7 @@ export function connectLive(origin, { token, planKeys, onPlanChanged, onAdminCha
   });
   // Whatever changed while the socket was down is fetched once it listens again.
   socket.on("connect", () => socket.emit("follow", planKeys, onPlanChanged));
-  socket.io.on("reconnect", onAdminChanged);
+  socket.io.on("reconnect", onReconnect);
   socket.on("plan:changed", onPlanChanged);
   socket.on("admin:changed", onAdminChanged);
   return () => void socket.close();

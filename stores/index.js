@@ -31,16 +31,18 @@ export function createStores(services) {
     queryClient.invalidateQueries();
   }
 
+  const resume = () => catchUp(sending.resume);
+
   /** Starts the work that goes on behind the screens, and returns its stop. */
   function run() {
     const stops = [
       ...startMirrors(services, saved),
       saved.followOtherTabs(),
-      services.device.onReconnect(() => catchUp(sending.resume)),
+      services.device.onReconnect(resume),
       services.device.onForeground(() => catchUp(sending.flush)),
       sending.stop,
     ];
-    catchUp(sending.resume);
+    resume();
     return () => stops.forEach((stop) => stop());
   }
 
@@ -56,5 +58,6 @@ export function createStores(services) {
     personal: createPersonalStore(saved, session),
     load: () => Promise.all([saved.load(), session.load()]),
     run,
+    resume,
   };
 }

@@ -67,7 +67,7 @@ export function TabBar({ state, navigation, insets, isRail }) {
 const stylesFor = ({ color, radius, shadow, space }) =>
   StyleSheet.create({
     bar: { backgroundColor: color.tomatoFill, borderTopLeftRadius: 20, borderTopRightRadius: 20 },
-    rail: { backgroundColor: color.tomatoFill, boxShadow: shadow.large, zIndex: 1 },
+    rail: { backgroundColor: color.tomatoFill, boxShadow: shadow.medium, zIndex: 1 },
     mark: { alignItems: "center", paddingVertical: space.md },
     abreast: { flexDirection: "row" },
     stacked: { width: RAIL_WIDTH, gap: space.sm },
