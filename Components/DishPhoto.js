@@ -1,3 +1,4 @@
+import { thumbnailOf } from "@fornovia/domain/photos.js";
 import { Image } from "expo-image";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,14 +7,14 @@ import { useStyles } from "../context/ThemeContext.js";
 import { Icon } from "./Icon.js";
 
 /** A small square, unless `style` gives it another shape. */
-export const DishPhoto = memo(function DishPhoto({ dish, style }) {
+export const DishPhoto = memo(function DishPhoto({ dish, isLarge, style }) {
   const styles = useStyles(stylesFor);
   const { resolveUrl } = useServices();
   return (
     <View style={[styles.frame, style ?? styles.thumbnail]}>
       {dish.photoUrl ? (
         <Image
-          source={resolveUrl(dish.photoUrl)}
+          source={resolveUrl(isLarge ? dish.photoUrl : thumbnailOf(dish.photoUrl))}
           recyclingKey={dish.photoUrl}
           accessibilityLabel=""
           cachePolicy="disk"

@@ -10,7 +10,7 @@ export function DishCard({ dish }) {
   const styles = useStyles(stylesFor);
   return (
     <Card gap="none" style={styles.card}>
-      <DishPhoto dish={dish} style={dish.photoUrl ? styles.photo : styles.noPhoto} />
+      <DishPhoto isLarge dish={dish} style={dish.photoUrl ? styles.photo : styles.noPhoto} />
       <Column gap="xs" style={styles.words}>
         <Text kind="heading" level={2}>
           {dish.name}

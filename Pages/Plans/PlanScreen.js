@@ -1,4 +1,6 @@
 import { planStanding } from "@fornovia/domain/planStatus.js";
+import { describeVenue } from "@fornovia/domain/summaries.js";
+import { AddToCalendar } from "../../Components/AddToCalendar.js";
 import { Button } from "../../Components/Button.js";
 import { Column, Row, Section } from "../../Components/Layout.js";
 import { Screen } from "../../Components/Screen.js";
@@ -22,6 +24,7 @@ export function PlanScreen({ plan, navigation }) {
 
   const standing = planStanding(submissions);
   const { snapshot, estimate, seenTotalCents } = standing.current;
+  const booked = standing.booking?.snapshot.plan;
   const isEdited = hasUnsentEdits(plan, submissions);
   const edit = () => navigation.navigate("Builder", { planId: plan.id });
 
@@ -47,6 +50,7 @@ export function PlanScreen({ plan, navigation }) {
         </Row>
       </Column>
       <LatestNews latest={submissions.at(-1)} standing={standing} onEdit={edit} />
+      {booked && <AddToCalendar event={{ ...booked, id: plan.id, venue: describeVenue(booked) }} />}
       {isEdited && <UnsentEdits planId={plan.id} onEdit={edit} />}
       <PlanFacts plan={snapshot.plan} />
       <Section title="Estimate">

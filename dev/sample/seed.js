@@ -4,8 +4,8 @@ import { openDatabase } from "../../server/database/open.js";
 import { createLog } from "../../server/log.js";
 import { createRepository } from "../../server/repository/index.js";
 import { createServices } from "../../server/services/index.js";
+import { storePhoto } from "../../server/services/photos.js";
 import { readTaxFile } from "../../server/services/taxFile.js";
-import { photoUrlOf } from "../../server/services/uploads.js";
 import { DISH_PICTURES } from "../art/dishPictures.js";
 import { picture } from "../art/shapes.js";
 import { LOGINS } from "../logins.js";
@@ -63,17 +63,21 @@ export function seedBusiness({ repo, settings }) {
   });
 }
 
-export const seedPictures = ({ repo, uploads }) =>
-  Promise.all(
-    MENU.map(async (dish) => {
-      const svg = picture(DISH_PICTURES[dish.id], seededRandom(dish.id));
-      uploads.store(
-        `${dish.id}.webp`,
-        await sharp(Buffer.from(svg)).webp({ quality: 78 }).toBuffer(),
-      );
-      repo.menu.save({ ...dish, photoUrl: photoUrlOf(`${dish.id}.webp`) });
-    }),
+const drawDish = ({ id }) =>
+  sharp(Buffer.from(picture(DISH_PICTURES[id], seededRandom(id))))
+    .png({ compressionLevel: 1 })
+    .toBuffer();
+
+// Drawn once and first: storing a photo turns off sharp's reading of SVG for the whole process.
+let drawings;
+
+export async function seedPictures({ repo, uploads }) {
+  drawings ??= await Promise.all(MENU.map(drawDish));
+  const photoUrls = await Promise.all(
+    MENU.map(({ id }, at) => storePhoto(uploads, drawings[at], id)),
   );
+  MENU.forEach((dish, at) => repo.menu.save({ ...dish, photoUrl: photoUrls[at] }));
+}
 
 export async function seedEverything(services) {
   seedBusiness(services);

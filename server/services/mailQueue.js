@@ -4,6 +4,7 @@ import { mustExist } from "../errors.js";
 import { documentFile } from "./uploads.js";
 
 const STOP_GRACE_MS = 5000;
+const SENT = { state: "sent" };
 const UNREACHABLE = "The mail server can't be reached. We keep trying.";
 
 const backOffMs = (failures, longestMs) => Math.min(1000 * 2 ** failures, longestMs);
@@ -16,6 +17,7 @@ export function createMailQueue({ config, log, repo, live, mailer, uploads }) {
   let draining = null;
   let timer;
   let outages = 0;
+  let lastSentId = null;
 
   const messageOf = (mail) => ({
     // The same id on a second attempt lets a mail program drop the copy.
@@ -40,18 +42,23 @@ export function createMailQueue({ config, log, repo, live, mailer, uploads }) {
       : { state: "refused", problem: `The mail server refused it.${answer}` };
   }
 
-  async function deliver(mail) {
-    let outcome = { state: "sent" };
+  async function send(mail) {
     try {
       await mailer.send(messageOf(mail));
+      lastSentId = mail.id;
+      return SENT;
     } catch (error) {
-      if (!isAboutThisMail(error)) {
-        if (repo.mail.flagAllQueued(UNREACHABLE).changes > 0) live.tellCaterers();
-        throw error;
-      }
-      outcome = outcomeOf(mail, error);
+      if (isAboutThisMail(error)) return outcomeOf(mail, error);
+      if (repo.mail.flagAllQueued(UNREACHABLE).changes > 0) live.tellCaterers();
+      throw error;
     }
+  }
+
+  async function deliver(mail) {
+    // On a full disk a sent mail can't be marked as sent, and must not go again meanwhile.
+    const outcome = mail.id === lastSentId ? SENT : await send(mail);
     repo.mail.recordOutcome(mail, outcome);
+    lastSentId = null;
     if (mail.problem || outcome.problem) live.tellCaterers();
   }
 

@@ -6,7 +6,7 @@ const DAY_MS = 86_400_000;
 
 export const uploadsDir = (folder) => path.join(folder, "uploads");
 export const documentFile = (documentId) => `${documentId}.pdf`;
-export const photoUrlOf = (fileName) => `/api/photos/${fileName}`;
+export const photoUrlOf = (photoId) => `/api/photos/${photoId}.webp`;
 
 /** Documents and photos on disk. A file is named by the server and never rewritten. */
 export function createUploads({ config, repo }) {
@@ -29,9 +29,10 @@ export function createUploads({ config, repo }) {
   /** A photo is uploaded before its dish is saved, so a file gets a day to be claimed. */
   async function removeUnclaimed() {
     for (const name of await readdir(folder)) {
+      const [id] = name.split(".");
       const isClaimed = name.endsWith(".pdf")
-        ? repo.documents.find(path.parse(name).name)
-        : repo.menu.withPhoto(photoUrlOf(name)).length > 0;
+        ? repo.documents.find(id)
+        : repo.menu.withPhoto(photoUrlOf(id)).length > 0;
       if (!isClaimed && (await stat(pathOf(name))).mtimeMs < Date.now() - DAY_MS) remove(name);
     }
   }

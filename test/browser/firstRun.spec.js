@@ -81,6 +81,7 @@ test("a caterer sets up an empty server, and books a guest who sees it with no r
   await app.tap("Confirm");
   await app.tap("Confirm booking");
   await guest.statusReads("Confirmed");
+  expect(String(await guest.download("Add to my calendar"))).toMatch(/DTSTART:\d{4}0612T210000Z/);
   expect(server.query("SELECT note FROM windows")).toEqual([
     { note: "Maria Rossi: Wedding at Quince Hall" },
   ]);

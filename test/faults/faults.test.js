@@ -62,3 +62,15 @@ test("when the disk takes no more, a send is refused whole and goes later", asyn
   );
   assert.deepEqual(statuses, [...Array(requests.length - 1).fill(200), 201]);
 });
+
+test("a mail that can't be marked as sent doesn't go again", async (t) => {
+  const server = await serverFor(t);
+  server.query(
+    "CREATE TRIGGER noRoom BEFORE UPDATE ON mail BEGIN SELECT raise(ABORT, 'Full'); END",
+  );
+  await sendInquiry(server);
+  await eventually(() => server.log.match(/Mail is waiting/g)?.length >= 2);
+  server.query("DROP TRIGGER noRoom");
+  await eventually(() => server.query("SELECT 1 FROM mail WHERE state = 'sent'").length === 2);
+  assert.equal(server.mail.length, 2);
+});

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { readFileSync } from "node:fs";
+import { thumbnailOf } from "@fornovia/domain/photos.js";
 import sharp from "sharp";
 import { filesIn } from "../../scripts/filesIn.js";
 import { eventually } from "../support/eventually.js";
@@ -72,6 +73,8 @@ test("a photo is turned upright, resized and stripped of its metadata", async ()
     await server.api.get(photoUrl.replace("/api", "")),
   ).metadata();
   assert.deepEqual([format, width, height, exif], ["webp", 640, 960, undefined]);
+  const thumbnail = await server.api.get(thumbnailOf(photoUrl).replace("/api", ""));
+  assert.equal((await sharp(thumbnail).metadata()).width, 320);
 });
 
 test("a document can't be linked to another customer's event, and follows its own", async () => {

@@ -22,6 +22,12 @@ const FONTS = {
   bold: fontFile("source-sans-3/700Bold/SourceSans3_700Bold"),
 };
 
+// The fonts have no emoji, which would print as empty boxes.
+const printable = (text) =>
+  text
+    .normalize()
+    .replace(/(?![©®™])[\p{Extended_Pictographic}\p{Emoji_Presentation}]|\u200d|\ufe0f/gu, "");
+
 /** The pieces that the proposal and the prep sheet share. Each draws at `pdf.y` and moves it on. */
 function createPen(pdf) {
   const style = (font, size, color = INK.text) =>
@@ -38,19 +44,19 @@ function createPen(pdf) {
       style("display", 26).heightOfString(title, { width: WIDTH }) +
       style("body", 11).heightOfString(subtitle, { width: WIDTH });
     pdf.roundedRect(0, -24, pdf.page.width, height + 24, 24).fill(INK.tomato);
-    style("display", 26, INK.white).text(title, MARGIN, 36, { width: WIDTH });
+    style("display", 26, INK.white).text(printable(title), MARGIN, 36, { width: WIDTH });
     style("body", 11, INK.white).text(subtitle, { width: WIDTH });
     pdf.y = height + 22;
   }
 
   function heading(text, roomBelow = 50) {
     makeRoom(36 + roomBelow);
-    style("display", 14, INK.tomato).text(text, MARGIN, pdf.y + 12, { width: WIDTH });
+    style("display", 14, INK.tomato).text(printable(text), MARGIN, pdf.y + 12, { width: WIDTH });
     pdf.y += 5;
   }
 
   function paragraph(text, { font = "body", size = 11, color } = {}) {
-    style(font, size, color).text(text, MARGIN, pdf.y, { width: WIDTH });
+    style(font, size, color).text(printable(text), MARGIN, pdf.y, { width: WIDTH });
     pdf.y += 4;
   }
 
@@ -60,7 +66,7 @@ function createPen(pdf) {
       makeRoom(style("body", size).heightOfString(value, valueBox));
       const top = pdf.y;
       style("body", size, INK.muted).text(label, MARGIN, top, { width: LABEL_WIDTH });
-      style("body", size).text(value, MARGIN + LABEL_WIDTH, top, valueBox);
+      style("body", size).text(printable(value), MARGIN + LABEL_WIDTH, top, valueBox);
       pdf.y += 2;
     }
   }
@@ -70,7 +76,7 @@ function createPen(pdf) {
     for (let page = 0; page < count; page++) {
       pdf.switchToPage(page).margins.bottom = 0;
       const top = pdf.page.height - 40;
-      style("body", 9, INK.muted).text(text, MARGIN, top, {
+      style("body", 9, INK.muted).text(printable(text), MARGIN, top, {
         width: WIDTH - 80,
         height: 14,
         ellipsis: true,
