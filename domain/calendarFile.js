@@ -38,13 +38,24 @@ function forEachLine(bytes, visit) {
   visit(line, length);
 }
 
-function hasName(line, start, length, name) {
-  const end = start + name.length;
-  if (end >= length || (line[end] !== COLON && line[end] !== SEMICOLON)) return false;
-  for (let at = start; at < end; at++) {
-    if ((line[at] | LOWER_CASE_BIT) !== name.charCodeAt(at - start)) return false;
+function spells(line, start, word) {
+  for (let at = 0; at < word.length; at++) {
+    if ((line[start + at] | LOWER_CASE_BIT) !== word.charCodeAt(at)) return false;
   }
   return true;
+}
+
+function hasName(line, start, length, name) {
+  const end = start + name.length;
+  return (
+    end < length && (line[end] === COLON || line[end] === SEMICOLON) && spells(line, start, name)
+  );
+}
+
+function namesEvent(line, length) {
+  let end = length;
+  while (isBlank(line[end - 1])) end--;
+  return spells(line, end - "vevent".length, "vevent");
 }
 
 function wantedName(line, length) {
@@ -104,8 +115,8 @@ export function readCalendarDates(bytes) {
     event = null;
   }
 
-  function crossBoundary(name, component) {
-    if (component === "VEVENT") {
+  function crossBoundary(name, isEvent) {
+    if (isEvent) {
       endEvent();
       if (name === "begin") event = { summary: "", start: null, annual: false, depth: 0 };
     } else if (event) {
@@ -116,7 +127,7 @@ export function readCalendarDates(bytes) {
   forEachLine(bytes, (line, length) => {
     const name = wantedName(line, length);
     if (name === "begin" || name === "end") {
-      crossBoundary(name, valueOf(line, length).trim().toUpperCase());
+      crossBoundary(name, namesEvent(line, length));
     } else if (name && event?.depth === 0) {
       const value = valueOf(line, length);
       if (name === "summary") event.summary ||= unescapeText(value).trim();

@@ -1,4 +1,3 @@
-import compression from "compression";
 import express from "express";
 import { accountController } from "./controllers/account.js";
 import { adminCalendarController } from "./controllers/adminCalendar.js";
@@ -10,6 +9,7 @@ import { catalogController } from "./controllers/catalog.js";
 import { guestController } from "./controllers/guest.js";
 import { webAppController } from "./controllers/webApp.js";
 import { requireCaterer } from "./middleware/authentication.js";
+import { compressLongReplies } from "./middleware/compressLongReplies.js";
 import { answerError, refuseUnknownPath } from "./middleware/errorReplies.js";
 import { readJson } from "./middleware/readJson.js";
 import { requestLog } from "./middleware/requestLog.js";
@@ -22,7 +22,7 @@ export function createApp(services) {
   app.set("trust proxy", trustedProxies(config));
   app.use(requestLog(log), securityHeaders(config));
 
-  app.use("/api", neverStore, compression());
+  app.use("/api", neverStore, compressLongReplies);
   app.use("/api/admin", requireCaterer(services), live.announceWrites);
   app.use(
     "/api",

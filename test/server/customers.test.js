@@ -77,6 +77,13 @@ test("a photo is turned upright, resized and stripped of its metadata", async ()
   assert.equal((await sharp(thumbnail).metadata()).width, 320);
 });
 
+test("photos uploaded at the same time don't disturb each other", async () => {
+  const uploads = Array.from({ length: 30 }, () =>
+    admin.upload("/admin/photos", readFileSync("public/icon.png")),
+  );
+  assert.equal(new Set((await Promise.all(uploads)).map(({ photoUrl }) => photoUrl)).size, 30);
+});
+
 test("a document can't be linked to another customer's event, and follows its own", async () => {
   const event = await admin.post("/admin/events", {
     customerEmail: "typo@example.test",

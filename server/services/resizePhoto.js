@@ -1,0 +1,14 @@
+import sharp from "sharp";
+
+const MAX_PIXELS = 60_000_000;
+
+// These hold for the whole process, so they are set once and never while a photo is being read.
+sharp.cache(false);
+sharp.block({ operation: ["VipsForeignLoad"] });
+sharp.unblock({ operation: ["Jpeg", "Png", "Webp"].map((kind) => `VipsForeignLoad${kind}Buffer`) });
+
+export const resizePhoto = (bytes, size) =>
+  sharp(bytes, { limitInputPixels: MAX_PIXELS, autoOrient: true })
+    .resize(size)
+    .webp({ quality: 78 })
+    .toBuffer();
