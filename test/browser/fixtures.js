@@ -2,7 +2,8 @@ import { cpSync, rmSync } from "node:fs";
 import { test as base, expect } from "@playwright/test";
 import { startFakeServer } from "../../dev/fakeServer.js";
 import { DEV_BUILD, SAMPLE_DATA } from "../support/builds.js";
-import { freePort, scratchFolder, startRealServer } from "../support/realServer.js";
+import { freePort } from "../support/freePort.js";
+import { scratchFolder, startRealServer } from "../support/realServer.js";
 import { drive } from "./driver.js";
 
 // The browser itself logs every refused or failed request, which many tests cause on purpose.

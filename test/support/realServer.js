@@ -1,7 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { cpSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
-import { createServer } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import Database from "better-sqlite3";
@@ -11,18 +10,11 @@ import { fillDataDir, seedBusiness } from "../../dev/sample/seed.js";
 import { databaseFile } from "../../server/database/open.js";
 import { apiClient } from "./apiClient.js";
 import { eventually } from "./eventually.js";
+import { freePort } from "./freePort.js";
 
 export const START = JSON.parse(readFileSync("package.json")).scripts.start;
 
 export const scratchFolder = () => mkdtempSync(path.join(tmpdir(), "fornovia-"));
-
-export async function freePort() {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address();
-  await once(probe.close(), "close");
-  return port;
-}
 
 /**
  * Runs what `npm start` runs, in its own process, with its mail going to a real SMTP catcher.
