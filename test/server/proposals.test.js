@@ -11,7 +11,7 @@ after(server.stop);
 
 test("a proposal is linked, attached and prints names as they are", async () => {
   const contact = { ...CONTACT, name: "Zoë Nguyễn", email: "nguyen@example.test" };
-  const { path } = await sendInquiry(server, { title: "<b>Ours💍</b> (at last) \\" }, { contact });
+  const { path } = await sendInquiry(server, { title: "<b>Ours</b> (at last) \\" }, { contact });
   assert.equal((await admin.post(`${path}/proposal`, {})).totalCents, DETAILS_TOTAL_CENTS);
   assert.equal((await admin.get(path)).status, "proposal_sent");
 

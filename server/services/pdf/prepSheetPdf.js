@@ -4,21 +4,23 @@ import { INK, MARGIN, WIDTH, renderPdf } from "./stationery.js";
 const TILE_GAP = 8;
 const TILE_HEIGHT = 62;
 
-function drawFigures({ pdf, style }, figures) {
+function drawFigures({ pdf, write }, figures) {
   const top = pdf.y;
   const width = (WIDTH + TILE_GAP) / figures.length - TILE_GAP;
   figures.forEach(({ label, value }, at) => {
     const left = MARGIN + at * (width + TILE_GAP);
     pdf.roundedRect(left, top, width, TILE_HEIGHT, 10).fill(INK.cream);
-    style("body", 10, INK.muted).text(label, left, top + 8, { width, align: "center" });
-    style("bold", 22).text(value, left, top + 22, { width, align: "center" });
+    const centered = { x: left, width, align: "center" };
+    write(label, { ...centered, size: 10, color: INK.muted, y: top + 8 });
+    write(value, { ...centered, font: "bold", size: 22, y: top + 22 });
   });
   pdf.y = top + TILE_HEIGHT + 6;
 }
 
-export const renderPrepSheet = (sheet) =>
-  renderPdf(`Prep sheet: ${sheet.title}`, (pen) => {
-    pen.banner(sheet.title, `Prep sheet for ${formatLongDay(sheet.date)}`);
+export function renderPrepSheet(sheet) {
+  const name = `Prep sheet for ${formatLongDay(sheet.date)}`;
+  return renderPdf(name, (pen) => {
+    pen.banner(sheet.title, name);
     drawFigures(pen, sheet.figures);
 
     pen.heading("Dietary needs");
@@ -32,3 +34,4 @@ export const renderPrepSheet = (sheet) =>
     pen.rows(sheet.dishes, 13);
     if (sheet.dishes.length === 0) pen.paragraph("None chosen yet.", { size: 13 });
   });
+}

@@ -4,20 +4,18 @@ import { dishRows, estimateRows, planRows } from "@fornovia/domain/summaries.js"
 import { INK, MARGIN, WIDTH, renderPdf } from "./stationery.js";
 
 const LABEL = { width: 220 };
-const DETAIL = { width: 170 };
+const DETAIL = { x: MARGIN + LABEL.width + 12, width: 170, color: INK.muted };
+const TOTAL = { x: MARGIN + 16, width: WIDTH - 32, font: "bold", color: INK.white };
 const ROW_HEIGHT = 22;
 const TOTAL_HEIGHT = 44;
 
-function drawPriceRow({ pdf, style, makeRoom }, { label, detail, amount }, roomBelow) {
-  const height = Math.max(
-    style("body", 11).heightOfString(label, LABEL),
-    pdf.heightOfString(detail, DETAIL),
-  );
+function drawPriceRow({ pdf, write, heightOf, makeRoom }, { label, detail, amount }, roomBelow) {
+  const height = Math.max(heightOf(label, LABEL), heightOf(detail, DETAIL));
   makeRoom(height + 8 + roomBelow);
   const top = pdf.y + 3;
-  style("body", 11).text(label, MARGIN, top, LABEL);
-  style("body", 11, INK.muted).text(detail, MARGIN + LABEL.width + 12, top, DETAIL);
-  style("bold", 11).text(amount, MARGIN, top, { width: WIDTH, align: "right" });
+  write(label, { ...LABEL, y: top });
+  write(detail, { ...DETAIL, y: top });
+  write(amount, { font: "bold", align: "right", y: top });
   pdf.y = top + height + 3;
   pdf
     .moveTo(MARGIN, pdf.y)
@@ -27,23 +25,20 @@ function drawPriceRow({ pdf, style, makeRoom }, { label, detail, amount }, roomB
 }
 
 function drawPrice(pen, figures) {
-  const { pdf, style } = pen;
+  const { pdf, write } = pen;
   const rows = estimateRows(figures);
   // The last row keeps the total company, so that it never stands alone on a page.
   for (const row of rows) drawPriceRow(pen, row, row === rows.at(-1) ? TOTAL_HEIGHT + 10 : 0);
   const top = pdf.y + 10;
   pdf.roundedRect(MARGIN, top, WIDTH, TOTAL_HEIGHT, 10).fill(INK.tomato);
-  style("bold", 13, INK.white).text(proposalTotalLabel(figures), MARGIN + 16, top + 13);
-  style("bold", 20, INK.white).text(formatMoney(figures.totalCents), MARGIN, top + 8, {
-    width: WIDTH - 16,
-    align: "right",
-  });
+  write(proposalTotalLabel(figures), { ...TOTAL, size: 13, y: top + 13 });
+  write(formatMoney(figures.totalCents), { ...TOTAL, size: 20, align: "right", y: top + 8 });
   pdf.y = top + TOTAL_HEIGHT + 4;
 }
 
 export function renderProposal({ plan, customer, draft, figures, version, settings, today }) {
   const { businessName, businessPhone, businessEmail } = settings;
-  return renderPdf(`${businessName}, proposal ${version}: ${plan.title}`, (pen) => {
+  return renderPdf(`Proposal ${version} for ${formatLongDay(plan.date)}`, (pen) => {
     pen.banner(
       businessName,
       ["Catering proposal", businessPhone, businessEmail].filter(Boolean).join("   ·   "),

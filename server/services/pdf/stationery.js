@@ -1,5 +1,4 @@
 import { buffer } from "node:stream/consumers";
-import { fileURLToPath } from "node:url";
 
 export const INK = {
   text: "#221A17",
@@ -12,97 +11,70 @@ export const INK = {
 export const MARGIN = 54;
 export const WIDTH = 612 - 2 * MARGIN;
 
+const PAPER = { size: "LETTER", margin: MARGIN, bufferPages: true, lang: "en-US" };
+const PLAIN = { font: "body", size: 11, color: INK.text, x: MARGIN, width: WIDTH };
 const LABEL_WIDTH = 96;
 const MOST_KEPT_TOGETHER = 320;
 
-const fontFile = (name) => fileURLToPath(import.meta.resolve(`@expo-google-fonts/${name}.ttf`));
-const FONTS = {
-  display: fontFile("fraunces/600SemiBold/Fraunces_600SemiBold"),
-  body: fontFile("source-sans-3/400Regular/SourceSans3_400Regular"),
-  bold: fontFile("source-sans-3/700Bold/SourceSans3_700Bold"),
-};
-
-// The fonts have no emoji, which would print as empty boxes.
-const printable = (text) =>
-  text
-    .normalize()
-    .replace(/(?![©®™])[\p{Extended_Pictographic}\p{Emoji_Presentation}]|\u200d|\ufe0f/gu, "");
-
 /** The pieces that the proposal and the prep sheet share. Each draws at `pdf.y` and moves it on. */
-function createPen(pdf) {
-  const style = (font, size, color = INK.text) =>
-    pdf.font(FONTS[font]).fontSize(size).fillColor(color);
-
+function createPen({ pdf, write, heightOf }) {
   /** Starts a new page unless this much fits. Something very tall just runs over. */
   function makeRoom(height) {
     if (pdf.y + Math.min(height, MOST_KEPT_TOGETHER) > pdf.page.maxY()) pdf.addPage();
   }
 
   function banner(title, subtitle) {
-    const height =
-      62 +
-      style("display", 26).heightOfString(title, { width: WIDTH }) +
-      style("body", 11).heightOfString(subtitle, { width: WIDTH });
+    const small = { color: INK.white };
+    const large = { ...small, font: "display", size: 26, y: 36 };
+    const height = 62 + heightOf(title, large) + heightOf(subtitle, small);
     pdf.roundedRect(0, -24, pdf.page.width, height + 24, 24).fill(INK.tomato);
-    style("display", 26, INK.white).text(printable(title), MARGIN, 36, { width: WIDTH });
-    style("body", 11, INK.white).text(subtitle, { width: WIDTH });
+    write(title, large);
+    write(subtitle, small);
     pdf.y = height + 22;
   }
 
   function heading(text, roomBelow = 50) {
     makeRoom(36 + roomBelow);
-    style("display", 14, INK.tomato).text(printable(text), MARGIN, pdf.y + 12, { width: WIDTH });
+    write(text, { font: "display", size: 14, color: INK.tomato, y: pdf.y + 12 });
     pdf.y += 5;
   }
 
-  function paragraph(text, { font = "body", size = 11, color } = {}) {
-    style(font, size, color).text(printable(text), MARGIN, pdf.y, { width: WIDTH });
+  function paragraph(text, look) {
+    write(text, look);
     pdf.y += 4;
   }
 
   function rows(labelled, size = 11) {
-    const valueBox = { width: WIDTH - LABEL_WIDTH };
+    const valueLook = { size, x: MARGIN + LABEL_WIDTH, width: WIDTH - LABEL_WIDTH };
     for (const { label, value } of labelled) {
-      makeRoom(style("body", size).heightOfString(value, valueBox));
-      const top = pdf.y;
-      style("body", size, INK.muted).text(label, MARGIN, top, { width: LABEL_WIDTH });
-      style("body", size).text(printable(value), MARGIN + LABEL_WIDTH, top, valueBox);
+      makeRoom(heightOf(value, valueLook));
+      const { y } = pdf;
+      write(label, { size, color: INK.muted, width: LABEL_WIDTH });
+      write(value, { ...valueLook, y });
       pdf.y += 2;
     }
   }
 
   function footers(text) {
     const { count } = pdf.bufferedPageRange();
+    const look = { size: 9, color: INK.muted, y: pdf.page.height - 40 };
     for (let page = 0; page < count; page++) {
       pdf.switchToPage(page).margins.bottom = 0;
-      const top = pdf.page.height - 40;
-      style("body", 9, INK.muted).text(printable(text), MARGIN, top, {
-        width: WIDTH - 80,
-        height: 14,
-        ellipsis: true,
-      });
-      pdf.text(`Page ${page + 1} of ${count}`, MARGIN, top, { width: WIDTH, align: "right" });
+      write(text, { ...look, width: WIDTH - 80 });
+      write(`Page ${page + 1} of ${count}`, { ...look, align: "right" });
     }
   }
 
-  return { pdf, style, makeRoom, banner, heading, paragraph, rows, footers };
+  return { pdf, write, heightOf, makeRoom, banner, heading, paragraph, rows, footers };
 }
 
-/** The bytes of a Letter-size PDF that `draw` fills in. */
+/** The bytes of a Letter-size PDF that `draw` fills in. Its short `title` is each page's footer. */
 export async function renderPdf(title, draw) {
   // Loaded on first use, to keep the server's start quick and its memory low.
-  const { default: PDFDocument } = await import("pdfkit");
-  const pdf = new PDFDocument({
-    size: "LETTER",
-    margin: MARGIN,
-    bufferPages: true,
-    font: FONTS.body,
-    lang: "en-US",
-    info: { Title: title },
-  });
-  const pen = createPen(pdf);
+  const { createTypesetter } = await import("./typesetter.js");
+  const pen = createPen(createTypesetter({ ...PAPER, info: { Title: title } }, PLAIN));
   draw(pen);
   pen.footers(title);
-  pdf.end();
-  return buffer(pdf);
+  pen.pdf.end();
+  return buffer(pen.pdf);
 }
