@@ -4,6 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RAIL_WIDTH } from "../constants/theme.js";
 import { useStyles, useTheme } from "../context/ThemeContext.js";
+import { useRowOrder } from "../hooks/useRowOrder.js";
 
 const CELL_PADDING = 5;
 const KEEP_TOP = { disabled: true };
@@ -43,6 +44,7 @@ export function LongList({
   );
 
   const list = useRef(null);
+  const rowOrder = useRowOrder(list);
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }, [topKey]);
@@ -62,6 +64,7 @@ export function LongList({
         keyboardShouldPersistTaps="handled"
         drawDistance={120}
         tabIndex={0}
+        {...rowOrder}
         {...props}
       />
     </View>

@@ -1,4 +1,5 @@
 import { LOGINS } from "../../dev/logins.js";
+import { TOUR, prepareTour } from "../support/screenTour.js";
 import { expect, test } from "./fixtures.js";
 
 function keyboardOf(app) {
@@ -18,6 +19,73 @@ function keyboardOf(app) {
 
   return { press, type };
 }
+
+/** Runs in the page: notes the controls that it offers, and those that Tab reaches and shows. */
+function watchFocus() {
+  const CONTROLS =
+    "a, button, input, select, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]";
+  const nameOf = (element) => element.ariaLabel ?? element.textContent;
+  const isOffered = (element) =>
+    element.checkVisibility({ visibilityProperty: true }) &&
+    !element.matches(":disabled, [aria-disabled=true]");
+  const offered = new Set();
+  const reached = [];
+  let first;
+
+  return function look() {
+    const { activeElement: focused } = document;
+    if (focused === first) {
+      return { reached, missed: [...offered].filter((name) => !reached.includes(name)) };
+    }
+    first ??= focused;
+    const controls = [...document.querySelectorAll(CONTROLS)].filter(isOffered);
+    controls.forEach((control) => offered.add(nameOf(control)));
+    const { top, bottom } = focused.getBoundingClientRect();
+    const showsFocus =
+      getComputedStyle(focused).outlineStyle !== "none" && bottom > 0 && top < innerHeight;
+    if (controls.includes(focused) && showsFocus) reached.push(nameOf(focused));
+  };
+}
+
+/** Presses the key until the focus has gone all the way round. */
+async function tabThrough(page, key = "Tab") {
+  const look = await page.evaluateHandle(watchFocus);
+  for (let presses = 0; presses < 200; presses++) {
+    await page.keyboard.press(key);
+    // A list draws its next rows once the focus has scrolled it.
+    await page.evaluate(async () => {
+      for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+    });
+    const walk = await look.evaluate((run) => run());
+    if (walk) return walk;
+  }
+  throw new Error(`Tab is trapped at ${page.url()}.`);
+}
+
+for (const role of Object.keys(TOUR)) {
+  test(`Tab reaches every control on every ${role} screen`, async ({ app, page, server }) => {
+    test.slow();
+    const { screens, storage } = await prepareTour(server, role);
+    await app.startWith(storage);
+    for (const [name, address, text] of screens) {
+      await page.goto(address);
+      await app.sees(text);
+      const { reached, missed } = await tabThrough(page);
+      expect.soft(missed, name).toEqual([]);
+      expect.soft(reached, name).not.toEqual([]);
+    }
+  });
+}
+
+test("Tab goes down and up a long list in order", async ({ caterer, page }) => {
+  const dishes = await caterer.api.get("/admin/menu");
+  const rows = dishes.map(({ name }) => expect.stringContaining(name));
+  const controls = ["Go back", "Search menu", ...rows, "Add dish"];
+  await page.goto("/admin/menu");
+  await caterer.sees(dishes[0].name);
+  expect((await tabThrough(page)).reached).toEqual(controls);
+  expect((await tabThrough(page, "Shift+Tab")).reached).toEqual(controls.toReversed());
+});
 
 test("a guest can plan and send by keyboard alone", async ({ app, page }) => {
   const { press, type } = keyboardOf(app);
