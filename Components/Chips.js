@@ -1,13 +1,11 @@
-import { MotiView } from "moti";
 import { memo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { POP } from "../constants/motion.js";
 import { useStyles } from "../context/ThemeContext.js";
 import { useSteady } from "../hooks/useSteady.js";
 import { feelChoice } from "../utils/haptics.js";
 import { toggled } from "../utils/toggled.js";
-import { Icon } from "./Icon.js";
 import { Row } from "./Layout.js";
+import { PoppingIcon } from "./PoppingIcon.js";
 import { Text } from "./Text.js";
 import { Touch } from "./Touch.js";
 
@@ -21,11 +19,7 @@ const Chip = memo(function Chip({ option, label, role, isOn, onChoose }) {
       onPress={() => onChoose(option)}
       style={[styles.chip, isOn && styles.on]}
     >
-      {isOn && role === "checkbox" && (
-        <MotiView {...POP}>
-          <Icon name="check" tone="onTomato" size={16} />
-        </MotiView>
-      )}
+      {isOn && role === "checkbox" && <PoppingIcon name="check" tone="onTomato" size={16} />}
       <Text kind="label" tone={isOn ? "onTomato" : "text"}>
         {label}
       </Text>

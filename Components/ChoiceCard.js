@@ -1,10 +1,9 @@
-import { MotiView } from "moti";
 import { StyleSheet } from "react-native";
-import { POP } from "../constants/motion.js";
 import { useStyles } from "../context/ThemeContext.js";
 import { feelChoice } from "../utils/haptics.js";
 import { Icon } from "./Icon.js";
 import { Column } from "./Layout.js";
+import { PoppingIcon } from "./PoppingIcon.js";
 import { Text } from "./Text.js";
 import { Touch } from "./Touch.js";
 
@@ -79,9 +78,7 @@ export function ChoiceCard({
         )}
       </Column>
       {isOn ? (
-        <MotiView {...POP}>
-          <Icon name={MARKS[role].on} tone="tomato" />
-        </MotiView>
+        <PoppingIcon name={MARKS[role].on} tone="tomato" />
       ) : (
         <Icon name={MARKS[role].off} tone={disabled ? "rule" : "outline"} />
       )}

@@ -1,22 +1,18 @@
 import { formatMoney } from "@fornovia/domain/format.js";
 import { BOOKINGS_ARE_UNAFFECTED, NOTHING_IS_RESERVED } from "@fornovia/domain/summaries.js";
-import { MotiView } from "moti";
 import { Button } from "../../Components/Button.js";
 import { useDialog } from "../../Components/Dialog.js";
-import { Icon } from "../../Components/Icon.js";
 import { Card, Column, Row } from "../../Components/Layout.js";
 import { Notice } from "../../Components/Notice.js";
+import { PoppingIcon } from "../../Components/PoppingIcon.js";
 import { Text } from "../../Components/Text.js";
-import { POP } from "../../constants/motion.js";
 import { useStores } from "../../context/AppContext.js";
 
 function GoodNews({ title, lines }) {
   return (
     <Card role="status">
       <Row gap="md" top>
-        <MotiView key={title} {...POP}>
-          <Icon name="check-circle" tone="basil" size={44} />
-        </MotiView>
+        <PoppingIcon key={title} name="check-circle" tone="basil" size={44} />
         <Column gap="xs" grow>
           <Text kind="heading">{title}</Text>
           {lines.filter(Boolean).map((line) => (
