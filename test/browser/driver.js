@@ -6,8 +6,9 @@ import { seen } from "../support/screenTour.js";
 
 /** Does what a person does, finding things as they would: by role and by words. */
 export function drive(page) {
-  // The last match is the one on top, when a sheet covers the screen.
-  const control = (name, role = "button") => page.getByRole(role, { name, exact: true }).last();
+  // A sheet hides what it covers, even before its own controls are drawn.
+  const onTop = page.locator("[aria-modal], body:not(:has([aria-modal]))").last();
+  const control = (name, role = "button") => onTop.getByRole(role, { name, exact: true }).last();
 
   const app = {
     page,
