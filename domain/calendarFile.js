@@ -55,7 +55,8 @@ function hasName(line, start, length, name) {
 function namesEvent(line, length) {
   let end = length;
   while (isBlank(line[end - 1])) end--;
-  return spells(line, end - "vevent".length, "vevent");
+  const start = end - "vevent".length;
+  return line[start - 1] === COLON && spells(line, start, "vevent");
 }
 
 function wantedName(line, length) {

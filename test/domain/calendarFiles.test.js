@@ -63,6 +63,13 @@ test("a parameter may hold colons", () => {
   );
 });
 
+test("a component whose name only ends in VEVENT is no event", () => {
+  const inner = ["BEGIN:X-OLD-VEVENT", "DTSTART:20200101", "END:X-OLD-VEVENT"];
+  assert.deepEqual(read(calendar([...inner, "DTSTART:20270314"])), [
+    { summary: "", year: 2027, month: 3, day: 14, annual: false },
+  ]);
+});
+
 test("alarms and time zones lend an event nothing", () => {
   const zone =
     "BEGIN:VTIMEZONE\nBEGIN:STANDARD\nDTSTART:19701101T020000\nRRULE:FREQ=YEARLY\nEND:STANDARD\nEND:VTIMEZONE\n";
