@@ -10,12 +10,6 @@ function fileOf(family, weight) {
   return fileURLToPath(import.meta.resolve(`@expo-google-fonts/${folder}/${weight}/${name}.ttf`));
 }
 
-export const FACES = {
-  display: { file: fileOf("Fraunces", "600SemiBold"), otherWeight: BOLD },
-  body: { file: fileOf("Source Sans 3", REGULAR), otherWeight: REGULAR },
-  bold: { file: fileOf("Source Sans 3", BOLD), otherWeight: BOLD },
-};
-
 // A right-to-left run is turned around whole, so it holds the spaces and numbers of its phrase.
 const phraseIn = (script) =>
   String.raw`\p{sc=${script}}(?:[ \d.,:!/-]*[\p{scx=${script}}\d\u200c\u200d])*`;
@@ -35,22 +29,30 @@ const OTHER_FAMILIES = [
 ];
 const OTHER_RUN = new RegExp(OTHER_FAMILIES.map(({ run }) => `(${run})`).join("|"), "u");
 
+const otherFonts = (weight) =>
+  OTHER_FAMILIES.map(({ family, isRightToLeft }) => ({
+    file: fileOf(family, weight),
+    isRightToLeft,
+  }));
+
+export const FACES = {
+  display: { file: fileOf("Fraunces", "600SemiBold"), others: otherFonts(BOLD) },
+  body: { file: fileOf("Source Sans 3", REGULAR), others: otherFonts(REGULAR) },
+  bold: { file: fileOf("Source Sans 3", BOLD), others: otherFonts(BOLD) },
+};
+
 /** Turned around twice, they read from left to right again. */
 const withNumbersTurned = (text) =>
   text.replace(/\p{Nd}(?:[.,:/٫٬-]?\p{Nd})*/gu, (number) => [...number].reverse().join(""));
 
 /** Cuts a line into `{text, file, isRightToLeft}` runs, because pdfkit has no fallback fonts. */
-export function runsOf(line, { file, otherWeight }) {
+export function runsOf(line, { file, others }) {
   // `split` gives the text before each match, then one entry for each family's group.
-  const owners = [null, ...OTHER_FAMILIES];
+  const fonts = [{ file }, ...others];
   return line
     .normalize()
     .split(OTHER_RUN)
-    .map((text, at) => ({ text, ...owners[at % owners.length] }))
+    .map((text, at) => ({ text, ...fonts[at % fonts.length] }))
     .filter(({ text }) => text)
-    .map(({ text, family, isRightToLeft }) => ({
-      text: isRightToLeft ? withNumbersTurned(text) : text,
-      file: family ? fileOf(family, otherWeight) : file,
-      isRightToLeft,
-    }));
+    .map((run) => (run.isRightToLeft ? { ...run, text: withNumbersTurned(run.text) } : run));
 }
