@@ -1,5 +1,5 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { TOUR, enlargeText, prepareTour } from "../support/screenTour.js";
+import { TOUR, enlargeText } from "../support/screenTour.js";
 import { expect, test } from "./fixtures.js";
 
 // Each theme and each width once. FULL_TOUR=1 tries all four pairs.
@@ -43,11 +43,7 @@ for (const [width, colorScheme] of LOOKS) {
         server,
       }) => {
         test.slow();
-        const { screens, storage } = await prepareTour(server, role);
-        await app.startWith(storage);
-        for (const [name, address, text] of screens) {
-          await page.goto(address);
-          await app.sees(text);
+        await app.visitEveryScreen(server, role, async (name) => {
           const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
           const serious = violations.filter(({ impact }) =>
             ["serious", "critical"].includes(impact),
@@ -61,7 +57,7 @@ for (const [width, colorScheme] of LOOKS) {
           expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
           await page.evaluate(enlargeText);
           expect.soft(await page.evaluate(layoutFaults), `${name}, in large text`).toEqual([]);
-        }
+        });
       });
     }
   });

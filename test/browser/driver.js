@@ -2,7 +2,7 @@ import { formatLongDay, formatMonth } from "@fornovia/domain/format.js";
 import { expect } from "@playwright/test";
 import { deviceDump, somePlan } from "../support/deviceDump.js";
 import { CONTACT, DAY } from "../support/examples.js";
-import { seen } from "../support/screenTour.js";
+import { prepareTour, seen } from "../support/screenTour.js";
 
 /** Does what a person does, finding things as they would: by role and by words. */
 export function drive(page) {
@@ -48,6 +48,17 @@ export function drive(page) {
     async startWith(storage) {
       await page.goto("/icon.png");
       await page.evaluate((entries) => Object.assign(localStorage, entries), storage);
+    },
+
+    /** Opens each screen that a role sees, and calls `check` with its name once it has loaded. */
+    async visitEveryScreen(server, role, check) {
+      const { screens, storage } = await prepareTour(server, role);
+      await app.startWith(storage);
+      for (const [name, address, text] of screens) {
+        await page.goto(address);
+        await app.sees(text);
+        await check(name);
+      }
     },
 
     async openDraft(screen, changes) {

@@ -1,5 +1,5 @@
 import { LOGINS } from "../../dev/logins.js";
-import { TOUR, prepareTour } from "../support/screenTour.js";
+import { TOUR } from "../support/screenTour.js";
 import { expect, test } from "./fixtures.js";
 
 function keyboardOf(app) {
@@ -65,15 +65,11 @@ async function tabThrough(page, key = "Tab") {
 for (const role of Object.keys(TOUR)) {
   test(`Tab reaches every control on every ${role} screen`, async ({ app, page, server }) => {
     test.slow();
-    const { screens, storage } = await prepareTour(server, role);
-    await app.startWith(storage);
-    for (const [name, address, text] of screens) {
-      await page.goto(address);
-      await app.sees(text);
+    await app.visitEveryScreen(server, role, async (name) => {
       const { reached, missed } = await tabThrough(page);
       expect.soft(missed, name).toEqual([]);
       expect.soft(reached, name).not.toEqual([]);
-    }
+    });
   });
 }
 
