@@ -3,6 +3,7 @@ const { default: appConfig } = require("./app.config.js");
 
 module.exports = {
   ...getDefaultConfig(__dirname),
-  // A web build inlines the app config, and the cache would otherwise keep an old API_URL or DSN.
-  cacheVersion: JSON.stringify(appConfig),
+  // Every checkout on a computer shares one cache, whose key misses two things that builds inline:
+  // the absolute path of a "use dom" component, and the app config with its API_URL and DSN.
+  cacheVersion: JSON.stringify([__dirname, appConfig]),
 };

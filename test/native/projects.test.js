@@ -1,17 +1,12 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
-import { cpSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
+import { test } from "node:test";
 import { runExpo } from "../../scripts/expo.js";
-import { scratchFolder } from "../support/realServer.js";
+import { partialCheckout } from "../support/partialCheckout.js";
 
 // Generating rewrites package.json and targets/, so it works on a copy.
-const folder = scratchFolder();
-after(() => rmSync(folder, { recursive: true }));
-for (const name of ["package.json", "app.config.js", "assets", "targets"]) {
-  cpSync(name, path.join(folder, name), { recursive: true });
-}
-symlinkSync(path.resolve("node_modules"), path.join(folder, "node_modules"));
+const folder = partialCheckout("assets", "targets");
 await runExpo(["prebuild", "--no-install"], { cwd: folder, env: { APPLE_TEAM_ID: "TEAMID0000" } });
 
 const read = (file) => readFileSync(path.join(folder, file), "utf8");
