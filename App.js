@@ -12,16 +12,22 @@ import { ToastProvider } from "./context/ToastContext.js";
 import { useLiveUpdates } from "./hooks/useLiveUpdates.js";
 import { useStartup } from "./hooks/useStartup.js";
 
+// Apart from the shell, so that following one more plan doesn't redraw the navigator.
+function LiveUpdates() {
+  useLiveUpdates();
+  return null;
+}
+
 function Shell({ overlay }) {
   const hasStarted = useStartup();
   // Without its fonts the app still works, in the system's own.
   const [hasFonts, fontError] = useFonts(FONT_FILES);
-  useLiveUpdates();
   if (!hasStarted || !(hasFonts || fontError)) return <Splash />;
 
   return (
     <>
       <Navigator />
+      <LiveUpdates />
       <StorageAlert />
       <Toast />
       {overlay}

@@ -4,7 +4,7 @@ import { Text } from "../../Components/Text.js";
 import { useStores } from "../../context/AppContext.js";
 import { useSharedPreferences } from "../../hooks/useCelebrations.js";
 import { usePlanReview } from "../../hooks/usePlanReview.js";
-import { useSaved } from "../../hooks/useSaved.js";
+import { useSavedWhileShown } from "../../hooks/useSaved.js";
 import { selectSubmissions } from "../../stores/selectors.js";
 import { PlanWizard } from "./PlanWizard.js";
 
@@ -17,8 +17,8 @@ const SAVED = (
 export function BuilderScreen({ plan, navigation }) {
   const { plans } = useStores();
   const review = usePlanReview(plan, useSharedPreferences(plan));
-  const isRevision = useSaved((state) => selectSubmissions(state, plan.id).length > 0);
-  const isSaving = useSaved((state) => !state.problem);
+  const isRevision = useSavedWhileShown((state) => selectSubmissions(state, plan.id).length > 0);
+  const isSaving = useSavedWhileShown((state) => !state.problem);
   const change = useCallback((changes) => void plans.update(plan.id, changes), [plans, plan.id]);
 
   return (
