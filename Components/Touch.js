@@ -27,6 +27,6 @@ export function Touch({ role = "button", style, onPress, disabled, ...props }) {
 
 const stylesFor = (theme) =>
   StyleSheet.create({
-    touch: { minHeight: theme.touch, minWidth: theme.touch },
+    touch: { minHeight: theme.touch, minWidth: theme.touch, userSelect: "none" },
     pressed: { opacity: 0.7 },
   });

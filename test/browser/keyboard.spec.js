@@ -131,3 +131,23 @@ test("a customer and the caterer can work by keyboard alone", async ({ app, page
   await press("Confirm booking");
   await app.statusReads("Confirmed");
 });
+
+test("a control's label can't be selected, and a screen keeps no caret once left", async ({
+  app,
+  page,
+}) => {
+  const selection = () => page.evaluate(() => document.getSelection().type);
+  const search = app.control("Search the menu", "searchbox");
+  await page.goto("/menu");
+  await app.control("Salads", "tab").dblclick();
+  expect(await selection()).toBe("None");
+
+  await search.pressSequentially("bas");
+  await app.control("Plans", "tab").click();
+  await expect.poll(selection).toBe("None");
+
+  await page.goBack();
+  await search.click();
+  await page.keyboard.type("il");
+  await expect(search).toHaveValue("basil");
+});
