@@ -4,7 +4,7 @@ import sharp from "sharp";
 import { SAMPLE_DATA } from "./support/builds.js";
 import { launchOptions } from "./support/chromium.js";
 import { startRealServer } from "./support/realServer.js";
-import { asStorageState, prepareTour, seen } from "./support/screenTour.js";
+import { asStorageState, openScreen, prepareTour } from "./support/screenTour.js";
 
 const GAP = 24;
 
@@ -33,10 +33,9 @@ for (const [role, { viewport, shots }] of Object.entries(PICTURES)) {
   });
   const layers = [];
   for (const [wanted, colorScheme] of shots) {
-    const [, address, text] = screens.find(([name]) => name === wanted);
+    const screen = screens.find(([name]) => name === wanted);
     await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
-    await page.goto(address, { waitUntil: "networkidle" });
-    await seen(page, text).waitFor();
+    await openScreen(page, screen);
     layers.push({
       input: await page.screenshot(),
       top: 0,

@@ -31,8 +31,10 @@ test("a revision joins the history, and the inbox keeps the original as it was",
   ]);
 
   await page.goto("/admin");
+  const otherRow = app.control(/^Marcus Holloway \$/);
+  await expect(otherRow).toBeVisible();
   await app.search("rossi");
-  await app.doesNotSee(/^\$3,858/);
+  await expect(otherRow).toBeHidden();
   await app.tap(/^Maria Rossi \$/);
   await app.sees("Adults 60 → 90");
   await app.tap("See it before");
@@ -204,6 +206,7 @@ test("a document is linked from an inquiry, and its customer can be erased", asy
   await app.fill({ "Customer's email": "Park@example.test" });
   await app.tap("Find their records");
   await app.sees("1 plan, 1 event, 1 document");
+  await app.doesNotSee("Erased.");
   await app.tap("Erase");
   await app.sees("Erased.");
   expect((await app.api.get("/admin/inquiries?q=park")).items).toEqual([]);

@@ -2,7 +2,8 @@ import { formatLongDay, formatMonth } from "@fornovia/domain/format.js";
 import { expect } from "@playwright/test";
 import { deviceDump, somePlan } from "../support/deviceDump.js";
 import { CONTACT, DAY } from "../support/examples.js";
-import { prepareTour, seen } from "../support/screenTour.js";
+import { openScreen, prepareTour } from "../support/screenTour.js";
+import { seen } from "../support/seen.js";
 
 /** Does what a person does, finding things as they would: by role and by words. */
 export function drive(page) {
@@ -54,10 +55,9 @@ export function drive(page) {
     async visitEveryScreen(server, role, check) {
       const { screens, storage } = await prepareTour(server, role);
       await app.startWith(storage);
-      for (const [name, address, text] of screens) {
-        await page.goto(address);
-        await app.sees(text);
-        await check(name);
+      for (const screen of screens) {
+        await openScreen(page, screen);
+        await check(screen[0]);
       }
     },
 

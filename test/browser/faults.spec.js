@@ -148,6 +148,7 @@ test("full or damaged storage is shown, and nothing typed is lost", async ({ app
   await app.sees("Your latest changes aren't saved");
   await page.evaluate(() => localStorage.removeItem("filler"));
   await app.tap("Try again");
+  await app.doesNotSee("Your latest changes aren't saved");
   await page.reload();
   await expect(app.control("Notes (optional)", "textbox")).toHaveValue("Park behind the hall");
   await page.goto("/plans");

@@ -186,8 +186,11 @@ test("the menu narrows by category, search and diet", async ({ app, page }) => {
 
 test("a partner venue fills in the plan", async ({ app, page }) => {
   await page.goto("/partners");
-  await app.choose("Venue");
+  await app.sees("Backlot Nine");
   await app.choose("Decatur");
+  await app.doesNotSee("Backlot Nine");
+  await app.sees("Fiore Selvatico");
+  await app.choose("Venue");
   await app.doesNotSee("Fiore Selvatico");
   await app.tap(/^The Glass Fig/);
   await app.tap("Use this venue");

@@ -4,6 +4,7 @@ import { easternDay } from "@fornovia/domain/easternTime.js";
 import { LOGINS } from "../../dev/logins.js";
 import { deviceDump, somePlan } from "./deviceDump.js";
 import { CONTACT, sendInquiry } from "./examples.js";
+import { seen } from "./seen.js";
 
 const STEP_TEXTS = [
   "Available",
@@ -50,7 +51,7 @@ export const TOUR = {
     ["dish", "/admin/menu/diavola", "Dietary tags"],
     ["package", "/admin/packages/festa", "Price per guest"],
     ["partner-form", "/admin/partners/backlot-nine", "Listed under city"],
-    ["events", "/admin/events", "@example.test"],
+    ["events", "/admin/events", "example.test"],
     ["event-form", "/admin/events/new?inquiry=holloway", "Customer's email"],
     ["document-form", "/admin/documents/new?inquiry=nguyen", "Choose a PDF"],
     ["tax", "/admin/settings/tax", "200 ZIP codes"],
@@ -144,8 +145,12 @@ export const asStorageState = (server, storage) => ({
   ],
 });
 
-export const seen = (page, text) =>
-  page.getByText(text).or(page.getByLabel(text)).filter({ visible: true }).first();
+/** Resolves once one of the tour's screens shows with all of its data. */
+export async function openScreen(page, [, address, text]) {
+  await page.goto(address, { waitUntil: "networkidle" });
+  await seen(page, text).waitFor();
+  await seen(page, /^Loading$/).waitFor({ state: "hidden" });
+}
 
 /** Runs in the page: makes text half as large again, as a phone's large-text setting does. */
 export function enlargeText() {
