@@ -59,8 +59,9 @@ test("a wrong code says so, a new one can be pasted, and a 401 signs out only th
   await app.sees("Add to my calendar");
   expect(await page.evaluate(() => localStorage["fornovia.session"])).toContain("token");
 
+  await app.close();
   server.query("DELETE FROM sessions");
-  await page.reload();
+  await page.goto("/account");
   await app.sees("You were signed out");
   await page.goto("/plans");
   await app.sees("Maria's wedding");

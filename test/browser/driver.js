@@ -45,9 +45,12 @@ export function drive(page) {
       return Buffer.concat(await (await download.createReadStream()).toArray());
     },
 
+    /** Stops the app, and stays where its storage can be reached. */
+    close: () => page.goto("/icon.png"),
+
     /** Puts these keys in the browser's storage before the app first opens. */
     async startWith(storage) {
-      await page.goto("/icon.png");
+      await app.close();
       await page.evaluate((entries) => Object.assign(localStorage, entries), storage);
     },
 
