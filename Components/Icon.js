@@ -8,7 +8,9 @@ import { useStyles, useTheme } from "../context/ThemeContext.js";
 // Material Design Icons, trimmed to those in use. After naming a new one, run `npm run assets`.
 const Glyph = createIconSet(glyphs, "FornoviaIcons", FONT_FILES.FornoviaIcons);
 
-export const Icon = memo(function Icon({ name, tone = "text", size = 22 }) {
+export const ICON_SIZE = 22;
+
+export const Icon = memo(function Icon({ name, tone = "text", size = ICON_SIZE }) {
   return <Glyph aria-hidden name={name} size={size} color={useTheme().color[tone]} />;
 });
 
