@@ -33,9 +33,9 @@ for (const [role, { viewport, shots }] of Object.entries(PICTURES)) {
   });
   const layers = [];
   for (const [wanted, colorScheme] of shots) {
-    const screen = screens.find(([name]) => name === wanted);
+    const [, address, text] = screens.find(([name]) => name === wanted);
     await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
-    await openScreen(page, screen);
+    await openScreen(page, address, text);
     layers.push({
       input: await page.screenshot(),
       top: 0,

@@ -1,4 +1,3 @@
-import { writeFileSync } from "node:fs";
 import { MAX_CALENDAR_FILE_BYTES } from "@fornovia/domain/limits.js";
 import { deviceDump } from "../support/deviceDump.js";
 import { expect, test } from "./fixtures.js";
@@ -8,10 +7,7 @@ test("a calendar file's events are listed, and one is added once", async ({ app,
   await app.tap("Import from calendar file");
   await app.pickFile("Choose a file", Buffer.from("Shopping list"));
   await app.sees("No dates found");
-  // Playwright would copy a buffer through the page, which takes many seconds at this size.
-  const tooLarge = test.info().outputPath("too-large.ics");
-  writeFileSync(tooLarge, Buffer.alloc(MAX_CALENDAR_FILE_BYTES + 1));
-  await app.pickFile("Choose a file", tooLarge);
+  await app.pickFile("Choose a file", Buffer.alloc(MAX_CALENDAR_FILE_BYTES + 1));
   await app.sees("larger than the 20 MB limit");
 
   await app.pickFile("Choose a file", "dev/sample/family-dates.ics");

@@ -1,9 +1,21 @@
+import { rmSync, writeFileSync } from "node:fs";
+import path from "node:path";
 import { formatLongDay, formatMonth } from "@fornovia/domain/format.js";
 import { expect } from "@playwright/test";
 import { deviceDump, somePlan } from "../support/deviceDump.js";
 import { CONTACT, DAY } from "../support/examples.js";
+import { scratchFolder } from "../support/realServer.js";
 import { openScreen, prepareTour } from "../support/screenTour.js";
 import { seen } from "../support/seen.js";
+
+// Playwright would copy a buffer through the page, which takes many seconds for a large one.
+function onDiskWhileOpen(page, bytes) {
+  const folder = scratchFolder();
+  page.once("close", () => rmSync(folder, { recursive: true }));
+  const file = path.join(folder, "chosen");
+  writeFileSync(file, bytes);
+  return file;
+}
 
 /** Does what a person does, finding things as they would: by role and by words. */
 export function drive(page) {
@@ -35,9 +47,7 @@ export function drive(page) {
 
     async pickFile(button, file) {
       const [chooser] = await Promise.all([page.waitForEvent("filechooser"), app.tap(button)]);
-      await chooser.setFiles(
-        typeof file === "string" ? file : { name: "chosen", mimeType: "text/plain", buffer: file },
-      );
+      await chooser.setFiles(typeof file === "string" ? file : onDiskWhileOpen(page, file));
     },
 
     async download(button) {
@@ -58,9 +68,9 @@ export function drive(page) {
     async visitEveryScreen(server, role, check) {
       const { screens, storage } = await prepareTour(server, role);
       await app.startWith(storage);
-      for (const screen of screens) {
-        await openScreen(page, screen);
-        await check(screen[0]);
+      for (const [name, address, text] of screens) {
+        await openScreen(page, address, text);
+        await check(name);
       }
     },
 

@@ -51,7 +51,7 @@ export const TOUR = {
     ["dish", "/admin/menu/diavola", "Dietary tags"],
     ["package", "/admin/packages/festa", "Price per guest"],
     ["partner-form", "/admin/partners/backlot-nine", "Listed under city"],
-    ["events", "/admin/events", "example.test"],
+    ["events", "/admin/events", "@example.test"],
     ["event-form", "/admin/events/new?inquiry=holloway", "Customer's email"],
     ["document-form", "/admin/documents/new?inquiry=nguyen", "Choose a PDF"],
     ["tax", "/admin/settings/tax", "200 ZIP codes"],
@@ -146,7 +146,7 @@ export const asStorageState = (server, storage) => ({
 });
 
 /** Resolves once one of the tour's screens shows with all of its data. */
-export async function openScreen(page, [, address, text]) {
+export async function openScreen(page, address, text) {
   await page.goto(address, { waitUntil: "networkidle" });
   await seen(page, text).waitFor();
   await seen(page, /^Loading$/).waitFor({ state: "hidden" });
