@@ -1,4 +1,4 @@
-import { eventSpan } from "@fornovia/domain/eventTime.js";
+import { eventSpan } from "@fornovia/domain/time/eventTime.js";
 import { useFiles } from "../hooks/useFiles.js";
 import { Button } from "./Button.js";
 import { Row } from "./Layout.js";

@@ -1,4 +1,4 @@
-import { thumbnailOf } from "@fornovia/domain/photos.js";
+import { thumbnailOf } from "@fornovia/domain/catalog/photos.js";
 import { Image } from "expo-image";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-import { easternDay } from "@fornovia/domain/easternTime.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { formatDay } from "@fornovia/domain/format.js";
 import { DOCUMENT_KINDS } from "@fornovia/domain/labels.js";
 import { useNavigation } from "@react-navigation/native";

@@ -4,7 +4,7 @@ import {
   daysInMonth,
   splitDay,
   weekdayOf,
-} from "@fornovia/domain/calendarDay.js";
+} from "@fornovia/domain/time/calendarDay.js";
 import { WEEKDAY_NAMES, formatLongDay, formatMonth } from "@fornovia/domain/format.js";
 import { StyleSheet, View } from "react-native";
 import { useStyles } from "../context/ThemeContext.js";

@@ -1,7 +1,7 @@
 // How figures and dates read on a screen, in mail and on paper.
-import { splitDay, twoDigits, weekdayOf } from "./calendarDay.js";
-import { toWallTime } from "./easternTime.js";
-import { endsNextDay } from "./eventTime.js";
+import { splitDay, twoDigits, weekdayOf } from "./time/calendarDay.js";
+import { toWallTime } from "./time/easternTime.js";
+import { endsNextDay } from "./time/eventTime.js";
 
 export const MONTH_NAMES =
   "January February March April May June July August September October November December".split(

@@ -1,6 +1,6 @@
 import * as v from "valibot";
-import { isDay } from "./calendarDay.js";
-import { isDateTime, toInstant } from "./easternTime.js";
+import { isDay } from "./time/calendarDay.js";
+import { isDateTime, toInstant } from "./time/easternTime.js";
 import { formatNumber } from "./format.js";
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "./limits.js";
 

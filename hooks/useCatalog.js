@@ -1,4 +1,4 @@
-import { isZip } from "@fornovia/domain/address.js";
+import { isZip } from "@fornovia/domain/people/address.js";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useMemo } from "react";
 import { useStore } from "zustand";

@@ -2,8 +2,8 @@ import {
   byWhatComesNext,
   selectedForSharing,
   shareableItems,
-} from "@fornovia/domain/celebrations.js";
-import { deviceDay } from "@fornovia/domain/reminders.js";
+} from "@fornovia/domain/celebrations/celebrations.js";
+import { deviceDay } from "@fornovia/domain/celebrations/reminders.js";
 import { useSaved } from "./useSaved.js";
 
 export function useCelebrations() {

@@ -1,4 +1,4 @@
-import { calendarText } from "@fornovia/domain/calendarText.js";
+import { calendarText } from "@fornovia/domain/time/calendarText.js";
 import { MAX_PHOTO_BYTES, fileTooLarge } from "@fornovia/domain/limits.js";
 import { useServices } from "../context/AppContext.js";
 import { Refusal } from "../utils/refusal.js";

@@ -1,5 +1,5 @@
 import path from "node:path";
-import { emailSchema } from "@fornovia/domain/contact.js";
+import { emailSchema } from "@fornovia/domain/people/contact.js";
 import * as v from "valibot";
 import { SetupError } from "./errors.js";
 

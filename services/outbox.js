@@ -1,4 +1,4 @@
-import { isSent } from "@fornovia/domain/planStatus.js";
+import { isSent } from "@fornovia/domain/deals/planStatus.js";
 import { oneAtATime } from "../utils/oneAtATime.js";
 
 const FIRST_RETRY_MS = 2000;

@@ -1,7 +1,10 @@
 // What a saved record must look like to be opened. Anything else is damaged, and left alone.
-import { isDay } from "@fornovia/domain/calendarDay.js";
-import { PREFERENCE_KINDS, importantDateSchema } from "@fornovia/domain/celebrations.js";
-import { isClockTime } from "@fornovia/domain/eventTime.js";
+import { isDay } from "@fornovia/domain/time/calendarDay.js";
+import {
+  PREFERENCE_KINDS,
+  importantDateSchema,
+} from "@fornovia/domain/celebrations/celebrations.js";
+import { isClockTime } from "@fornovia/domain/time/eventTime.js";
 import * as v from "valibot";
 
 export const FORMAT = 1;

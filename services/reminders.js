@@ -1,4 +1,4 @@
-import { plannedReminders } from "@fornovia/domain/reminders.js";
+import { plannedReminders } from "@fornovia/domain/celebrations/reminders.js";
 import { oneAtATime } from "../utils/oneAtATime.js";
 
 const fingerprint = ({ id, date, text }) => `${id} ${date.getTime()} ${text}`;

@@ -1,4 +1,4 @@
-import { isSameDate, isSamePreference } from "@fornovia/domain/celebrations.js";
+import { isSameDate, isSamePreference } from "@fornovia/domain/celebrations/celebrations.js";
 import { refuseField } from "../utils/refusal.js";
 
 export function createCelebrationsStore({ device, notifier }, saved) {

@@ -1,4 +1,4 @@
-import { changedPlan, choicesFrom, duplicatePlan, newPlan } from "@fornovia/domain/plan.js";
+import { changedPlan, choicesFrom, duplicatePlan, newPlan } from "@fornovia/domain/plans/plan.js";
 import { selectSubmissions } from "./selectors.js";
 
 export function createPlansStore({ device }, saved) {

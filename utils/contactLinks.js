@@ -1,4 +1,4 @@
-import { dialable } from "@fornovia/domain/contact.js";
+import { dialable } from "@fornovia/domain/people/contact.js";
 import { Linking } from "react-native";
 
 export const callPhone = (phone) => Linking.openURL(`tel:${dialable(phone)}`);

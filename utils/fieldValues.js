@@ -1,6 +1,6 @@
 // A form holds what was typed. These turn a record's values into that, and back.
-import { blankAddress } from "@fornovia/domain/address.js";
-import { toWallTime } from "@fornovia/domain/easternTime.js";
+import { blankAddress } from "@fornovia/domain/people/address.js";
+import { toWallTime } from "@fornovia/domain/time/easternTime.js";
 import { readNumber, shiftPoint } from "./typedNumbers.js";
 
 const same = (value) => value;

@@ -1,4 +1,4 @@
-import { STATES } from "@fornovia/domain/address.js";
+import { STATES } from "@fornovia/domain/people/address.js";
 import { Column, Grid } from "../Layout.js";
 import { SelectField } from "./SelectField.js";
 import { TextField } from "./TextField.js";

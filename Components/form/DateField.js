@@ -1,5 +1,5 @@
-import { monthOf } from "@fornovia/domain/calendarDay.js";
-import { easternDay } from "@fornovia/domain/easternTime.js";
+import { monthOf } from "@fornovia/domain/time/calendarDay.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { formatDay } from "@fornovia/domain/format.js";
 import { useState } from "react";
 import { MonthGrid } from "../MonthGrid.js";

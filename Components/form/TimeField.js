@@ -2,7 +2,7 @@ import {
   LONGEST_EVENT_MINUTES,
   SHORTEST_EVENT_MINUTES,
   addMinutes,
-} from "@fornovia/domain/eventTime.js";
+} from "@fornovia/domain/time/eventTime.js";
 import { formatEndTime, formatTime } from "@fornovia/domain/format.js";
 import { memo } from "react";
 import { Grid } from "../Layout.js";

@@ -1,4 +1,4 @@
-import { eventTimesOf, wallSpan } from "@fornovia/domain/eventTime.js";
+import { eventTimesOf, wallSpan } from "@fornovia/domain/time/eventTime.js";
 import { formatDay, formatTime } from "@fornovia/domain/format.js";
 import { memo } from "react";
 import { useServices } from "../../context/AppContext.js";

@@ -4,7 +4,7 @@ import {
   estimateCaveats,
   estimateRows,
   totalLabel,
-} from "@fornovia/domain/summaries.js";
+} from "@fornovia/domain/plans/summaries.js";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../context/ThemeContext.js";

@@ -1,5 +1,5 @@
 import { formatCount, formatMoney, formatRate } from "@fornovia/domain/format.js";
-import { travelFee } from "@fornovia/domain/pricing.js";
+import { travelFee } from "@fornovia/domain/prices/pricing.js";
 import { Notice } from "../Notice.js";
 
 /** What an address check means in money. */

@@ -1,5 +1,5 @@
 import { SHARED_KINDS } from "@fornovia/domain/labels.js";
-import { planRows, sharedRows } from "@fornovia/domain/summaries.js";
+import { planRows, sharedRows } from "@fornovia/domain/plans/summaries.js";
 import { memo } from "react";
 import { DetailRows } from "../DetailRows.js";
 import { Section } from "../Layout.js";

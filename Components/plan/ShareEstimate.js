@@ -1,5 +1,5 @@
-import { DEFAULT_SETTINGS } from "@fornovia/domain/settings.js";
-import { estimateAsText } from "@fornovia/domain/summaries.js";
+import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
+import { estimateAsText } from "@fornovia/domain/plans/summaries.js";
 import { memo } from "react";
 import { useServices } from "../../context/AppContext.js";
 import { useToast } from "../../context/ToastContext.js";

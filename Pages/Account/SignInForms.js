@@ -1,4 +1,9 @@
-import { CODE_LENGTH, CODE_MINUTES, emailOnlySchema, tidyCode } from "@fornovia/domain/signIn.js";
+import {
+  CODE_LENGTH,
+  CODE_MINUTES,
+  emailOnlySchema,
+  tidyCode,
+} from "@fornovia/domain/people/signIn.js";
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../../Components/Button.js";

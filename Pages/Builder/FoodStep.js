@@ -1,4 +1,4 @@
-import { describeTag } from "@fornovia/domain/diets.js";
+import { describeTag } from "@fornovia/domain/catalog/diets.js";
 import { MENU_CATEGORIES } from "@fornovia/domain/labels.js";
 import { memo, useCallback, useMemo, useState } from "react";
 import { Chips } from "../../Components/Chips.js";

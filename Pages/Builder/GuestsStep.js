@@ -1,5 +1,5 @@
-import { guestCount } from "@fornovia/domain/plan.js";
-import { packageProblem } from "@fornovia/domain/planChecks.js";
+import { guestCount } from "@fornovia/domain/plans/plan.js";
+import { packageProblem } from "@fornovia/domain/plans/planChecks.js";
 import { Button } from "../../Components/Button.js";
 import { Card } from "../../Components/Layout.js";
 import { Notice } from "../../Components/Notice.js";

@@ -1,6 +1,6 @@
 import { formatCount, formatPrice } from "@fornovia/domain/format.js";
 import { MENU_CATEGORIES } from "@fornovia/domain/labels.js";
-import { packageProblem, strandedDishIds } from "@fornovia/domain/planChecks.js";
+import { packageProblem, strandedDishIds } from "@fornovia/domain/plans/planChecks.js";
 import { useState } from "react";
 import { Button } from "../../Components/Button.js";
 import { ChoiceCard } from "../../Components/ChoiceCard.js";

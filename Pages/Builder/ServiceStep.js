@@ -1,6 +1,6 @@
 import { formatCount, formatPrice } from "@fornovia/domain/format.js";
 import { PAYMENT_PREFS } from "@fornovia/domain/labels.js";
-import { suggestStaff } from "@fornovia/domain/plan.js";
+import { suggestStaff } from "@fornovia/domain/plans/plan.js";
 import { Button } from "../../Components/Button.js";
 import { Chips } from "../../Components/Chips.js";
 import { Card, Row } from "../../Components/Layout.js";

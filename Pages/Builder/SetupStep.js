@@ -1,5 +1,5 @@
 import { SETUPS } from "@fornovia/domain/labels.js";
-import { setupProblem } from "@fornovia/domain/planChecks.js";
+import { setupProblem } from "@fornovia/domain/plans/planChecks.js";
 import { ChoiceCard } from "../../Components/ChoiceCard.js";
 import { Column } from "../../Components/Layout.js";
 import { Notice } from "../../Components/Notice.js";

@@ -1,4 +1,4 @@
-import { shareableItems } from "@fornovia/domain/celebrations.js";
+import { shareableItems } from "@fornovia/domain/celebrations/celebrations.js";
 import { SHARED_KINDS } from "@fornovia/domain/labels.js";
 import { useState } from "react";
 import { Button } from "../../Components/Button.js";

@@ -1,5 +1,5 @@
-import { venueChoices } from "@fornovia/domain/plan.js";
-import { VENUE_NOT_CHOSEN } from "@fornovia/domain/summaries.js";
+import { venueChoices } from "@fornovia/domain/plans/plan.js";
+import { VENUE_NOT_CHOSEN } from "@fornovia/domain/plans/summaries.js";
 import { useState } from "react";
 import { Chips } from "../../Components/Chips.js";
 import { Column } from "../../Components/Layout.js";

@@ -1,5 +1,5 @@
-import { readCalendarDates } from "@fornovia/domain/calendarFile.js";
-import { describeDate, importedDate } from "@fornovia/domain/celebrations.js";
+import { readCalendarDates } from "@fornovia/domain/celebrations/calendarFile.js";
+import { describeDate, importedDate } from "@fornovia/domain/celebrations/celebrations.js";
 import { formatCount } from "@fornovia/domain/format.js";
 import { MAX_CALENDAR_FILE_BYTES } from "@fornovia/domain/limits.js";
 import { useNavigation } from "@react-navigation/native";

@@ -1,5 +1,5 @@
-import { countdown, describeDate } from "@fornovia/domain/celebrations.js";
-import { describeLead, reminderEvent } from "@fornovia/domain/reminders.js";
+import { countdown, describeDate } from "@fornovia/domain/celebrations/celebrations.js";
+import { describeLead, reminderEvent } from "@fornovia/domain/celebrations/reminders.js";
 import { Badge } from "../../Components/Badge.js";
 import { Button, IconButton } from "../../Components/Button.js";
 import { IconTile } from "../../Components/Icon.js";

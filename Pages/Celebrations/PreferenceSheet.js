@@ -1,4 +1,4 @@
-import { preferenceSchema } from "@fornovia/domain/celebrations.js";
+import { preferenceSchema } from "@fornovia/domain/celebrations/celebrations.js";
 import { FormSheet } from "../../Components/form/FormSheet.js";
 import { useStores } from "../../context/AppContext.js";
 

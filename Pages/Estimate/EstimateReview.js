@@ -1,5 +1,5 @@
-import { contactSchema } from "@fornovia/domain/contact.js";
-import { BOOKINGS_ARE_UNAFFECTED, NOTHING_IS_RESERVED } from "@fornovia/domain/summaries.js";
+import { contactSchema } from "@fornovia/domain/people/contact.js";
+import { BOOKINGS_ARE_UNAFFECTED, NOTHING_IS_RESERVED } from "@fornovia/domain/plans/summaries.js";
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { Button } from "../../Components/Button.js";

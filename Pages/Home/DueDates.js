@@ -1,4 +1,4 @@
-import { dueDates } from "@fornovia/domain/reminders.js";
+import { dueDates } from "@fornovia/domain/celebrations/reminders.js";
 import { Grid, Section } from "../../Components/Layout.js";
 import { useCelebrations } from "../../hooks/useCelebrations.js";
 import { DateCard } from "../Celebrations/DateCard.js";

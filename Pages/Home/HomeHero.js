@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from "@fornovia/domain/settings.js";
+import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../Components/Button.js";

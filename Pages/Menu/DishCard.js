@@ -1,4 +1,4 @@
-import { DIETS, describeTag } from "@fornovia/domain/diets.js";
+import { DIETS, describeTag } from "@fornovia/domain/catalog/diets.js";
 import { StyleSheet } from "react-native";
 import { Badge } from "../../Components/Badge.js";
 import { DishPhoto } from "../../Components/DishPhoto.js";

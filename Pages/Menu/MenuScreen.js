@@ -1,4 +1,4 @@
-import { DIETS, suitsDiets } from "@fornovia/domain/diets.js";
+import { DIETS, suitsDiets } from "@fornovia/domain/catalog/diets.js";
 import { MENU_CATEGORIES } from "@fornovia/domain/labels.js";
 import { useMemo, useState } from "react";
 import { Button } from "../../Components/Button.js";

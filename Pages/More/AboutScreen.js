@@ -1,4 +1,4 @@
-import { NOTHING_IS_RESERVED } from "@fornovia/domain/summaries.js";
+import { NOTHING_IS_RESERVED } from "@fornovia/domain/plans/summaries.js";
 import { Section } from "../../Components/Layout.js";
 import { ListRow } from "../../Components/ListRow.js";
 import { Screen } from "../../Components/Screen.js";

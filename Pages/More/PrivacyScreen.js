@@ -1,4 +1,4 @@
-import { contactSchema } from "@fornovia/domain/contact.js";
+import { contactSchema } from "@fornovia/domain/people/contact.js";
 import { formatCount } from "@fornovia/domain/format.js";
 import { useState } from "react";
 import { Button } from "../../Components/Button.js";

@@ -1,4 +1,4 @@
-import { dateIdOf } from "@fornovia/domain/reminders.js";
+import { dateIdOf } from "@fornovia/domain/celebrations/reminders.js";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";

@@ -1,6 +1,6 @@
 import { formatAddress, formatCount } from "@fornovia/domain/format.js";
 import { PARTNER_KINDS, SETUPS } from "@fornovia/domain/labels.js";
-import { venueChoices } from "@fornovia/domain/plan.js";
+import { venueChoices } from "@fornovia/domain/plans/plan.js";
 import { useState } from "react";
 import { Button } from "../../Components/Button.js";
 import { DetailRows } from "../../Components/DetailRows.js";

@@ -1,5 +1,5 @@
 import { formatMoney } from "@fornovia/domain/format.js";
-import { BOOKINGS_ARE_UNAFFECTED, NOTHING_IS_RESERVED } from "@fornovia/domain/summaries.js";
+import { BOOKINGS_ARE_UNAFFECTED, NOTHING_IS_RESERVED } from "@fornovia/domain/plans/summaries.js";
 import { Button } from "../../Components/Button.js";
 import { useDialog } from "../../Components/Dialog.js";
 import { Card, Column, Row } from "../../Components/Layout.js";

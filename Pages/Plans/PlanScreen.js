@@ -1,5 +1,5 @@
-import { planStanding } from "@fornovia/domain/planStatus.js";
-import { describeVenue } from "@fornovia/domain/summaries.js";
+import { planStanding } from "@fornovia/domain/deals/planStatus.js";
+import { describeVenue } from "@fornovia/domain/plans/summaries.js";
 import { AddToCalendar } from "../../Components/AddToCalendar.js";
 import { Button } from "../../Components/Button.js";
 import { Column, Row, Section } from "../../Components/Layout.js";

@@ -1,4 +1,4 @@
-import { isSent } from "@fornovia/domain/planStatus.js";
+import { isSent } from "@fornovia/domain/deals/planStatus.js";
 import { useNavigation } from "@react-navigation/native";
 import { useDialog } from "../../Components/Dialog.js";
 import { useStores } from "../../context/AppContext.js";

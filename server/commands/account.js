@@ -1,4 +1,4 @@
-import { emailSchema } from "@fornovia/domain/contact.js";
+import { emailSchema } from "@fornovia/domain/people/contact.js";
 import { SetupError, mustExist, parse } from "../errors.js";
 import { createRepository } from "../repository/index.js";
 import { refuseLastCaterer } from "../services/accounts.js";

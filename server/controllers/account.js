@@ -1,4 +1,4 @@
-import { emailOnlySchema, verificationSchema } from "@fornovia/domain/signIn.js";
+import { emailOnlySchema, verificationSchema } from "@fornovia/domain/people/signIn.js";
 import { Router } from "express";
 import { mustExist, parse } from "../errors.js";
 import { requireUser, tokenOf } from "../middleware/authentication.js";

@@ -1,4 +1,4 @@
-import { windowSchema } from "@fornovia/domain/records.js";
+import { windowSchema } from "@fornovia/domain/catalog/records.js";
 import { Router } from "express";
 import { spanInQuery } from "./http.js";
 import { recordRoutes } from "./recordRoutes.js";

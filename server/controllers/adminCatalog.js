@@ -1,5 +1,5 @@
 import { MAX_PHOTO_BYTES } from "@fornovia/domain/limits.js";
-import { menuItemSchema, packageSchema, partnerSchema } from "@fornovia/domain/records.js";
+import { menuItemSchema, packageSchema, partnerSchema } from "@fornovia/domain/catalog/records.js";
 import { Router } from "express";
 import { readUpload } from "../middleware/readUpload.js";
 import { storePhoto } from "../services/photos.js";

@@ -1,6 +1,6 @@
 import { MAX_DOCUMENT_BYTES } from "@fornovia/domain/limits.js";
-import { documentSchema, linkedEventSchema } from "@fornovia/domain/records.js";
-import { emailOnlySchema } from "@fornovia/domain/signIn.js";
+import { documentSchema, linkedEventSchema } from "@fornovia/domain/catalog/records.js";
+import { emailOnlySchema } from "@fornovia/domain/people/signIn.js";
 import { Router } from "express";
 import { mustExist, parse } from "../errors.js";
 import { readUpload } from "../middleware/readUpload.js";

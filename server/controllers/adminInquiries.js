@@ -4,10 +4,10 @@ import {
   confirmationSchema,
   notesSchema,
   statusChangeSchema,
-} from "@fornovia/domain/inquiry.js";
+} from "@fornovia/domain/deals/inquiry.js";
 import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
-import { prepSheet } from "@fornovia/domain/prepSheet.js";
-import { emailOnlySchema } from "@fornovia/domain/signIn.js";
+import { prepSheet } from "@fornovia/domain/deals/prepSheet.js";
+import { emailOnlySchema } from "@fornovia/domain/people/signIn.js";
 import { optionalLine, shape, textThat } from "@fornovia/domain/validation.js";
 import { Router } from "express";
 import * as v from "valibot";

@@ -1,7 +1,7 @@
-import { stateSchema, zipSchema } from "@fornovia/domain/address.js";
-import { planKeySchema } from "@fornovia/domain/inquiry.js";
+import { stateSchema, zipSchema } from "@fornovia/domain/people/address.js";
+import { planKeySchema } from "@fornovia/domain/deals/inquiry.js";
 import { MAX_FOLLOWED_PLANS } from "@fornovia/domain/limits.js";
-import { publicSettings } from "@fornovia/domain/settings.js";
+import { publicSettings } from "@fornovia/domain/catalog/settings.js";
 import { shape } from "@fornovia/domain/validation.js";
 import { Router } from "express";
 import * as v from "valibot";

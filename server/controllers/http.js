@@ -1,5 +1,5 @@
 import { promisify } from "node:util";
-import { spanSchema } from "@fornovia/domain/records.js";
+import { spanSchema } from "@fornovia/domain/catalog/records.js";
 import { notFound, parse } from "../errors.js";
 
 export function spanInQuery({ query }) {

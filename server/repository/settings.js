@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from "@fornovia/domain/settings.js";
+import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
 
 export function settingsRepository(db) {
   const selectAll = db.prepare("SELECT json_group_object(name, json(value)) FROM settings").pluck();

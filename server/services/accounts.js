@@ -1,6 +1,6 @@
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from "node:crypto";
 import { promisify } from "node:util";
-import { CODE_LENGTH, CODE_MINUTES } from "@fornovia/domain/signIn.js";
+import { CODE_LENGTH, CODE_MINUTES } from "@fornovia/domain/people/signIn.js";
 import { ApiError, conflict, tooMany } from "../errors.js";
 import { hashSecret, newSecret } from "./secrets.js";
 

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { bookingSpan } from "@fornovia/domain/availability.js";
-import { spanSchema } from "@fornovia/domain/records.js";
-import { describeVenue } from "@fornovia/domain/summaries.js";
-import { describeWindow, windowTitle } from "@fornovia/domain/windows.js";
+import { bookingSpan } from "@fornovia/domain/time/availability.js";
+import { spanSchema } from "@fornovia/domain/catalog/records.js";
+import { describeVenue } from "@fornovia/domain/plans/summaries.js";
+import { describeWindow, windowTitle } from "@fornovia/domain/time/windows.js";
 import { conflict, parse } from "../errors.js";
 
 /** Every change of an inquiry's status. Each is one transaction, with its mail. */

@@ -1,8 +1,8 @@
-import { freeAlternatives, isBusy } from "@fornovia/domain/availability.js";
-import { calendarText } from "@fornovia/domain/calendarText.js";
+import { freeAlternatives, isBusy } from "@fornovia/domain/time/availability.js";
+import { calendarText } from "@fornovia/domain/time/calendarText.js";
 import { formatGuests, formatTimeRange } from "@fornovia/domain/format.js";
-import { describeVenue } from "@fornovia/domain/summaries.js";
-import { windowTitle } from "@fornovia/domain/windows.js";
+import { describeVenue } from "@fornovia/domain/plans/summaries.js";
+import { windowTitle } from "@fornovia/domain/time/windows.js";
 import { conflict, mustExist } from "../errors.js";
 import { hashSecret, newSecret } from "./secrets.js";
 

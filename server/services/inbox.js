@@ -1,8 +1,8 @@
-import { bookingSpan } from "@fornovia/domain/availability.js";
-import { addMonths, monthOf } from "@fornovia/domain/calendarDay.js";
-import { easternDay } from "@fornovia/domain/easternTime.js";
+import { bookingSpan } from "@fornovia/domain/time/availability.js";
+import { addMonths, monthOf } from "@fornovia/domain/time/calendarDay.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
-import { planChanges } from "@fornovia/domain/planChanges.js";
+import { planChanges } from "@fornovia/domain/plans/planChanges.js";
 import { searchWords } from "@fornovia/domain/search.js";
 
 const PAGE_SIZE = 30;

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { monthOf } from "@fornovia/domain/calendarDay.js";
-import { easternDay } from "@fornovia/domain/easternTime.js";
-import { inquirySchema } from "@fornovia/domain/inquiry.js";
-import { checkPlan, packageOf } from "@fornovia/domain/planChecks.js";
-import { currentInquiry } from "@fornovia/domain/planStatus.js";
-import { estimatePlan } from "@fornovia/domain/pricing.js";
+import { monthOf } from "@fornovia/domain/time/calendarDay.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
+import { inquirySchema } from "@fornovia/domain/deals/inquiry.js";
+import { checkPlan, packageOf } from "@fornovia/domain/plans/planChecks.js";
+import { currentInquiry } from "@fornovia/domain/deals/planStatus.js";
+import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
 import { searchable } from "@fornovia/domain/search.js";
-import { snapshotPlan } from "@fornovia/domain/summaries.js";
+import { snapshotPlan } from "@fornovia/domain/plans/summaries.js";
 import { ApiError, badInput, parse } from "../errors.js";
 import { hashSecret } from "./secrets.js";
 

@@ -1,4 +1,4 @@
-import { toWallTime } from "@fornovia/domain/easternTime.js";
+import { toWallTime } from "@fornovia/domain/time/easternTime.js";
 import { formatAddress } from "@fornovia/domain/format.js";
 import { EVENT_TYPES, SETUPS } from "@fornovia/domain/labels.js";
 import Papa from "papaparse";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import path from "node:path";
-import { thumbnailOf } from "@fornovia/domain/photos.js";
+import { thumbnailOf } from "@fornovia/domain/catalog/photos.js";
 import { badInput } from "../errors.js";
 import { photoUrlOf } from "./uploads.js";
 

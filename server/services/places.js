@@ -1,6 +1,6 @@
-import { HOME_STATE } from "@fornovia/domain/address.js";
-import { roadMiles } from "@fornovia/domain/distance.js";
-import { unknownPlace } from "@fornovia/domain/pricing.js";
+import { HOME_STATE } from "@fornovia/domain/people/address.js";
+import { roadMiles } from "@fornovia/domain/prices/distance.js";
+import { unknownPlace } from "@fornovia/domain/prices/pricing.js";
 import { findZipCentre } from "./zipCentres.js";
 
 /** A ZIP from another state than the one given is a typo in one of them, so it isn't placed. */

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { easternDay } from "@fornovia/domain/easternTime.js";
-import { requestIdSchema } from "@fornovia/domain/inquiry.js";
-import { checkProposal, draftProposal, priceProposal } from "@fornovia/domain/proposal.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
+import { requestIdSchema } from "@fornovia/domain/deals/inquiry.js";
+import { checkProposal, draftProposal, priceProposal } from "@fornovia/domain/prices/proposal.js";
 import { badInput, conflict, parse } from "../errors.js";
 import { renderProposal } from "./pdf/proposalPdf.js";
 import { documentFile } from "./uploads.js";

@@ -1,4 +1,4 @@
-import { easternDay } from "@fornovia/domain/easternTime.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { badInput } from "../errors.js";
 import { locate } from "./places.js";
 

@@ -1,4 +1,4 @@
-import { planKeySchema } from "@fornovia/domain/inquiry.js";
+import { planKeySchema } from "@fornovia/domain/deals/inquiry.js";
 import { MAX_JSON_BYTES } from "@fornovia/domain/limits.js";
 import { Server } from "socket.io";
 import * as v from "valibot";

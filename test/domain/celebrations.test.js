@@ -8,8 +8,8 @@ import {
   preferenceSchema,
   selectedForSharing,
   shareableItems,
-} from "@fornovia/domain/celebrations.js";
-import { deviceDay, dueDates, plannedReminders } from "@fornovia/domain/reminders.js";
+} from "@fornovia/domain/celebrations/celebrations.js";
+import { deviceDay, dueDates, plannedReminders } from "@fornovia/domain/celebrations/reminders.js";
 import { validate } from "@fornovia/domain/validation.js";
 import * as fc from "fast-check";
 import { between, holds, inEveryZone } from "../support/properties.js";

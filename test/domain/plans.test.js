@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addressSchema } from "@fornovia/domain/address.js";
-import { emailSchema, phoneSchema } from "@fornovia/domain/contact.js";
+import { addressSchema } from "@fornovia/domain/people/address.js";
+import { emailSchema, phoneSchema } from "@fornovia/domain/people/contact.js";
 import {
   choicesFrom,
   duplicatePlan,
@@ -9,9 +9,9 @@ import {
   planDetails,
   sameDetails,
   suggestStaff,
-} from "@fornovia/domain/plan.js";
-import { checkPlan, venueWarnings } from "@fornovia/domain/planChecks.js";
-import { planStanding } from "@fornovia/domain/planStatus.js";
+} from "@fornovia/domain/plans/plan.js";
+import { checkPlan, venueWarnings } from "@fornovia/domain/plans/planChecks.js";
+import { planStanding } from "@fornovia/domain/deals/planStatus.js";
 import { validate } from "@fornovia/domain/validation.js";
 import * as fc from "fast-check";
 import { MENU, PACKAGES } from "../../dev/sample/menu.js";

@@ -1,16 +1,16 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addDays, addMonths, daysBetween, isDay } from "@fornovia/domain/calendarDay.js";
+import { addDays, addMonths, daysBetween, isDay } from "@fornovia/domain/time/calendarDay.js";
 import {
   easternDay,
   isDateTime,
   overlaps,
   toInstant,
   toWallTime,
-} from "@fornovia/domain/easternTime.js";
-import { eventSpan } from "@fornovia/domain/eventTime.js";
+} from "@fornovia/domain/time/easternTime.js";
+import { eventSpan } from "@fornovia/domain/time/eventTime.js";
 import { formatDay, formatInstant, formatTimeRange } from "@fornovia/domain/format.js";
-import { daysOf, describeWindow } from "@fornovia/domain/windows.js";
+import { daysOf, describeWindow } from "@fornovia/domain/time/windows.js";
 import { between, holds, inEveryZone } from "../support/properties.js";
 
 test("dates and times don't shift with the device's zone", () => {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { readFileSync } from "node:fs";
-import { thumbnailOf } from "@fornovia/domain/photos.js";
+import { thumbnailOf } from "@fornovia/domain/catalog/photos.js";
 import sharp from "sharp";
 import { filesIn } from "../../scripts/filesIn.js";
 import { eventually } from "../support/eventually.js";

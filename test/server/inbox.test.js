@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { easternDay } from "@fornovia/domain/easternTime.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import Papa from "papaparse";
 import { io } from "socket.io-client";
 import { eventually } from "../support/eventually.js";

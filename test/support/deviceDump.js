@@ -1,4 +1,4 @@
-import { choicesFrom, newPlan } from "@fornovia/domain/plan.js";
+import { choicesFrom, newPlan } from "@fornovia/domain/plans/plan.js";
 import { FORMAT } from "../../services/recordFormats.js";
 import { someDetails } from "./examples.js";
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { splitDay } from "@fornovia/domain/calendarDay.js";
-import { easternDay } from "@fornovia/domain/easternTime.js";
+import { splitDay } from "@fornovia/domain/time/calendarDay.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 
 /** Far enough ahead that no sample booking is near it. */
 export const YEAR = splitDay(easternDay(Date.now())).year + 2;

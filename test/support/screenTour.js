@@ -1,6 +1,6 @@
 // Every screen of the app, for the accessibility walk, the benchmarks and the screenshots.
-import { addDays, splitDay } from "@fornovia/domain/calendarDay.js";
-import { easternDay } from "@fornovia/domain/easternTime.js";
+import { addDays, splitDay } from "@fornovia/domain/time/calendarDay.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { LOGINS } from "../../dev/logins.js";
 import { deviceDump, somePlan } from "./deviceDump.js";
 import { CONTACT, sendInquiry } from "./examples.js";

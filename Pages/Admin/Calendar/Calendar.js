@@ -1,7 +1,7 @@
-import { addMonths, monthOf } from "@fornovia/domain/calendarDay.js";
-import { easternDay } from "@fornovia/domain/easternTime.js";
+import { addMonths, monthOf } from "@fornovia/domain/time/calendarDay.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { formatDay, formatMonth } from "@fornovia/domain/format.js";
-import { daysOf, describeWindow, windowTitle } from "@fornovia/domain/windows.js";
+import { daysOf, describeWindow, windowTitle } from "@fornovia/domain/time/windows.js";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { Button } from "../../../Components/Button.js";

@@ -1,6 +1,6 @@
-import { daysBetween } from "@fornovia/domain/calendarDay.js";
-import { countdown } from "@fornovia/domain/celebrations.js";
-import { easternDay } from "@fornovia/domain/easternTime.js";
+import { daysBetween } from "@fornovia/domain/time/calendarDay.js";
+import { countdown } from "@fornovia/domain/celebrations/celebrations.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { formatCount } from "@fornovia/domain/format.js";
 import { memo, useState } from "react";
 import { Chips } from "../../../Components/Chips.js";

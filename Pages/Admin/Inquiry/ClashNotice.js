@@ -1,4 +1,4 @@
-import { describeWindow, windowTitle } from "@fornovia/domain/windows.js";
+import { describeWindow, windowTitle } from "@fornovia/domain/time/windows.js";
 import { Notice } from "../../../Components/Notice.js";
 
 export function ClashNotice({ clashes }) {

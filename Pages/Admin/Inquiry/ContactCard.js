@@ -1,4 +1,4 @@
-import { emailOnlySchema } from "@fornovia/domain/signIn.js";
+import { emailOnlySchema } from "@fornovia/domain/people/signIn.js";
 import { useState } from "react";
 import { Button, IconButton } from "../../../Components/Button.js";
 import { Section } from "../../../Components/Layout.js";

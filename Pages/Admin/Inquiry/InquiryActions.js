@@ -2,9 +2,9 @@ import {
   cancellationSchema,
   confirmationSchema,
   statusChangeSchema,
-} from "@fornovia/domain/inquiry.js";
+} from "@fornovia/domain/deals/inquiry.js";
 import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
-import { describeWindow } from "@fornovia/domain/windows.js";
+import { describeWindow } from "@fornovia/domain/time/windows.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "../../../Components/Button.js";

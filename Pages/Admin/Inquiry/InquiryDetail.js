@@ -1,7 +1,7 @@
 import { formatInstant } from "@fornovia/domain/format.js";
 import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
-import { formatChange } from "@fornovia/domain/planChanges.js";
-import { versionName } from "@fornovia/domain/summaries.js";
+import { formatChange } from "@fornovia/domain/plans/planChanges.js";
+import { versionName } from "@fornovia/domain/plans/summaries.js";
 import { Badge } from "../../../Components/Badge.js";
 import { Button } from "../../../Components/Button.js";
 import { Card, Column, Row, Section } from "../../../Components/Layout.js";

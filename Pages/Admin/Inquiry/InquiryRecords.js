@@ -1,8 +1,8 @@
 // What is kept beside an inquiry: notes, documents, its other versions and its history.
 import { formatInstant, formatMoney } from "@fornovia/domain/format.js";
-import { notesSchema } from "@fornovia/domain/inquiry.js";
+import { notesSchema } from "@fornovia/domain/deals/inquiry.js";
 import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
-import { versionName } from "@fornovia/domain/summaries.js";
+import { versionName } from "@fornovia/domain/plans/summaries.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Badge } from "../../../Components/Badge.js";

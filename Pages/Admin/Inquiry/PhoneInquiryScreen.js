@@ -1,5 +1,5 @@
-import { changedPlan, choicesFrom, newPlan } from "@fornovia/domain/plan.js";
-import { sharedTexts } from "@fornovia/domain/summaries.js";
+import { changedPlan, choicesFrom, newPlan } from "@fornovia/domain/plans/plan.js";
+import { sharedTexts } from "@fornovia/domain/plans/summaries.js";
 import { tidyLine } from "@fornovia/domain/validation.js";
 import { useNavigation } from "@react-navigation/native";
 import { useReducer, useRef, useState } from "react";

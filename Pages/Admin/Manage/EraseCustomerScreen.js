@@ -1,5 +1,5 @@
 import { formatCount } from "@fornovia/domain/format.js";
-import { emailOnlySchema } from "@fornovia/domain/signIn.js";
+import { emailOnlySchema } from "@fornovia/domain/people/signIn.js";
 import { useDialog } from "../../../Components/Dialog.js";
 import { Text } from "../../../Components/Text.js";
 import { FormFields } from "../../../Components/form/FormFields.js";

@@ -1,7 +1,7 @@
-import { isDay } from "@fornovia/domain/calendarDay.js";
-import { easternDay } from "@fornovia/domain/easternTime.js";
-import { eventSpan } from "@fornovia/domain/eventTime.js";
-import { describeVenue } from "@fornovia/domain/summaries.js";
+import { isDay } from "@fornovia/domain/time/calendarDay.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
+import { eventSpan } from "@fornovia/domain/time/eventTime.js";
+import { describeVenue } from "@fornovia/domain/plans/summaries.js";
 import { validate } from "@fornovia/domain/validation.js";
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../../Components/Button.js";

@@ -1,5 +1,5 @@
 import { formatCount, formatDay } from "@fornovia/domain/format.js";
-import { settingsSchema } from "@fornovia/domain/settings.js";
+import { settingsSchema } from "@fornovia/domain/catalog/settings.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Section } from "../../../Components/Layout.js";

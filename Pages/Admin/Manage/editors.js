@@ -1,5 +1,5 @@
 // Everything that the caterer keeps a list of. One list screen and one form screen serve them all.
-import { DIETARY_TAGS } from "@fornovia/domain/diets.js";
+import { DIETARY_TAGS } from "@fornovia/domain/catalog/diets.js";
 import { formatCount, formatDay, formatPrice } from "@fornovia/domain/format.js";
 import {
   DOCUMENT_KINDS,
@@ -15,7 +15,7 @@ import {
   packageSchema,
   partnerSchema,
   windowSchema,
-} from "@fornovia/domain/records.js";
+} from "@fornovia/domain/catalog/records.js";
 import { describePartner } from "../../Partners/describePartner.js";
 import { EventField, PdfField, PhotoField } from "./editorFields.js";
 

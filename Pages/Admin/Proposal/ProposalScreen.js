@@ -1,5 +1,5 @@
-import { easternDay } from "@fornovia/domain/easternTime.js";
-import { checkProposal, draftProposal } from "@fornovia/domain/proposal.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
+import { checkProposal, draftProposal } from "@fornovia/domain/prices/proposal.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "../../../Components/Button.js";

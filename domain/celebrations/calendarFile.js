@@ -1,7 +1,7 @@
 // Reads the dates in an iCalendar file (RFC 5545). It works on bytes, because a line may be
 // folded inside a UTF-8 letter, and decodes only the few lines that it needs.
-import { addDays, isRealDay, joinDay, splitDay } from "./calendarDay.js";
-import { easternDay } from "./easternTime.js";
+import { addDays, isRealDay, joinDay, splitDay } from "../time/calendarDay.js";
+import { easternDay } from "../time/easternTime.js";
 
 const TAB = 0x09;
 const LINE_FEED = 0x0a;

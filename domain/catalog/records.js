@@ -1,15 +1,15 @@
 // What the caterer may enter, for the forms and the server alike.
 import * as v from "valibot";
-import { addressSchema } from "./address.js";
-import { emailSchema } from "./contact.js";
+import { addressSchema } from "../people/address.js";
+import { emailSchema } from "../people/contact.js";
 import {
   DOCUMENT_KINDS,
   LINKED_EVENT_STATUSES,
   MENU_CATEGORIES,
   PARTNER_KINDS,
   SETUPS,
-} from "./labels.js";
-import { MAX_GUESTS } from "./limits.js";
+} from "../labels.js";
+import { MAX_GUESTS } from "../limits.js";
 import {
   cents,
   dateTime,
@@ -23,7 +23,7 @@ import {
   ruleFor,
   shape,
   textThat,
-} from "./validation.js";
+} from "../validation.js";
 
 const setOf = (item, message) =>
   v.pipe(

@@ -1,5 +1,5 @@
-import { formatDay, formatTimeRange } from "./format.js";
-import { EVENT_TYPES, PAYMENT_PREFS, SETUPS, SHARED_KINDS } from "./labels.js";
+import { formatDay, formatTimeRange } from "../format.js";
+import { EVENT_TYPES, PAYMENT_PREFS, SETUPS, SHARED_KINDS } from "../labels.js";
 import { describeVenue, sharedTexts } from "./summaries.js";
 
 const sortedList = (texts) => [...texts].sort().join(", ");

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { requiredLine, shape, tidyLine } from "./validation.js";
+import { requiredLine, shape, tidyLine } from "../validation.js";
 
 const EMAIL_MESSAGE = "Enter one email address, like name@example.com.";
 const PHONE_MESSAGE = "Enter a phone number with its area code.";

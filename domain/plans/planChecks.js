@@ -1,21 +1,21 @@
 import * as v from "valibot";
-import { addressSchema } from "./address.js";
-import { isDay } from "./calendarDay.js";
+import { addressSchema } from "../people/address.js";
+import { isDay } from "../time/calendarDay.js";
 import {
   LONGEST_EVENT_MINUTES,
   SHORTEST_EVENT_MINUTES,
   durationMinutes,
   isClockTime,
   isSkippedByClockChange,
-} from "./eventTime.js";
-import { formatCount, formatNumber } from "./format.js";
-import { EVENT_TYPES, PAYMENT_PREFS, SETUPS, SHARED_KINDS } from "./labels.js";
+} from "../time/eventTime.js";
+import { formatCount, formatNumber } from "../format.js";
+import { EVENT_TYPES, PAYMENT_PREFS, SETUPS, SHARED_KINDS } from "../labels.js";
 import {
   MAX_GUESTS,
   MAX_PREFERENCE_LENGTH,
   MAX_SHARED_PREFERENCES,
   MAX_STAFF_HOURS,
-} from "./limits.js";
+} from "../limits.js";
 import { guestCount } from "./plan.js";
 import {
   day,
@@ -27,7 +27,7 @@ import {
   shape,
   textThat,
   validate,
-} from "./validation.js";
+} from "../validation.js";
 
 const TOO_MANY_GUESTS = `We can cater for up to ${formatCount(MAX_GUESTS, "guest")}.`;
 const WHOLE_GUESTS = "Enter a whole number of guests.";

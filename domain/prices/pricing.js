@@ -1,4 +1,4 @@
-import { guestCount } from "./plan.js";
+import { guestCount } from "../plans/plan.js";
 
 // Quantities and rates are scaled to whole numbers first, so no float ever decides a cent.
 const QUANTITY_SCALE = 100;

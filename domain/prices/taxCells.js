@@ -1,7 +1,7 @@
 // How a tax table's rates and ZIP codes may be written.
-import { isZip, tidyZip } from "./address.js";
-import { formatRate } from "./format.js";
-import { MAX_TAX_RATE } from "./validation.js";
+import { isZip, tidyZip } from "../people/address.js";
+import { formatRate } from "../format.js";
+import { MAX_TAX_RATE } from "../validation.js";
 
 export class TaxTableError extends Error {}
 

@@ -8,8 +8,8 @@ import {
   formatNumber,
   formatRate,
   formatTimeRange,
-} from "./format.js";
-import { EVENT_TYPES, MENU_CATEGORIES, PAYMENT_PREFS, SETUPS, SHARED_KINDS } from "./labels.js";
+} from "../format.js";
+import { EVENT_TYPES, MENU_CATEGORIES, PAYMENT_PREFS, SETUPS, SHARED_KINDS } from "../labels.js";
 import { packageOf } from "./planChecks.js";
 
 export const NOT_A_QUOTE =

@@ -1,6 +1,6 @@
 import * as v from "valibot";
-import { addressSchema, zipSchema } from "./address.js";
-import { emailSchema, phoneSchema } from "./contact.js";
+import { addressSchema, zipSchema } from "../people/address.js";
+import { emailSchema, phoneSchema } from "../people/contact.js";
 import {
   cents,
   day,
@@ -11,7 +11,7 @@ import {
   requiredLine,
   shape,
   taxRate,
-} from "./validation.js";
+} from "../validation.js";
 
 const PUBLIC_DEFAULTS = {
   businessName: "Fornovia",

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { addDays } from "./calendarDay.js";
+import { addDays } from "../time/calendarDay.js";
 import { priceLine, sumLines, totalUp } from "./pricing.js";
 import {
   MAX_CENTS,
@@ -12,7 +12,7 @@ import {
   shape,
   taxRate,
   validate,
-} from "./validation.js";
+} from "../validation.js";
 
 const MAX_LINES = 100;
 const QUANTITY_MESSAGE = "Enter a quantity from 0.01 to 10,000, with two decimals at most.";

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { requiredLine, shape, tidyLine } from "./validation.js";
+import { requiredLine, shape, tidyLine } from "../validation.js";
 
 export const HOME_STATE = "GA";
 

@@ -1,8 +1,8 @@
 import * as v from "valibot";
-import { contactSchema } from "./contact.js";
-import { INQUIRY_STATUSES } from "./labels.js";
-import { planSchema } from "./planChecks.js";
-import { dateTime, oneOf, paragraphs, shape } from "./validation.js";
+import { contactSchema } from "../people/contact.js";
+import { INQUIRY_STATUSES } from "../labels.js";
+import { planSchema } from "../plans/planChecks.js";
+import { dateTime, oneOf, paragraphs, shape } from "../validation.js";
 
 const PLAN_KEY_MESSAGE = "A plan key has 32 to 128 characters.";
 const REQUEST_ID_MESSAGE = "Each request needs its own id.";
