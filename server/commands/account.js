@@ -1,7 +1,7 @@
 import { emailSchema } from "@fornovia/domain/people/contact.js";
 import { SetupError, mustExist, parse } from "../errors.js";
 import { createRepository } from "../repository/index.js";
-import { refuseLastCaterer } from "../services/accounts.js";
+import { refuseLastCaterer } from "../services/people/accounts.js";
 import { openExisting, runCommand } from "./runCommand.js";
 
 const ACTIONS = {

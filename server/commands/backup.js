@@ -1,4 +1,4 @@
-import { backUp } from "../services/backups.js";
+import { backUp } from "../services/operations/backups.js";
 import { openExisting, runCommand } from "./runCommand.js";
 
 await runCommand(

@@ -1,5 +1,5 @@
 import { SetupError } from "../errors.js";
-import { restore } from "../services/backups.js";
+import { restore } from "../services/operations/backups.js";
 import { runCommand } from "./runCommand.js";
 
 await runCommand(async ({ dataDir }, [backup]) => {

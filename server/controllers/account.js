@@ -3,7 +3,7 @@ import { Router } from "express";
 import { mustExist, parse } from "../errors.js";
 import { requireUser, tokenOf } from "../middleware/authentication.js";
 import { limitRate } from "../middleware/rateLimits.js";
-import { documentFile } from "../services/uploads.js";
+import { documentFile } from "../services/files/uploads.js";
 import { sendUpload } from "./http.js";
 
 // In ten minutes.

@@ -2,7 +2,7 @@ import { MAX_PHOTO_BYTES } from "@fornovia/domain/limits.js";
 import { menuItemSchema, packageSchema, partnerSchema } from "@fornovia/domain/catalog/records.js";
 import { Router } from "express";
 import { readUpload } from "../middleware/readUpload.js";
-import { storePhoto } from "../services/photos.js";
+import { storePhoto } from "../services/files/photos.js";
 import { recordRoutes } from "./recordRoutes.js";
 
 export const adminCatalogController = ({ repo, uploads }) =>

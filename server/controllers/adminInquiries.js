@@ -12,7 +12,7 @@ import { optionalLine, shape, textThat } from "@fornovia/domain/validation.js";
 import { Router } from "express";
 import * as v from "valibot";
 import { mustExist, parse } from "../errors.js";
-import { exportInquiries } from "../services/inquiryExport.js";
+import { exportInquiries } from "../services/deals/inquiryExport.js";
 import { renderPrepSheet } from "../services/pdf/prepSheetPdf.js";
 import { sendReceipt, spanInQuery } from "./http.js";
 

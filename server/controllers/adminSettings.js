@@ -3,7 +3,7 @@ import { settingsSchema } from "@fornovia/domain/catalog/settings.js";
 import { Router } from "express";
 import { parse } from "../errors.js";
 import { readUpload } from "../middleware/readUpload.js";
-import { readTaxFile } from "../services/taxFile.js";
+import { readTaxFile } from "../services/prices/taxFile.js";
 
 const PREVIEW_ROWS = 8;
 

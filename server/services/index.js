@@ -1,19 +1,19 @@
 import { createLive } from "../socket/live.js";
-import { createAccounts } from "./accounts.js";
-import { createBookings } from "./bookings.js";
-import { createCalendar } from "./calendar.js";
-import { createCustomers } from "./customers.js";
-import { createDocuments } from "./documents.js";
-import { createInbox } from "./inbox.js";
-import { createInquiries } from "./inquiries.js";
-import { createLinkedEvents } from "./linkedEvents.js";
-import { createMailQueue } from "./mailQueue.js";
-import { createMailer } from "./mailer.js";
-import { createNotices } from "./notices.js";
-import { createPlaces } from "./places.js";
-import { createProposals } from "./proposals.js";
-import { createSettings } from "./settings.js";
-import { createUploads } from "./uploads.js";
+import { createAccounts } from "./people/accounts.js";
+import { createBookings } from "./deals/bookings.js";
+import { createCalendar } from "./time/calendar.js";
+import { createCustomers } from "./people/customers.js";
+import { createDocuments } from "./files/documents.js";
+import { createInbox } from "./deals/inbox.js";
+import { createInquiries } from "./deals/inquiries.js";
+import { createLinkedEvents } from "./deals/linkedEvents.js";
+import { createMailQueue } from "./mail/mailQueue.js";
+import { createMailer } from "./mail/mailer.js";
+import { createNotices } from "./mail/notices.js";
+import { createPlaces } from "./prices/places.js";
+import { createProposals } from "./deals/proposals.js";
+import { createSettings } from "./prices/settings.js";
+import { createUploads } from "./files/uploads.js";
 
 // In order: each is handed those above it.
 const FACTORIES = {

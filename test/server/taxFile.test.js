@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
 import Papa from "papaparse";
-import { readTaxFile } from "../../server/services/taxFile.js";
+import { readTaxFile } from "../../server/services/prices/taxFile.js";
 import { between, holds } from "../support/properties.js";
 
 const read = (text, encoding) =>

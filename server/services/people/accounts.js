@@ -1,8 +1,8 @@
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from "node:crypto";
 import { promisify } from "node:util";
 import { CODE_LENGTH, CODE_MINUTES } from "@fornovia/domain/people/signIn.js";
-import { ApiError, conflict, tooMany } from "../errors.js";
-import { hashSecret, newSecret } from "./secrets.js";
+import { ApiError, conflict, tooMany } from "../../errors.js";
+import { hashSecret, newSecret } from "../secrets.js";
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;

@@ -7,8 +7,8 @@ import { currentInquiry } from "@fornovia/domain/deals/planStatus.js";
 import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
 import { searchable } from "@fornovia/domain/search.js";
 import { snapshotPlan } from "@fornovia/domain/plans/summaries.js";
-import { ApiError, badInput, parse } from "../errors.js";
-import { hashSecret } from "./secrets.js";
+import { ApiError, badInput, parse } from "../../errors.js";
+import { hashSecret } from "../secrets.js";
 
 const searchTerms = ({ contact, plan }) => [
   contact.name,

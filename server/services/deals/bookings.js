@@ -3,7 +3,7 @@ import { bookingSpan } from "@fornovia/domain/time/availability.js";
 import { spanSchema } from "@fornovia/domain/catalog/records.js";
 import { describeVenue } from "@fornovia/domain/plans/summaries.js";
 import { describeWindow, windowTitle } from "@fornovia/domain/time/windows.js";
-import { conflict, parse } from "../errors.js";
+import { conflict, parse } from "../../errors.js";
 
 /** Every change of an inquiry's status. Each is one transaction, with its mail. */
 export function createBookings({ repo, calendar, inquiries, notices }) {

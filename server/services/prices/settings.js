@@ -1,5 +1,5 @@
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
-import { badInput } from "../errors.js";
+import { badInput } from "../../errors.js";
 import { locate } from "./places.js";
 
 function placeBase(baseAddress) {

@@ -2,7 +2,7 @@ import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { TaxTableError } from "@fornovia/domain/prices/taxCells.js";
 import { createTaxTableReader, findColumns } from "@fornovia/domain/prices/taxTable.js";
 import Papa from "papaparse";
-import { badInput } from "../errors.js";
+import { badInput } from "../../errors.js";
 import { findZipCentre } from "./zipCentres.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];

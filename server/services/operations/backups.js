@@ -1,9 +1,9 @@
 import { existsSync } from "node:fs";
 import { cp, mkdir, readdir, rename, rm } from "node:fs/promises";
 import path from "node:path";
-import { databaseFile } from "../database/open.js";
-import { SetupError } from "../errors.js";
-import { uploadsDir } from "./uploads.js";
+import { databaseFile } from "../../database/open.js";
+import { SetupError } from "../../errors.js";
+import { uploadsDir } from "../files/uploads.js";
 
 const FINISHED = /^\d{4}-\d\d-\d\dT[\d.-]+Z$/;
 const UNFINISHED = ".unfinished";

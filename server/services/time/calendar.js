@@ -3,8 +3,8 @@ import { calendarText } from "@fornovia/domain/time/calendarText.js";
 import { formatGuests, formatTimeRange } from "@fornovia/domain/format.js";
 import { describeVenue } from "@fornovia/domain/plans/summaries.js";
 import { windowTitle } from "@fornovia/domain/time/windows.js";
-import { conflict, mustExist } from "../errors.js";
-import { hashSecret, newSecret } from "./secrets.js";
+import { conflict, mustExist } from "../../errors.js";
+import { hashSecret, newSecret } from "../secrets.js";
 
 const FEED_HISTORY_MS = 366 * 86_400_000;
 

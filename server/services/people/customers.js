@@ -1,4 +1,4 @@
-import { documentFile } from "./uploads.js";
+import { documentFile } from "../files/uploads.js";
 
 export function createCustomers({ repo, inquiries, mailQueue, uploads }) {
   /** Moves a plan's event, documents and unsent mail to the right address. */

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import path from "node:path";
 import { thumbnailOf } from "@fornovia/domain/catalog/photos.js";
-import { badInput } from "../errors.js";
+import { badInput } from "../../errors.js";
 import { photoUrlOf } from "./uploads.js";
 
 const PHOTO = { width: 960, height: 960, fit: "inside", withoutEnlargement: true };

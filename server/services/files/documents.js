@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { badInput } from "../errors.js";
+import { badInput } from "../../errors.js";
 import { documentFile } from "./uploads.js";
 
 const isPdf = (bytes) => /^\s*%PDF-\d/.test(bytes.toString("utf8", 0, 1024));

@@ -1,4 +1,4 @@
-import { partOfBooking } from "./calendar.js";
+import { partOfBooking } from "../time/calendar.js";
 
 export function createLinkedEvents({ repo, customers, documents }) {
   function save(event, before) {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
-import { mustExist } from "../errors.js";
-import { documentFile } from "./uploads.js";
+import { mustExist } from "../../errors.js";
+import { documentFile } from "../files/uploads.js";
 
 const STOP_GRACE_MS = 5000;
 const SENT = { state: "sent" };
