@@ -8,7 +8,7 @@ export function AppProvider({ services, stores, children }) {
   return (
     <ServicesContext value={services}>
       <StoresContext value={stores}>
-        <QueryClientProvider client={stores.queryClient}>{children}</QueryClientProvider>
+        <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
       </StoresContext>
     </ServicesContext>
   );

@@ -40,7 +40,9 @@ export function usePriceList() {
 export function usePlace(address) {
   const { catalog } = useStores();
   const { zip = "", state } = address ?? {};
-  const check = useRemote(["place", zip, state], () => catalog.checkPlace({ zip, state }), {
+  const check = useRemote({
+    queryKey: ["place", zip, state],
+    queryFn: () => catalog.checkPlace({ zip, state }),
     enabled: isZip(zip),
   });
   return {

@@ -1,5 +1,5 @@
-import { calendarText } from "@fornovia/domain/time/calendarText.js";
 import { MAX_PHOTO_BYTES, fileTooLarge } from "@fornovia/domain/limits.js";
+import { calendarText } from "@fornovia/domain/time/calendarText.js";
 import { useServices } from "../context/AppContext.js";
 import { Refusal } from "../utils/refusal.js";
 

@@ -15,7 +15,7 @@ export function useInbox(status, query) {
 
   const inbox = useInfiniteQuery({
     queryKey: ["admin", "inbox", status, q],
-    queryFn: ({ pageParam }) => adminApi.list("inquiries", { status, q, cursor: pageParam }),
+    queryFn: ({ pageParam }) => adminApi.inboxQuery({ status, q, cursor: pageParam }).queryFn(),
     initialPageParam: "",
     getNextPageParam: ({ nextCursor }) => nextCursor,
     placeholderData: keepPreviousData,

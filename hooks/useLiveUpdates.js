@@ -2,16 +2,14 @@ import { useEffect } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useServices, useStores } from "../context/AppContext.js";
 import { selectFollowedKeys } from "../stores/selectors.js";
-import { useAdminRefresh } from "./useAdmin.js";
 import { useSaved } from "./useSaved.js";
 import { useSession } from "./useSession.js";
 
 /** Holds a live connection while there is a sent plan or an inbox to keep fresh. */
 export function useLiveUpdates() {
-  const { connectLive } = useServices();
+  const { connectLive, queryClient } = useServices();
   const { following, resume } = useStores();
   const { user, isCaterer } = useSession();
-  const onAdminChanged = useAdminRefresh();
   const token = isCaterer ? user.token : undefined;
   const planKeys = useSaved(useShallow(selectFollowedKeys));
 
@@ -21,8 +19,8 @@ export function useLiveUpdates() {
       token,
       planKeys,
       onPlanChanged: following.refresh,
-      onAdminChanged,
+      onAdminChanged: () => queryClient.invalidateQueries(),
       onReconnect: resume,
     });
-  }, [connectLive, following, onAdminChanged, planKeys, resume, token]);
+  }, [connectLive, following, planKeys, queryClient, resume, token]);
 }

@@ -1,8 +1,8 @@
-import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { planDetails } from "@fornovia/domain/plans/plan.js";
 import { checkPlan, packageOf, venueWarnings } from "@fornovia/domain/plans/planChecks.js";
-import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
 import { snapshotPlan } from "@fornovia/domain/plans/summaries.js";
+import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { useCatalog, usePlace, usePriceList } from "./useCatalog.js";
 
 const NO_CATALOG = { menu: [], packages: [] };

@@ -1,5 +1,18 @@
 import { download } from "./transfers.js";
 
+const ownListQuery = (http, name) => ({
+  queryKey: ["me", name],
+  queryFn: () => http.get(`/me/${name}`),
+});
+
+async function fetchDocument(http, id) {
+  const [document, bytes] = await Promise.all([
+    http.get(`/documents/${id}`),
+    download(http, { url: `/documents/${id}/file` }),
+  ]);
+  return { ...document, bytes };
+}
+
 export const createAccountApi = (http) => ({
   requestCode: (email) => http.post("/auth/request-code", { email }),
   verify: (email, code) => http.post("/auth/verify", { email, code }),
@@ -7,15 +20,11 @@ export const createAccountApi = (http) => ({
     http.post("/auth/sign-out", { everywhere }, { headers: { Authorization: `Bearer ${token}` } }),
   me: () => http.get("/me"),
   remove: () => http.delete("/me"),
-  sessions: () => http.get("/me/sessions"),
-  events: () => http.get("/me/events"),
-  documents: () => http.get("/me/documents"),
-
-  async document(id) {
-    const [document, bytes] = await Promise.all([
-      http.get(`/documents/${id}`),
-      download(http, { url: `/documents/${id}/file` }),
-    ]);
-    return { ...document, bytes };
-  },
+  sessionsQuery: () => ownListQuery(http, "sessions"),
+  eventsQuery: () => ownListQuery(http, "events"),
+  documentsQuery: () => ownListQuery(http, "documents"),
+  documentQuery: (id) => ({
+    queryKey: ["me", "document", id],
+    queryFn: () => fetchDocument(http, id),
+  }),
 });

@@ -4,8 +4,10 @@ export const createGuestApi = (http) => ({
   /** `name` is menu, packages, partners or settings. */
   catalog: (name) => http.get(`/${name}`),
 
-  availability: (span, planKey) =>
-    http.get("/availability", { params: span, headers: { "X-Plan-Key": planKey } }),
+  availabilityQuery: (event, planKey) => ({
+    queryKey: ["availability", event, planKey],
+    queryFn: () => http.get("/availability", { params: event, headers: { "X-Plan-Key": planKey } }),
+  }),
 
   // The street stays on the device until an inquiry is sent.
   checkAddress: ({ zip, state }) => http.post("/address-check", { address: { zip, state } }),

@@ -1,9 +1,9 @@
 // What a saved record must look like to be opened. Anything else is damaged, and left alone.
-import { isDay } from "@fornovia/domain/time/calendarDay.js";
 import {
   PREFERENCE_KINDS,
   importantDateSchema,
 } from "@fornovia/domain/celebrations/celebrations.js";
+import { isDay } from "@fornovia/domain/time/calendarDay.js";
 import { isClockTime } from "@fornovia/domain/time/eventTime.js";
 import * as v from "valibot";
 

@@ -1,4 +1,3 @@
-import { QueryClient } from "@tanstack/react-query";
 import { createCatalogStore } from "./catalog.js";
 import { createCelebrationsStore } from "./celebrations.js";
 import { createFollowing } from "./following.js";
@@ -10,18 +9,13 @@ import { createSendingStore } from "./sending.js";
 import { createSessionStore } from "./session.js";
 
 export function createStores(services) {
-  // Replies that live only in memory. A failure shows at once, with a way to try again.
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: "always", retry: false, refetchOnWindowFocus: false },
-    },
-  });
+  const { queryClient } = services;
   const saved = createSavedStore(services);
   const plans = createPlansStore(services, saved);
   const sending = createSendingStore(services, saved);
   const following = createFollowing(services, saved, plans);
   const catalog = createCatalogStore(services, saved);
-  const session = createSessionStore(services, queryClient);
+  const session = createSessionStore(services);
 
   function catchUp(send) {
     send();
@@ -47,7 +41,6 @@ export function createStores(services) {
   }
 
   return {
-    queryClient,
     saved,
     plans,
     sending,

@@ -1,5 +1,5 @@
-import { guestCount, planDetails, sameDetails } from "@fornovia/domain/plans/plan.js";
 import { inSendingOrder, isSent, planStanding } from "@fornovia/domain/deals/planStatus.js";
+import { guestCount, planDetails, sameDetails } from "@fornovia/domain/plans/plan.js";
 
 const NONE = [];
 

@@ -2,10 +2,14 @@ import { createStore } from "zustand/vanilla";
 import { unlessRefused } from "../utils/refusal.js";
 
 /** Who is signed in. `user` is `{token, email, role}` or null. Planning never depends on it. */
-export function createSessionStore(
-  { accountApi, bindSession, crashReports, files, sessionVault },
+export function createSessionStore({
+  accountApi,
+  bindSession,
+  crashReports,
+  files,
   queryClient,
-) {
+  sessionVault,
+}) {
   const store = createStore(() => ({ user: null, hasExpired: false }));
   const currentUser = () => store.getState().user;
 

@@ -1,5 +1,5 @@
-import { eventTimesOf, wallSpan } from "@fornovia/domain/time/eventTime.js";
 import { formatDay, formatTime } from "@fornovia/domain/format.js";
+import { eventTimesOf, wallSpan } from "@fornovia/domain/time/eventTime.js";
 import { memo } from "react";
 import { useServices } from "../../context/AppContext.js";
 import { useRemote } from "../../hooks/useRemote.js";
@@ -12,8 +12,10 @@ export const Availability = memo(function Availability({ plan, onMove }) {
   const span = wallSpan(plan);
   const { planKey, inquiryId } = plan;
   // A plan's own booking doesn't count. The caterer has no key, and names it by an inquiry.
-  const { data, error } = useRemote(["availability", span, planKey, inquiryId], () =>
-    inquiryId ? adminApi.availability(inquiryId, span) : guestApi.availability(span, planKey),
+  const { data, error } = useRemote(
+    inquiryId
+      ? adminApi.availabilityQuery(inquiryId, span)
+      : guestApi.availabilityQuery(span, planKey),
   );
 
   if (error) {

@@ -22,8 +22,8 @@ const DELETE_ACCOUNT = {
 export function AccountScreen({ user, navigation }) {
   const { accountApi } = useServices();
   const { session } = useStores();
-  const events = useRemote(["me", "events"], accountApi.events);
-  const documents = useRemote(["me", "documents"], accountApi.documents);
+  const events = useRemote(accountApi.eventsQuery());
+  const documents = useRemote(accountApi.documentsQuery());
   const { dialog, ask } = useDialog();
   const toast = useToast();
 

@@ -7,7 +7,7 @@ import { useRemote } from "../../hooks/useRemote.js";
 
 export function SignedInDevices() {
   const { session } = useStores();
-  const sessions = useRemote(["me", "sessions"], useServices().accountApi.sessions);
+  const sessions = useRemote(useServices().accountApi.sessionsQuery());
   return (
     <Section title="Where you are signed in">
       {sessions.data?.map(({ startedAt, isCurrent }) => (

@@ -44,7 +44,7 @@ beforeEach(async () => {
 afterEach(async () => {
   server.disconnect();
   await once(server, "exit");
-  stores.queryClient.clear();
+  stores.services.queryClient.clear();
 });
 
 const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();

@@ -1,6 +1,6 @@
+import { formatDay, formatMonth } from "@fornovia/domain/format.js";
 import { addMonths, monthOf } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
-import { formatDay, formatMonth } from "@fornovia/domain/format.js";
 import { daysOf, describeWindow, windowTitle } from "@fornovia/domain/time/windows.js";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
@@ -11,7 +11,8 @@ import { MonthGrid } from "../../../Components/MonthGrid.js";
 import { Awaiting } from "../../../Components/Remote.js";
 import { ScrollingBody } from "../../../Components/Screen.js";
 import { Text } from "../../../Components/Text.js";
-import { useAdmin } from "../../../hooks/useAdmin.js";
+import { useServices } from "../../../context/AppContext.js";
+import { useRemote } from "../../../hooks/useRemote.js";
 
 function lookOf({ inquiryId, closure }) {
   if (inquiryId) return { icon: "calendar-check", tone: "basil" };
@@ -21,13 +22,16 @@ function lookOf({ inquiryId, closure }) {
 }
 
 export function Calendar() {
+  const { adminApi } = useServices();
   const navigation = useNavigation();
   const today = easternDay(new Date());
   const [{ month, day }, setView] = useState({ month: monthOf(today), day: null });
-  const source = useAdmin("list", "windows", {
-    start: `${month}-01T00:00`,
-    end: `${addMonths(month, 1)}-01T00:00`,
-  });
+  const source = useRemote(
+    adminApi.recordsQuery("windows", {
+      start: `${month}-01T00:00`,
+      end: `${addMonths(month, 1)}-01T00:00`,
+    }),
+  );
   const windows = useMemo(
     () => source.data?.map((window) => ({ ...window, ...daysOf(window) })) ?? [],
     [source.data],

@@ -7,7 +7,7 @@ import { Screen } from "../../../Components/Screen.js";
 import { Text } from "../../../Components/Text.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useToast } from "../../../context/ToastContext.js";
-import { useAdmin, useAdminWrite } from "../../../hooks/useAdmin.js";
+import { useRemote } from "../../../hooks/useRemote.js";
 
 const WHERE_TO_PASTE = [
   { label: "Google", value: "Other calendars, then From URL" },
@@ -21,11 +21,10 @@ const REPLACE = {
 };
 
 function FeedAddress({ url }) {
-  const { device } = useServices();
-  const write = useAdminWrite();
+  const { adminApi, device } = useServices();
   const toast = useToast();
   const { dialog, ask } = useDialog();
-  const makeAddress = () => write("replaceCalendarFeed");
+  const makeAddress = () => adminApi.replaceCalendarFeed();
   if (!url) return <Button label="Make a feed address" onPress={makeAddress} />;
 
   async function copy() {
@@ -52,7 +51,8 @@ function FeedAddress({ url }) {
 }
 
 export function CalendarFeedScreen() {
-  const feed = useAdmin("calendarFeed");
+  const { adminApi } = useServices();
+  const feed = useRemote(adminApi.calendarFeedQuery());
   return (
     <Screen title="Calendar feed">
       <Text>

@@ -1,6 +1,6 @@
+import { formatCount, formatMoney, formatMonth } from "@fornovia/domain/format.js";
 import { monthOf } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
-import { formatCount, formatMoney, formatMonth } from "@fornovia/domain/format.js";
 import { useState } from "react";
 import { View } from "react-native";
 import { G, Rect, Svg } from "react-native-svg";

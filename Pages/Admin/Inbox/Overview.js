@@ -1,15 +1,16 @@
-import { daysBetween } from "@fornovia/domain/time/calendarDay.js";
 import { countdown } from "@fornovia/domain/celebrations/celebrations.js";
-import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { formatCount } from "@fornovia/domain/format.js";
+import { daysBetween } from "@fornovia/domain/time/calendarDay.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { memo, useState } from "react";
 import { Chips } from "../../../Components/Chips.js";
 import { Card, Column, Grid, Row } from "../../../Components/Layout.js";
 import { Skeleton } from "../../../Components/Skeleton.js";
 import { Text } from "../../../Components/Text.js";
 import { Touch } from "../../../Components/Touch.js";
-import { useAdmin } from "../../../hooks/useAdmin.js";
+import { useServices } from "../../../context/AppContext.js";
 import { useIsWide } from "../../../hooks/useIsWide.js";
+import { useRemote } from "../../../hooks/useRemote.js";
 import { MailProblems } from "../Inquiry/MailProblems.js";
 import { Checklist } from "./Checklist.js";
 import { MonthChart } from "./MonthChart.js";
@@ -41,7 +42,8 @@ function ShortList({ items, none, when, tone, onOpen }) {
 }
 
 export const Overview = memo(function Overview({ onOpen }) {
-  const { data, error } = useAdmin("overview");
+  const { adminApi } = useServices();
+  const { data, error } = useRemote(adminApi.overviewQuery());
   const isWide = useIsWide();
   const [chosen, setChosen] = useState("waiting");
   // The inbox below says why, when neither could be loaded.

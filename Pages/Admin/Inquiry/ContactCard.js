@@ -5,7 +5,7 @@ import { Section } from "../../../Components/Layout.js";
 import { ListRow } from "../../../Components/ListRow.js";
 import { Notice } from "../../../Components/Notice.js";
 import { FormSheet } from "../../../Components/form/FormSheet.js";
-import { useAdminWrite } from "../../../hooks/useAdmin.js";
+import { useServices } from "../../../context/AppContext.js";
 import { callPhone, writeMail } from "../../../utils/contactLinks.js";
 
 const FIELDS = [
@@ -18,7 +18,7 @@ const FIELDS = [
 ];
 
 export function ContactCard({ inquiry: { id, contact, email, hasOtherEmail } }) {
-  const write = useAdminWrite();
+  const { adminApi } = useServices();
   const [correction, setCorrection] = useState(null);
 
   return (
@@ -64,7 +64,7 @@ export function ContactCard({ inquiry: { id, contact, email, hasOtherEmail } }) 
           fields={FIELDS}
           initial={correction}
           schema={emailOnlySchema}
-          save={(values) => write("correctEmail", id, values)}
+          save={(values) => adminApi.correctEmail(id, values)}
           onClose={() => setCorrection(null)}
         />
       )}

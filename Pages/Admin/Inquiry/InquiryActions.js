@@ -11,7 +11,7 @@ import { Button } from "../../../Components/Button.js";
 import { Row } from "../../../Components/Layout.js";
 import { Text } from "../../../Components/Text.js";
 import { FormSheet } from "../../../Components/form/FormSheet.js";
-import { useAdminRefresh, useAdminWrite } from "../../../hooks/useAdmin.js";
+import { useServices } from "../../../context/AppContext.js";
 import { feelSuccess } from "../../../utils/haptics.js";
 import { ClashNotice } from "./ClashNotice.js";
 
@@ -25,7 +25,7 @@ const messageTo = (email) => ({
 });
 
 function StatusSheet({ inquiry, onClose }) {
-  const write = useAdminWrite();
+  const { adminApi } = useServices();
   const fields = [
     { name: "status", label: "New status", kind: "choice", options: PLAIN_STATUSES },
     messageTo(inquiry.email),
@@ -37,20 +37,16 @@ function StatusSheet({ inquiry, onClose }) {
       fields={fields}
       initial={inquiry}
       schema={statusChangeSchema}
-      save={(change) => write("update", "inquiries", inquiry.id, change)}
+      save={(change) => adminApi.setStatus(inquiry.id, change)}
       onClose={onClose}
     />
   );
 }
 
 function ConfirmSheet({ inquiry: { id, email, window, clashes, bookedInquiryId }, onClose }) {
-  const write = useAdminWrite();
-  const refresh = useAdminRefresh();
+  const { adminApi } = useServices();
   const force = clashes.length > 0;
   const moves = bookedInquiryId && bookedInquiryId !== id;
-
-  // A refusal may be a clash that arose just now, which the sheet then shows.
-  const confirm = ({ message }) => write("confirm", id, { message, force }).finally(refresh);
 
   return (
     <FormSheet
@@ -58,7 +54,7 @@ function ConfirmSheet({ inquiry: { id, email, window, clashes, bookedInquiryId }
       saveLabel={force ? "Book anyway" : "Confirm booking"}
       fields={[messageTo(email)]}
       schema={confirmationSchema}
-      save={confirm}
+      save={({ message }) => adminApi.confirm(id, { message, force })}
       onSaved={feelSuccess}
       onClose={onClose}
     >
@@ -69,14 +65,14 @@ function ConfirmSheet({ inquiry: { id, email, window, clashes, bookedInquiryId }
 }
 
 function CancelSheet({ inquiry, onClose }) {
-  const write = useAdminWrite();
+  const { adminApi } = useServices();
   return (
     <FormSheet
       title="Cancel this booking?"
       saveLabel="Cancel the booking"
       fields={[messageTo(inquiry.email)]}
       schema={cancellationSchema}
-      save={(options) => write("cancelBooking", inquiry.id, options)}
+      save={(options) => adminApi.cancelBooking(inquiry.id, options)}
       onClose={onClose}
     >
       <Text>

@@ -1,6 +1,6 @@
 // What is kept beside an inquiry: notes, documents, its other versions and its history.
-import { formatInstant, formatMoney } from "@fornovia/domain/format.js";
 import { notesSchema } from "@fornovia/domain/deals/inquiry.js";
+import { formatInstant, formatMoney } from "@fornovia/domain/format.js";
 import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
 import { versionName } from "@fornovia/domain/plans/summaries.js";
 import { useNavigation } from "@react-navigation/native";
@@ -12,7 +12,7 @@ import { Card, Column, Row, Section } from "../../../Components/Layout.js";
 import { ListRow } from "../../../Components/ListRow.js";
 import { Text } from "../../../Components/Text.js";
 import { FormSheet } from "../../../Components/form/FormSheet.js";
-import { useAdminWrite } from "../../../hooks/useAdmin.js";
+import { useServices } from "../../../context/AppContext.js";
 
 const NOTES_FIELDS = [
   {
@@ -25,7 +25,7 @@ const NOTES_FIELDS = [
 ];
 
 export function PrivateNotes({ inquiry }) {
-  const write = useAdminWrite();
+  const { adminApi } = useServices();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Section
@@ -49,7 +49,7 @@ export function PrivateNotes({ inquiry }) {
           fields={NOTES_FIELDS}
           initial={inquiry}
           schema={notesSchema}
-          save={(values) => write("saveNotes", inquiry.id, values)}
+          save={(values) => adminApi.saveNotes(inquiry.id, values)}
           onClose={() => setIsEditing(false)}
         />
       )}

@@ -1,13 +1,15 @@
 import { IconButton } from "../../../Components/Button.js";
 import { Awaiting } from "../../../Components/Remote.js";
 import { Footer, Screen, ScrollingBody } from "../../../Components/Screen.js";
-import { useAdmin } from "../../../hooks/useAdmin.js";
+import { useServices } from "../../../context/AppContext.js";
+import { useRemote } from "../../../hooks/useRemote.js";
 import { InquiryActions } from "./InquiryActions.js";
 import { InquiryDetail } from "./InquiryDetail.js";
 
 /** An inquiry beside the inbox, on a wide screen. */
 export function InquiryPane({ id, onOpen }) {
-  const source = useAdmin("find", "inquiries", id);
+  const { adminApi } = useServices();
+  const source = useRemote(adminApi.inquiryQuery(id));
   const close = <IconButton label="Close the inquiry" icon="close" onPress={onOpen} />;
   return (
     <>
@@ -28,7 +30,8 @@ export function InquiryPane({ id, onOpen }) {
 }
 
 export function InquiryScreen({ route, navigation }) {
-  const source = useAdmin("find", "inquiries", route.params.id);
+  const { adminApi } = useServices();
+  const source = useRemote(adminApi.inquiryQuery(route.params.id));
   return (
     <Screen
       key={route.params.id}

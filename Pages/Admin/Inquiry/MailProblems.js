@@ -1,12 +1,12 @@
 import { formatCount } from "@fornovia/domain/format.js";
 import { Button } from "../../../Components/Button.js";
 import { Notice } from "../../../Components/Notice.js";
-import { useAdminWrite } from "../../../hooks/useAdmin.js";
+import { useServices } from "../../../context/AppContext.js";
 
 const MOST_SHOWN = 3;
 
 export function MailProblems({ problems, onOpen }) {
-  const write = useAdminWrite();
+  const { adminApi } = useServices();
   return (
     <>
       {problems
@@ -22,9 +22,9 @@ export function MailProblems({ problems, onOpen }) {
             {onOpen && inquiryId && (
               <Button kind="outline" label="Open" onPress={() => onOpen(inquiryId)} />
             )}
-            <Button kind="outline" label="Resend" onPress={() => write("resendMail", id)} />
+            <Button kind="outline" label="Resend" onPress={() => adminApi.resendMail(id)} />
             {state === "refused" && (
-              <Button kind="quiet" label="Dismiss" onPress={() => write("remove", "mail", id)} />
+              <Button kind="quiet" label="Dismiss" onPress={() => adminApi.dismissMail(id)} />
             )}
           </Notice>
         ))}

@@ -8,8 +8,9 @@ import { AwaitingScreen } from "../../../Components/Remote.js";
 import { ScrollingBody } from "../../../Components/Screen.js";
 import { LeaveGuard } from "../../../Components/form/LeaveGuard.js";
 import { TextField } from "../../../Components/form/TextField.js";
-import { useAdminFresh, useAdminWrite } from "../../../hooks/useAdmin.js";
+import { useServices } from "../../../context/AppContext.js";
 import { usePlanReview } from "../../../hooks/usePlanReview.js";
+import { useRemoteOnce } from "../../../hooks/useRemote.js";
 import { useRequestId } from "../../../hooks/useRequestId.js";
 import { PlanWizard } from "../../Builder/PlanWizard.js";
 import { EstimateReview } from "../../Estimate/EstimateReview.js";
@@ -56,8 +57,8 @@ const preferencesOf = ({ dietaryText }, parent) => [
 
 // The plan and its contact live only in this screen, apart from the caterer's own saved ones.
 function PhoneInquiry({ parent }) {
+  const { adminApi } = useServices();
   const navigation = useNavigation();
-  const write = useAdminWrite();
   const [untouched] = useState(() => startingPlan(parent));
   const [plan, change] = useReducer(changedPlan, untouched);
   const [contact, setContact] = useState(parent && { ...parent.contact, email: parent.email });
@@ -68,7 +69,7 @@ function PhoneInquiry({ parent }) {
 
   function send(checkedContact) {
     const inquiry = { revisionOf: parent?.id, contact: checkedContact, plan: review.snapshot };
-    return write("create", "inquiries", { ...inquiry, submissionId: requestIdFor(inquiry) });
+    return adminApi.takeInquiry({ ...inquiry, submissionId: requestIdFor(inquiry) });
   }
 
   function showInquiry({ id }) {
@@ -116,7 +117,8 @@ function PhoneInquiry({ parent }) {
 }
 
 function PhoneChange({ id }) {
-  const parent = useAdminFresh("find", "inquiries", id);
+  const { adminApi } = useServices();
+  const parent = useRemoteOnce(adminApi.inquiryQuery(id));
   return parent.data ? (
     <PhoneInquiry parent={parent.data} />
   ) : (

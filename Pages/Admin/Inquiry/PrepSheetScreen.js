@@ -6,14 +6,14 @@ import { AwaitingScreen } from "../../../Components/Remote.js";
 import { Screen } from "../../../Components/Screen.js";
 import { Text } from "../../../Components/Text.js";
 import { useServices } from "../../../context/AppContext.js";
-import { useAdmin } from "../../../hooks/useAdmin.js";
 import { useFiles } from "../../../hooks/useFiles.js";
+import { useRemote } from "../../../hooks/useRemote.js";
 import { callPhone } from "../../../utils/contactLinks.js";
 
 export function PrepSheetScreen({ route }) {
   const { adminApi } = useServices();
   const { sharePdf } = useFiles();
-  const sheet = useAdmin("prepSheet", route.params.id);
+  const sheet = useRemote(adminApi.prepSheetQuery(route.params.id));
   if (!sheet.data || sheet.error?.code === "not_found") {
     return <AwaitingScreen title="Prep sheet" source={sheet} />;
   }

@@ -6,7 +6,6 @@ import { FormFields } from "../../../Components/form/FormFields.js";
 import { FormScreen } from "../../../Components/form/FormScreen.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useToast } from "../../../context/ToastContext.js";
-import { useAdminWrite } from "../../../hooks/useAdmin.js";
 import { useForm } from "../../../hooks/useForm.js";
 import { Refusal, refuseField } from "../../../utils/refusal.js";
 
@@ -15,7 +14,6 @@ const NOUNS = { plans: "plan", events: "event", documents: "document", accounts:
 
 export function EraseCustomerScreen({ navigation }) {
   const { adminApi } = useServices();
-  const write = useAdminWrite();
   const toast = useToast();
   const { dialog, ask } = useDialog();
 
@@ -31,7 +29,7 @@ export function EraseCustomerScreen({ navigation }) {
       yes: "Erase",
     };
     if (!(await ask(question))) throw new Refusal("Nothing was erased.");
-    await write("eraseCustomer", customer);
+    await adminApi.eraseCustomer(customer);
     toast("Erased.");
   }
 

@@ -1,7 +1,7 @@
+import { describeVenue } from "@fornovia/domain/plans/summaries.js";
 import { isDay } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { eventSpan } from "@fornovia/domain/time/eventTime.js";
-import { describeVenue } from "@fornovia/domain/plans/summaries.js";
 import { validate } from "@fornovia/domain/validation.js";
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../../Components/Button.js";
@@ -11,9 +11,10 @@ import { Notice } from "../../../Components/Notice.js";
 import { AwaitingScreen } from "../../../Components/Remote.js";
 import { FormFields } from "../../../Components/form/FormFields.js";
 import { FormScreen } from "../../../Components/form/FormScreen.js";
+import { useServices } from "../../../context/AppContext.js";
 import { useToast } from "../../../context/ToastContext.js";
-import { useAdminFresh, useAdminWrite } from "../../../hooks/useAdmin.js";
 import { useForm } from "../../../hooks/useForm.js";
+import { useRemoteOnce } from "../../../hooks/useRemote.js";
 import { EDITORS } from "./editors.js";
 
 const NEW_RECORD = { active: true, status: "confirmed" };
@@ -29,8 +30,8 @@ const withFile =
 
 /** `extras` are saved with a new record, beside what the form holds. */
 function RecordForm({ table, record, extras }) {
+  const { adminApi } = useServices();
   const navigation = useNavigation();
-  const write = useAdminWrite();
   const toast = useToast();
   const { dialog, ask } = useDialog();
   const { noun, schema, fields, upload, onDelete, onBooking } = EDITORS[table];
@@ -42,8 +43,8 @@ function RecordForm({ table, record, extras }) {
     initial: { ...NEW_RECORD, ...record },
     async save(values) {
       await (record.id
-        ? write("update", table, record.id, values)
-        : write("create", table, { ...extras, ...values }));
+        ? adminApi.updateRecord(table, record.id, values)
+        : adminApi.createRecord(table, { ...extras, ...values }));
       toast("Saved.");
     },
     onSaved: () => navigation.goBack(),
@@ -51,7 +52,7 @@ function RecordForm({ table, record, extras }) {
 
   async function remove() {
     if (!(await ask({ title: `Delete this ${noun}?`, text: onDelete, yes: "Delete" }))) return;
-    await write("remove", table, record.id);
+    await adminApi.removeRecord(table, record.id);
     toast("Deleted.");
     form.finish();
   }
@@ -78,7 +79,8 @@ function RecordForm({ table, record, extras }) {
 }
 
 function ExistingRecord({ table, id }) {
-  const record = useAdminFresh("find", table, id);
+  const { adminApi } = useServices();
+  const record = useRemoteOnce(adminApi.recordQuery(table, id));
   return record.data ? (
     <RecordForm table={table} record={record.data} />
   ) : (
@@ -87,7 +89,8 @@ function ExistingRecord({ table, id }) {
 }
 
 function RecordForInquiry({ table, inquiryId }) {
-  const inquiry = useAdminFresh("find", "inquiries", inquiryId);
+  const { adminApi } = useServices();
+  const inquiry = useRemoteOnce(adminApi.inquiryQuery(inquiryId));
   if (!inquiry.data) {
     return <AwaitingScreen title={`New ${EDITORS[table].noun}`} source={inquiry} />;
   }

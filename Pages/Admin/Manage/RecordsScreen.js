@@ -9,16 +9,18 @@ import { LongList } from "../../../Components/LongList.js";
 import { Awaiting, StaleNotice } from "../../../Components/Remote.js";
 import { Frame } from "../../../Components/Screen.js";
 import { SearchField } from "../../../Components/form/TextField.js";
-import { useAdmin } from "../../../hooks/useAdmin.js";
+import { useServices } from "../../../context/AppContext.js";
+import { useRemote } from "../../../hooks/useRemote.js";
 import { useSearch } from "../../../hooks/useSearch.js";
 import { EDITORS } from "./editors.js";
 
 const nameOf = (record) => record.name ?? record.title;
 
 export function RecordsScreen({ route, navigation }) {
+  const { adminApi } = useServices();
   const { table } = route.params;
   const { title, noun, icon, tone, describe } = EDITORS[table];
-  const records = useAdmin("list", table);
+  const records = useRemote(adminApi.recordsQuery(table));
   const { query, setQuery, matches } = useSearch(
     records.data,
     useCallback((record) => [nameOf(record), describe(record)], [describe]),

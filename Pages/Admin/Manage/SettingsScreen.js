@@ -1,5 +1,5 @@
-import { formatCount, formatDay } from "@fornovia/domain/format.js";
 import { settingsSchema } from "@fornovia/domain/catalog/settings.js";
+import { formatCount, formatDay } from "@fornovia/domain/format.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Section } from "../../../Components/Layout.js";
@@ -9,10 +9,11 @@ import { FormFields } from "../../../Components/form/FormFields.js";
 import { FormScreen } from "../../../Components/form/FormScreen.js";
 import { TextField } from "../../../Components/form/TextField.js";
 import { PlaceNotice } from "../../../Components/plan/PlaceNotice.js";
+import { useServices } from "../../../context/AppContext.js";
 import { useToast } from "../../../context/ToastContext.js";
-import { useAdmin, useAdminFresh, useAdminWrite } from "../../../hooks/useAdmin.js";
 import { usePlace } from "../../../hooks/useCatalog.js";
 import { useForm } from "../../../hooks/useForm.js";
+import { useRemote, useRemoteOnce } from "../../../hooks/useRemote.js";
 import { SETTING_GROUPS } from "./settingGroups.js";
 
 function AddressTrial({ settings }) {
@@ -36,8 +37,9 @@ function AddressTrial({ settings }) {
 }
 
 function TaxTableLink() {
+  const { adminApi } = useServices();
   const navigation = useNavigation();
-  const { taxRates = [], taxTableDate } = useAdmin("settings").data ?? {};
+  const { taxRates = [], taxTableDate } = useRemote(adminApi.settingsQuery()).data ?? {};
   const detail = [
     formatCount(taxRates.length, "ZIP code"),
     taxTableDate && `as of ${formatDay(taxTableDate)}`,
@@ -56,15 +58,15 @@ function TaxTableLink() {
 }
 
 function SettingsForm({ group, settings }) {
+  const { adminApi } = useServices();
   const navigation = useNavigation();
-  const write = useAdminWrite();
   const toast = useToast();
   const { title, fields, triesAddresses } = SETTING_GROUPS[group];
   const form = useForm({
     fields,
     initial: settings,
     schema: settingsSchema,
-    save: (changes) => write("saveSettings", changes),
+    save: (changes) => adminApi.saveSettings(changes),
     onSaved() {
       toast("Saved.");
       navigation.goBack();
@@ -81,8 +83,9 @@ function SettingsForm({ group, settings }) {
 }
 
 export function SettingsScreen({ route }) {
+  const { adminApi } = useServices();
   const { group } = route.params;
-  const settings = useAdminFresh("settings");
+  const settings = useRemoteOnce(adminApi.settingsQuery());
   return settings.data ? (
     <SettingsForm group={group} settings={settings.data} />
   ) : (

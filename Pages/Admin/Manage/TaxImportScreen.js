@@ -10,13 +10,11 @@ import { Text } from "../../../Components/Text.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useToast } from "../../../context/ToastContext.js";
 import { useAction } from "../../../hooks/useAction.js";
-import { useAdminWrite } from "../../../hooks/useAdmin.js";
 import { useFiles } from "../../../hooks/useFiles.js";
 
 export function TaxImportScreen({ navigation }) {
   const { adminApi } = useServices();
   const { pick } = useFiles();
-  const write = useAdminWrite();
   const toast = useToast();
   const [{ file, preview, problem }, setReading] = useState({});
 
@@ -29,7 +27,7 @@ export function TaxImportScreen({ navigation }) {
   );
 
   async function replaceTable() {
-    const { imported } = await write("importTaxFile", file);
+    const { imported } = await adminApi.importTaxFile(file);
     toast(`Imported ${formatCount(imported, "ZIP code")}.`);
     navigation.goBack();
   }

@@ -7,8 +7,8 @@ import { Row } from "../../../Components/Layout.js";
 import { Labelled } from "../../../Components/form/Labelled.js";
 import { SelectField } from "../../../Components/form/SelectField.js";
 import { useServices } from "../../../context/AppContext.js";
-import { useAdmin } from "../../../hooks/useAdmin.js";
 import { useFiles } from "../../../hooks/useFiles.js";
+import { useRemote } from "../../../hooks/useRemote.js";
 
 export function PhotoField({ label, error, value, onChange }) {
   const { adminApi } = useServices();
@@ -48,9 +48,12 @@ export function PdfField({ label, error, value, onChange }) {
 
 /** Offers the events of whichever customer the form names. */
 export function EventField({ form, ...select }) {
+  const { adminApi } = useServices();
   const email = useWatch({ control: form.control, name: "customerEmail" }).trim().toLowerCase();
   const events =
-    useAdmin("list", "events").data?.filter(({ customerEmail }) => customerEmail === email) ?? [];
+    useRemote(adminApi.recordsQuery("events")).data?.filter(
+      ({ customerEmail }) => customerEmail === email,
+    ) ?? [];
   const options = events.map(({ id, title, date }) => [id, `${title}, ${formatDay(date)}`]);
   const isAnothers = select.value !== "" && !events.some(({ id }) => id === select.value);
   return (

@@ -1,13 +1,5 @@
 // Everything that the caterer keeps a list of. One list screen and one form screen serve them all.
 import { DIETARY_TAGS } from "@fornovia/domain/catalog/diets.js";
-import { formatCount, formatDay, formatPrice } from "@fornovia/domain/format.js";
-import {
-  DOCUMENT_KINDS,
-  LINKED_EVENT_STATUSES,
-  MENU_CATEGORIES,
-  PARTNER_KINDS,
-  SETUPS,
-} from "@fornovia/domain/labels.js";
 import {
   documentSchema,
   linkedEventSchema,
@@ -16,6 +8,14 @@ import {
   partnerSchema,
   windowSchema,
 } from "@fornovia/domain/catalog/records.js";
+import { formatCount, formatDay, formatPrice } from "@fornovia/domain/format.js";
+import {
+  DOCUMENT_KINDS,
+  LINKED_EVENT_STATUSES,
+  MENU_CATEGORIES,
+  PARTNER_KINDS,
+  SETUPS,
+} from "@fornovia/domain/labels.js";
 import { describePartner } from "../../Partners/describePartner.js";
 import { EventField, PdfField, PhotoField } from "./editorFields.js";
 

@@ -1,6 +1,6 @@
+import { lineRow } from "@fornovia/domain/plans/summaries.js";
 import { priceLine } from "@fornovia/domain/prices/pricing.js";
 import { proposalLineSchema } from "@fornovia/domain/prices/proposal.js";
-import { lineRow } from "@fornovia/domain/plans/summaries.js";
 import { useState } from "react";
 import { Button } from "../../../Components/Button.js";
 import { Icon } from "../../../Components/Icon.js";

@@ -1,5 +1,5 @@
-import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { checkProposal, draftProposal } from "@fornovia/domain/prices/proposal.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "../../../Components/Button.js";
@@ -12,8 +12,8 @@ import { LeaveGuard } from "../../../Components/form/LeaveGuard.js";
 import { PdfView } from "../../../Components/pdf/PdfView.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useToast } from "../../../context/ToastContext.js";
-import { useAdminFresh, useAdminWrite } from "../../../hooks/useAdmin.js";
 import { useForm } from "../../../hooks/useForm.js";
+import { useRemoteOnce } from "../../../hooks/useRemote.js";
 import { useRequestId } from "../../../hooks/useRequestId.js";
 import { ProposalLines } from "./ProposalLines.js";
 import { ProposalTotal } from "./ProposalTotal.js";
@@ -45,7 +45,6 @@ function startingDraft({ id, estimate, proposals }, settings, today) {
 function ProposalForm({ inquiry, settings }) {
   const navigation = useNavigation();
   const { adminApi } = useServices();
-  const write = useAdminWrite();
   const toast = useToast();
   const requestIdFor = useRequestId();
   const [preview, setPreview] = useState(null);
@@ -56,7 +55,7 @@ function ProposalForm({ inquiry, settings }) {
     initial: startingDraft(inquiry, settings, today),
     check: (draft) => checkProposal(draft, today),
     save: (draft) =>
-      write("sendProposal", inquiry.id, { ...draft, proposalId: requestIdFor(draft) }),
+      adminApi.sendProposal(inquiry.id, { ...draft, proposalId: requestIdFor(draft) }),
     onSaved() {
       toast(`Proposal sent to ${inquiry.email}.`);
       navigation.goBack();
@@ -107,8 +106,9 @@ function ProposalForm({ inquiry, settings }) {
 }
 
 export function ProposalScreen({ route }) {
-  const inquiry = useAdminFresh("find", "inquiries", route.params.id);
-  const settings = useAdminFresh("settings");
+  const { adminApi } = useServices();
+  const inquiry = useRemoteOnce(adminApi.inquiryQuery(route.params.id));
+  const settings = useRemoteOnce(adminApi.settingsQuery());
   if (!inquiry.data || !settings.data) {
     return <AwaitingScreen title="Proposal" source={inquiry.data ? settings : inquiry} />;
   }

@@ -1,9 +1,9 @@
+import { estimateRows } from "@fornovia/domain/plans/summaries.js";
 import {
   checkProposal,
   priceProposal,
   proposalTotalLabel,
 } from "@fornovia/domain/prices/proposal.js";
-import { estimateRows } from "@fornovia/domain/plans/summaries.js";
 import { useWatch } from "react-hook-form";
 import { Column } from "../../../Components/Layout.js";
 import { Notice } from "../../../Components/Notice.js";

@@ -1,0 +1,4 @@
+export const calendarCalls = ({ query, write }) => ({
+  calendarFeedQuery: () => query("/calendar-feed"),
+  replaceCalendarFeed: () => write("post", "/calendar-feed"),
+});

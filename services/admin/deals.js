@@ -1,0 +1,25 @@
+const pathOf = (inquiryId, part = "") => `/inquiries/${encodeURIComponent(inquiryId)}${part}`;
+
+export const dealCalls = ({ ask, file, query, write }) => ({
+  overviewQuery: () => query("/overview"),
+  inboxQuery: (filter) => query("/inquiries", filter),
+  exportInquiries: () => file("/inquiries.csv"),
+
+  inquiryQuery: (id) => query(pathOf(id)),
+  availabilityQuery: (id, event) => query(pathOf(id, "/availability"), event),
+  prepSheetQuery: (id) => query(pathOf(id, "/prep-sheet")),
+  prepSheetPdf: (id) => file(pathOf(id, "/prep-sheet.pdf")),
+
+  takeInquiry: (inquiry) => write("post", "/inquiries", inquiry),
+  setStatus: (id, change) => write("patch", pathOf(id), change),
+  confirm: (id, options) => write("post", pathOf(id, "/confirm"), options),
+  cancelBooking: (id, options) => write("post", pathOf(id, "/cancel"), options),
+  saveNotes: (id, notes) => write("put", pathOf(id, "/notes"), notes),
+  correctEmail: (id, email) => write("put", pathOf(id, "/email"), email),
+  sendProposal: (id, draft) => write("post", pathOf(id, "/proposal"), draft),
+  previewProposal: (id, draft) =>
+    file(pathOf(id, "/proposal/preview"), { method: "post", data: draft }),
+
+  countCustomer: (customer) => ask("/customers/count", customer),
+  eraseCustomer: (customer) => write("post", "/customers/erase", customer),
+});
