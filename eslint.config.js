@@ -1,5 +1,5 @@
-import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
+import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
 
 const COMMON = ["config", "constants", "utils", "assets"];
@@ -42,6 +42,13 @@ export default defineConfig([
     languageOptions: { ecmaVersion: "latest" },
     rules: {
       "import/no-restricted-paths": ["error", { zones, basePath: import.meta.dirname }],
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", ["external", "internal"], "parent", ["sibling", "index"]],
+          alphabetize: { order: "asc" },
+        },
+      ],
       curly: ["error", "multi-line"],
       eqeqeq: "error",
       "no-console": "error",

@@ -1,6 +1,6 @@
-import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { formatDay } from "@fornovia/domain/format.js";
 import { DOCUMENT_KINDS } from "@fornovia/domain/labels.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { useNavigation } from "@react-navigation/native";
 import { ListRow } from "./ListRow.js";
 

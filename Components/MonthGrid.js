@@ -1,3 +1,4 @@
+import { WEEKDAY_NAMES, formatLongDay, formatMonth } from "@fornovia/domain/format.js";
 import {
   addDays,
   addMonths,
@@ -5,7 +6,6 @@ import {
   splitDay,
   weekdayOf,
 } from "@fornovia/domain/time/calendarDay.js";
-import { WEEKDAY_NAMES, formatLongDay, formatMonth } from "@fornovia/domain/format.js";
 import { StyleSheet, View } from "react-native";
 import { useStyles } from "../context/ThemeContext.js";
 import { IconButton } from "./Button.js";

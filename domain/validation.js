@@ -1,8 +1,8 @@
 import * as v from "valibot";
-import { isDay } from "./time/calendarDay.js";
-import { isDateTime, toInstant } from "./time/easternTime.js";
 import { formatNumber } from "./format.js";
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "./limits.js";
+import { isDay } from "./time/calendarDay.js";
+import { isDateTime, toInstant } from "./time/easternTime.js";
 
 /** One line, with no stray spaces or control characters. */
 export const tidyLine = (text) => text.replace(/[\s\p{Cc}]+/gu, " ").trim();

@@ -5,8 +5,8 @@ import { openDatabase } from "./database/open.js";
 import { SetupError } from "./errors.js";
 import { createLog } from "./log.js";
 import { createRepository } from "./repository/index.js";
-import { startHousekeeping } from "./services/operations/housekeeping.js";
 import { createServices } from "./services/index.js";
+import { startHousekeeping } from "./services/operations/housekeeping.js";
 
 const REQUEST_GRACE_MS = 5000;
 

@@ -1,6 +1,6 @@
+import { formatDay } from "@fornovia/domain/format.js";
 import { monthOf } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
-import { formatDay } from "@fornovia/domain/format.js";
 import { useState } from "react";
 import { MonthGrid } from "../MonthGrid.js";
 import { OpenerField } from "./OpenerField.js";

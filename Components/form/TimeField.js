@@ -1,9 +1,9 @@
+import { formatEndTime, formatTime } from "@fornovia/domain/format.js";
 import {
   LONGEST_EVENT_MINUTES,
   SHORTEST_EVENT_MINUTES,
   addMinutes,
 } from "@fornovia/domain/time/eventTime.js";
-import { formatEndTime, formatTime } from "@fornovia/domain/format.js";
 import { memo } from "react";
 import { Grid } from "../Layout.js";
 import { DateField } from "./DateField.js";

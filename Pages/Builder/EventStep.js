@@ -1,6 +1,6 @@
-import { addMinutes, durationMinutes } from "@fornovia/domain/time/eventTime.js";
 import { EVENT_TYPES } from "@fornovia/domain/labels.js";
 import { suggestTitle } from "@fornovia/domain/plans/plan.js";
+import { addMinutes, durationMinutes } from "@fornovia/domain/time/eventTime.js";
 import { ChoiceTile } from "../../Components/ChoiceCard.js";
 import { Icon } from "../../Components/Icon.js";
 import { Column, Grid } from "../../Components/Layout.js";

@@ -1,6 +1,6 @@
 import { importantDateSchema } from "@fornovia/domain/celebrations/celebrations.js";
-import { MONTH_NAMES } from "@fornovia/domain/format.js";
 import { LEAD_DAYS, describeLead } from "@fornovia/domain/celebrations/reminders.js";
+import { MONTH_NAMES } from "@fornovia/domain/format.js";
 import { FormSheet } from "../../Components/form/FormSheet.js";
 import { useServices, useStores } from "../../context/AppContext.js";
 import { useToast } from "../../context/ToastContext.js";

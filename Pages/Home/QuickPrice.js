@@ -1,8 +1,8 @@
-import { HOME_STATE, tidyZip, zipSchema } from "@fornovia/domain/people/address.js";
 import { formatMoney, formatPrice } from "@fornovia/domain/format.js";
+import { HOME_STATE, tidyZip, zipSchema } from "@fornovia/domain/people/address.js";
 import { guestsSchema, packageProblem } from "@fornovia/domain/plans/planChecks.js";
-import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
 import { estimateCaveats } from "@fornovia/domain/plans/summaries.js";
+import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
 import { validate } from "@fornovia/domain/validation.js";
 import { useState } from "react";
 import { Icon } from "../../Components/Icon.js";

@@ -1,5 +1,5 @@
-import { contactSchema } from "@fornovia/domain/people/contact.js";
 import { formatCount } from "@fornovia/domain/format.js";
+import { contactSchema } from "@fornovia/domain/people/contact.js";
 import { useState } from "react";
 import { Button } from "../../Components/Button.js";
 import { useDialog } from "../../Components/Dialog.js";

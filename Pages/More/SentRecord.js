@@ -1,5 +1,5 @@
-import { formatInstant } from "@fornovia/domain/format.js";
 import { inSendingOrder, isSent } from "@fornovia/domain/deals/planStatus.js";
+import { formatInstant } from "@fornovia/domain/format.js";
 import { useState } from "react";
 import { Button } from "../../Components/Button.js";
 import { Card, Section } from "../../Components/Layout.js";

@@ -1,6 +1,6 @@
+import { PLAN_STATUSES, submissionStatus } from "@fornovia/domain/deals/planStatus.js";
 import { formatInstant, formatMoney } from "@fornovia/domain/format.js";
 import { formatChange, planChanges } from "@fornovia/domain/plans/planChanges.js";
-import { PLAN_STATUSES, submissionStatus } from "@fornovia/domain/deals/planStatus.js";
 import { versionName } from "@fornovia/domain/plans/summaries.js";
 import { Badge } from "../../Components/Badge.js";
 import { Card, Row, Section } from "../../Components/Layout.js";

@@ -1,5 +1,5 @@
-import { formatDay, formatTime } from "@fornovia/domain/format.js";
 import { deviceDay } from "@fornovia/domain/celebrations/reminders.js";
+import { formatDay, formatTime } from "@fornovia/domain/format.js";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { Card, Column } from "../../Components/Layout.js";

@@ -1,7 +1,7 @@
 // Invented customers and their inquiries, placed around today.
+import { newPlan, planDetails, venueChoices } from "@fornovia/domain/plans/plan.js";
 import { addDays, weekdayOf } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay, toInstant } from "@fornovia/domain/time/easternTime.js";
-import { newPlan, planDetails, venueChoices } from "@fornovia/domain/plans/plan.js";
 import { LOGINS } from "../logins.js";
 import { PARTNERS } from "./partners.js";
 

@@ -1,7 +1,5 @@
 // What the caterer may enter, for the forms and the server alike.
 import * as v from "valibot";
-import { addressSchema } from "../people/address.js";
-import { emailSchema } from "../people/contact.js";
 import {
   DOCUMENT_KINDS,
   LINKED_EVENT_STATUSES,
@@ -10,6 +8,8 @@ import {
   SETUPS,
 } from "../labels.js";
 import { MAX_GUESTS } from "../limits.js";
+import { addressSchema } from "../people/address.js";
+import { emailSchema } from "../people/contact.js";
 import {
   cents,
   dateTime,

@@ -1,8 +1,8 @@
 import * as v from "valibot";
-import { daysBetween, daysInMonth, joinDay, splitDay } from "../time/calendarDay.js";
 import { MONTH_NAMES, formatCount, formatMonthDay } from "../format.js";
 import { MAX_PREFERENCE_LENGTH } from "../limits.js";
 import { searchable } from "../search.js";
+import { daysBetween, daysInMonth, joinDay, splitDay } from "../time/calendarDay.js";
 import { integerBetween, requiredLine, ruleFor, shape, tidyLine } from "../validation.js";
 
 const A_LEAP_YEAR = 2000;

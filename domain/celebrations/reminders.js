@@ -1,7 +1,7 @@
 // Reminders follow the device's own clock, unlike an event's times.
+import { formatCount } from "../format.js";
 import { addDays, joinDay, splitDay } from "../time/calendarDay.js";
 import { byWhatComesNext, countdown, upcomingOccurrences } from "./celebrations.js";
-import { formatCount } from "../format.js";
 
 const REMINDER_HOUR = 9;
 const YEARS_AHEAD = 3;

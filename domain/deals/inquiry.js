@@ -1,6 +1,6 @@
 import * as v from "valibot";
-import { contactSchema } from "../people/contact.js";
 import { INQUIRY_STATUSES } from "../labels.js";
+import { contactSchema } from "../people/contact.js";
 import { planSchema } from "../plans/planChecks.js";
 import { dateTime, oneOf, paragraphs, shape } from "../validation.js";
 

@@ -1,8 +1,8 @@
-import { bookingSpan } from "../time/availability.js";
-import { toWallTime } from "../time/easternTime.js";
 import { formatTime } from "../format.js";
 import { guestCount } from "../plans/plan.js";
 import { dishRows, planRows, sharedTexts } from "../plans/summaries.js";
+import { bookingSpan } from "../time/availability.js";
+import { toWallTime } from "../time/easternTime.js";
 
 const hundredths = (number) => Math.round(number * 100);
 

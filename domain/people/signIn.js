@@ -1,6 +1,6 @@
 import * as v from "valibot";
-import { emailSchema } from "./contact.js";
 import { shape } from "../validation.js";
+import { emailSchema } from "./contact.js";
 
 export const CODE_LENGTH = 6;
 export const CODE_MINUTES = 10;

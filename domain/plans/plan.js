@@ -1,9 +1,9 @@
 // A plan is what the guest edits, exactly as typed. Its details are the tidy form that is
 // checked, priced and sent.
-import { blankAddress, tidyAddress } from "../people/address.js";
-import { durationMinutes } from "../time/eventTime.js";
 import { EVENT_TYPES } from "../labels.js";
 import { MAX_NAME_LENGTH } from "../limits.js";
+import { blankAddress, tidyAddress } from "../people/address.js";
+import { durationMinutes } from "../time/eventTime.js";
 import { tidyLine, tidyLines } from "../validation.js";
 
 const GUESTS_PER_STAFF = 35;

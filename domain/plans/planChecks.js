@@ -1,4 +1,12 @@
 import * as v from "valibot";
+import { formatCount, formatNumber } from "../format.js";
+import { EVENT_TYPES, PAYMENT_PREFS, SETUPS, SHARED_KINDS } from "../labels.js";
+import {
+  MAX_GUESTS,
+  MAX_PREFERENCE_LENGTH,
+  MAX_SHARED_PREFERENCES,
+  MAX_STAFF_HOURS,
+} from "../limits.js";
 import { addressSchema } from "../people/address.js";
 import { isDay } from "../time/calendarDay.js";
 import {
@@ -8,15 +16,6 @@ import {
   isClockTime,
   isSkippedByClockChange,
 } from "../time/eventTime.js";
-import { formatCount, formatNumber } from "../format.js";
-import { EVENT_TYPES, PAYMENT_PREFS, SETUPS, SHARED_KINDS } from "../labels.js";
-import {
-  MAX_GUESTS,
-  MAX_PREFERENCE_LENGTH,
-  MAX_SHARED_PREFERENCES,
-  MAX_STAFF_HOURS,
-} from "../limits.js";
-import { guestCount } from "./plan.js";
 import {
   day,
   integerBetween,
@@ -28,6 +27,7 @@ import {
   textThat,
   validate,
 } from "../validation.js";
+import { guestCount } from "./plan.js";
 
 const TOO_MANY_GUESTS = `We can cater for up to ${formatCount(MAX_GUESTS, "guest")}.`;
 const WHOLE_GUESTS = "Enter a whole number of guests.";

@@ -1,6 +1,5 @@
 import * as v from "valibot";
 import { addDays } from "../time/calendarDay.js";
-import { priceLine, sumLines, totalUp } from "./pricing.js";
 import {
   MAX_CENTS,
   cents,
@@ -13,6 +12,7 @@ import {
   taxRate,
   validate,
 } from "../validation.js";
+import { priceLine, sumLines, totalUp } from "./pricing.js";
 
 const MAX_LINES = 100;
 const QUANTITY_MESSAGE = "Enter a quantity from 0.01 to 10,000, with two decimals at most.";

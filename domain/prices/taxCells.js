@@ -1,6 +1,6 @@
 // How a tax table's rates and ZIP codes may be written.
-import { isZip, tidyZip } from "../people/address.js";
 import { formatRate } from "../format.js";
+import { isZip, tidyZip } from "../people/address.js";
 import { MAX_TAX_RATE } from "../validation.js";
 
 export class TaxTableError extends Error {}

@@ -1,8 +1,8 @@
 // Reads a sales-tax table from the rows of a spreadsheet: Avalara's, WooCommerce's or one's own.
 import { formatRate } from "../format.js";
 import { MAX_NAME_LENGTH } from "../limits.js";
-import { TaxTableError, readRate, readZips } from "./taxCells.js";
 import { MAX_TAX_RATE, tidyLine } from "../validation.js";
+import { TaxTableError, readRate, readZips } from "./taxCells.js";
 
 const SUMMARY_LABEL = /^((grand |sub)?totals?|sum|average):?$/i;
 const MAX_ROWS = 300_000;

@@ -1,6 +1,6 @@
+import { formatDay, formatInstant, formatTimeRange } from "../format.js";
 import { toWallTime } from "./easternTime.js";
 import { eventTimesOf } from "./eventTime.js";
-import { formatDay, formatInstant, formatTimeRange } from "../format.js";
 
 /** The first and last Eastern days that a window covers. One that ends at midnight spares the next. */
 export const daysOf = ({ start, end }) => ({

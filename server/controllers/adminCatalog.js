@@ -1,5 +1,5 @@
-import { MAX_PHOTO_BYTES } from "@fornovia/domain/limits.js";
 import { menuItemSchema, packageSchema, partnerSchema } from "@fornovia/domain/catalog/records.js";
+import { MAX_PHOTO_BYTES } from "@fornovia/domain/limits.js";
 import { Router } from "express";
 import { readUpload } from "../middleware/readUpload.js";
 import { storePhoto } from "../services/files/photos.js";

@@ -1,5 +1,5 @@
-import { MAX_DOCUMENT_BYTES } from "@fornovia/domain/limits.js";
 import { documentSchema, linkedEventSchema } from "@fornovia/domain/catalog/records.js";
+import { MAX_DOCUMENT_BYTES } from "@fornovia/domain/limits.js";
 import { emailOnlySchema } from "@fornovia/domain/people/signIn.js";
 import { Router } from "express";
 import { mustExist, parse } from "../errors.js";

@@ -5,8 +5,8 @@ import {
   notesSchema,
   statusChangeSchema,
 } from "@fornovia/domain/deals/inquiry.js";
-import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
 import { prepSheet } from "@fornovia/domain/deals/prepSheet.js";
+import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
 import { emailOnlySchema } from "@fornovia/domain/people/signIn.js";
 import { optionalLine, shape, textThat } from "@fornovia/domain/validation.js";
 import { Router } from "express";

@@ -1,5 +1,5 @@
-import { MAX_TAX_FILE_BYTES } from "@fornovia/domain/limits.js";
 import { settingsSchema } from "@fornovia/domain/catalog/settings.js";
+import { MAX_TAX_FILE_BYTES } from "@fornovia/domain/limits.js";
 import { Router } from "express";
 import { parse } from "../errors.js";
 import { readUpload } from "../middleware/readUpload.js";

@@ -1,7 +1,7 @@
-import { stateSchema, zipSchema } from "@fornovia/domain/people/address.js";
+import { publicSettings } from "@fornovia/domain/catalog/settings.js";
 import { planKeySchema } from "@fornovia/domain/deals/inquiry.js";
 import { MAX_FOLLOWED_PLANS } from "@fornovia/domain/limits.js";
-import { publicSettings } from "@fornovia/domain/catalog/settings.js";
+import { stateSchema, zipSchema } from "@fornovia/domain/people/address.js";
 import { shape } from "@fornovia/domain/validation.js";
 import { Router } from "express";
 import * as v from "valibot";

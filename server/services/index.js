@@ -1,19 +1,19 @@
 import { createLive } from "../socket/live.js";
-import { createAccounts } from "./people/accounts.js";
 import { createBookings } from "./deals/bookings.js";
-import { createCalendar } from "./time/calendar.js";
-import { createCustomers } from "./people/customers.js";
-import { createDocuments } from "./files/documents.js";
 import { createInbox } from "./deals/inbox.js";
 import { createInquiries } from "./deals/inquiries.js";
 import { createLinkedEvents } from "./deals/linkedEvents.js";
+import { createProposals } from "./deals/proposals.js";
+import { createDocuments } from "./files/documents.js";
+import { createUploads } from "./files/uploads.js";
 import { createMailQueue } from "./mail/mailQueue.js";
 import { createMailer } from "./mail/mailer.js";
 import { createNotices } from "./mail/notices.js";
+import { createAccounts } from "./people/accounts.js";
+import { createCustomers } from "./people/customers.js";
 import { createPlaces } from "./prices/places.js";
-import { createProposals } from "./deals/proposals.js";
 import { createSettings } from "./prices/settings.js";
-import { createUploads } from "./files/uploads.js";
+import { createCalendar } from "./time/calendar.js";
 
 // In order: each is handed those above it.
 const FACTORIES = {

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { readFileSync } from "node:fs";
+import { test } from "node:test";
 import { STATUS_TONES } from "../../constants/looks.js";
 import { iconsInUse } from "../../scripts/iconsInUse.js";
 import { watchSummary } from "../../services/watchSummary.js";

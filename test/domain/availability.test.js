@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
 import { bookingSpan, freeAlternatives, isBusy } from "@fornovia/domain/time/availability.js";
 import { overlaps } from "@fornovia/domain/time/easternTime.js";
 import { eventSpan, eventTimesOf } from "@fornovia/domain/time/eventTime.js";
-import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
 import * as fc from "fast-check";
 import { between, holds } from "../support/properties.js";
 

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { readCalendarDates } from "@fornovia/domain/celebrations/calendarFile.js";
-import { calendarText } from "@fornovia/domain/time/calendarText.js";
 import { reminderEvent } from "@fornovia/domain/celebrations/reminders.js";
+import { calendarText } from "@fornovia/domain/time/calendarText.js";
 import * as fc from "fast-check";
 import ICAL from "ical.js";
 import { between, holds, inEveryZone } from "../support/properties.js";

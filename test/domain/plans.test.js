@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { planStanding } from "@fornovia/domain/deals/planStatus.js";
 import { addressSchema } from "@fornovia/domain/people/address.js";
 import { emailSchema, phoneSchema } from "@fornovia/domain/people/contact.js";
 import {
@@ -11,7 +12,6 @@ import {
   suggestStaff,
 } from "@fornovia/domain/plans/plan.js";
 import { checkPlan, venueWarnings } from "@fornovia/domain/plans/planChecks.js";
-import { planStanding } from "@fornovia/domain/deals/planStatus.js";
 import { validate } from "@fornovia/domain/validation.js";
 import * as fc from "fast-check";
 import { MENU, PACKAGES } from "../../dev/sample/menu.js";

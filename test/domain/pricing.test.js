@@ -1,12 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { roadMiles } from "@fornovia/domain/prices/distance.js";
-import { formatMoney } from "@fornovia/domain/format.js";
+import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
 import { pizzasNeeded } from "@fornovia/domain/deals/prepSheet.js";
+import { formatMoney } from "@fornovia/domain/format.js";
+import { estimateRows } from "@fornovia/domain/plans/summaries.js";
+import { roadMiles } from "@fornovia/domain/prices/distance.js";
 import { applyRate, estimatePlan, sumLines, travelFee } from "@fornovia/domain/prices/pricing.js";
 import { checkProposal, draftProposal, priceProposal } from "@fornovia/domain/prices/proposal.js";
-import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
-import { estimateRows } from "@fornovia/domain/plans/summaries.js";
 import { someDetails } from "../support/examples.js";
 import { between, holds } from "../support/properties.js";
 

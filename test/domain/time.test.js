@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { formatDay, formatInstant, formatTimeRange } from "@fornovia/domain/format.js";
 import { addDays, addMonths, daysBetween, isDay } from "@fornovia/domain/time/calendarDay.js";
 import {
   easternDay,
@@ -9,7 +10,6 @@ import {
   toWallTime,
 } from "@fornovia/domain/time/easternTime.js";
 import { eventSpan } from "@fornovia/domain/time/eventTime.js";
-import { formatDay, formatInstant, formatTimeRange } from "@fornovia/domain/format.js";
 import { daysOf, describeWindow } from "@fornovia/domain/time/windows.js";
 import { between, holds, inEveryZone } from "../support/properties.js";
 

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { readdirSync } from "node:fs";
+import { test } from "node:test";
 import { eventually } from "../support/eventually.js";
 import { CONTACT, sendInquiry, someInquiry } from "../support/examples.js";
 import { START, serverFor } from "../support/realServer.js";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
 import { readFileSync } from "node:fs";
+import { after, test } from "node:test";
 import { thumbnailOf } from "@fornovia/domain/catalog/photos.js";
 import sharp from "sharp";
 import { filesIn } from "../../scripts/filesIn.js";

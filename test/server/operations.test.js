@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { readdirSync } from "node:fs";
 import path from "node:path";
+import { test } from "node:test";
 import { eventually } from "../support/eventually.js";
 import { CONTACT, sendInquiry } from "../support/examples.js";
 import { pdfText } from "../support/pdfText.js";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
 import { renameSync } from "node:fs";
+import { after, test } from "node:test";
 import { CONTACT, DETAILS_TOTAL_CENTS, sendInquiry } from "../support/examples.js";
 import { pdfPages, pdfText } from "../support/pdfText.js";
 import { startRealServer } from "../support/realServer.js";

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { LOGINS } from "../../dev/logins.js";
+import { startRealServer } from "../support/realServer.js";
 import { routesOfServer } from "../support/routes.js";
 import { runCommand } from "../support/runCommand.js";
-import { startRealServer } from "../support/realServer.js";
 
 const server = await startRealServer();
 const { api } = server;

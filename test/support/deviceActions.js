@@ -1,7 +1,7 @@
-import { choicesFrom, planDetails } from "@fornovia/domain/plans/plan.js";
-import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
 import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
+import { choicesFrom, planDetails } from "@fornovia/domain/plans/plan.js";
 import { snapshotPlan } from "@fornovia/domain/plans/summaries.js";
+import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
 import { MENU, PACKAGES } from "../../dev/sample/menu.js";
 import { selectPlanOverviews } from "../../stores/selectors.js";
 import { CONTACT, someDetails } from "./examples.js";

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { bookingSpan } from "@fornovia/domain/time/availability.js";
 import { spanSchema } from "@fornovia/domain/catalog/records.js";
 import { describeVenue } from "@fornovia/domain/plans/summaries.js";
+import { bookingSpan } from "@fornovia/domain/time/availability.js";
 import { describeWindow, windowTitle } from "@fornovia/domain/time/windows.js";
 import { conflict, parse } from "../../errors.js";
 

@@ -1,9 +1,9 @@
-import { bookingSpan } from "@fornovia/domain/time/availability.js";
-import { addMonths, monthOf } from "@fornovia/domain/time/calendarDay.js";
-import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
 import { planChanges } from "@fornovia/domain/plans/planChanges.js";
 import { searchWords } from "@fornovia/domain/search.js";
+import { bookingSpan } from "@fornovia/domain/time/availability.js";
+import { addMonths, monthOf } from "@fornovia/domain/time/calendarDay.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 
 const PAGE_SIZE = 30;
 const OVERVIEW_ROWS = 5;

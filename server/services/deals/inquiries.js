@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { monthOf } from "@fornovia/domain/time/calendarDay.js";
-import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { inquirySchema } from "@fornovia/domain/deals/inquiry.js";
-import { checkPlan, packageOf } from "@fornovia/domain/plans/planChecks.js";
 import { currentInquiry } from "@fornovia/domain/deals/planStatus.js";
+import { checkPlan, packageOf } from "@fornovia/domain/plans/planChecks.js";
+import { snapshotPlan } from "@fornovia/domain/plans/summaries.js";
 import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
 import { searchable } from "@fornovia/domain/search.js";
-import { snapshotPlan } from "@fornovia/domain/plans/summaries.js";
+import { monthOf } from "@fornovia/domain/time/calendarDay.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { ApiError, badInput, parse } from "../../errors.js";
 import { hashSecret } from "../secrets.js";
 

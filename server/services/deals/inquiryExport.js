@@ -1,6 +1,6 @@
-import { toWallTime } from "@fornovia/domain/time/easternTime.js";
 import { formatAddress } from "@fornovia/domain/format.js";
 import { EVENT_TYPES, SETUPS } from "@fornovia/domain/labels.js";
+import { toWallTime } from "@fornovia/domain/time/easternTime.js";
 import Papa from "papaparse";
 
 const ROWS_AT_A_TIME = 200;

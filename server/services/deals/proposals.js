@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { requestIdSchema } from "@fornovia/domain/deals/inquiry.js";
 import { checkProposal, draftProposal, priceProposal } from "@fornovia/domain/prices/proposal.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { badInput, conflict, parse } from "../../errors.js";
-import { renderProposal } from "../pdf/proposalPdf.js";
 import { documentFile } from "../files/uploads.js";
+import { renderProposal } from "../pdf/proposalPdf.js";
 
 export function createProposals({ repo, inquiries, notices, uploads }) {
   const nextVersion = (planId) => repo.proposals.ofPlan(planId).length + 1;

@@ -1,7 +1,6 @@
 import { formatDay, formatLongDay, formatMoney } from "@fornovia/domain/format.js";
 import { EVENT_TYPES } from "@fornovia/domain/labels.js";
 import { formatChange, planChanges } from "@fornovia/domain/plans/planChanges.js";
-import { proposalTotalLabel } from "@fornovia/domain/prices/proposal.js";
 import {
   BOOKINGS_ARE_UNAFFECTED,
   NOTHING_IS_RESERVED,
@@ -10,6 +9,7 @@ import {
   sharedRows,
   totalLabel,
 } from "@fornovia/domain/plans/summaries.js";
+import { proposalTotalLabel } from "@fornovia/domain/prices/proposal.js";
 
 const STATUS_NEWS = {
   new: ["Your inquiry is open again", "We have reopened your inquiry."],

@@ -1,6 +1,6 @@
 import { formatLongDay, formatMoney } from "@fornovia/domain/format.js";
-import { proposalTotalLabel } from "@fornovia/domain/prices/proposal.js";
 import { dishRows, estimateRows, planRows } from "@fornovia/domain/plans/summaries.js";
+import { proposalTotalLabel } from "@fornovia/domain/prices/proposal.js";
 import { INK, MARGIN, WIDTH, renderPdf } from "./stationery.js";
 
 const LABEL = { width: 220 };

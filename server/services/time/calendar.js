@@ -1,7 +1,7 @@
-import { freeAlternatives, isBusy } from "@fornovia/domain/time/availability.js";
-import { calendarText } from "@fornovia/domain/time/calendarText.js";
 import { formatGuests, formatTimeRange } from "@fornovia/domain/format.js";
 import { describeVenue } from "@fornovia/domain/plans/summaries.js";
+import { freeAlternatives, isBusy } from "@fornovia/domain/time/availability.js";
+import { calendarText } from "@fornovia/domain/time/calendarText.js";
 import { windowTitle } from "@fornovia/domain/time/windows.js";
 import { conflict, mustExist } from "../../errors.js";
 import { hashSecret, newSecret } from "../secrets.js";
