@@ -29,9 +29,7 @@ export function AwaitingScreen({ source, title }) {
 /** Says so when what is shown is an older copy. */
 export function StaleNotice({ source }) {
   if (!source.data || !source.error) return null;
-  const text = source.staleSince
-    ? `Last updated ${formatInstant(source.staleSince)} Eastern.`
-    : source.error.message;
+  const text = `Last updated ${formatInstant(source.staleSince)} Eastern. ${source.error.message}`;
   return (
     <Notice tone="crust" icon="cloud-off-outline" title="This may be out of date" text={text}>
       <Button kind="outline" label="Try again" onPress={source.refresh} />

@@ -28,6 +28,7 @@ export function useInbox(status, query) {
     ),
     loading: inbox.isPending,
     error: inbox.error,
+    staleSince: inbox.dataUpdatedAt,
     refresh: inbox.refetch,
     loadMore: inbox.hasNextPage ? () => inbox.fetchNextPage({ cancelRefetch: false }) : undefined,
   };

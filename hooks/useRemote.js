@@ -2,8 +2,16 @@ import { useQuery } from "@tanstack/react-query";
 
 /** The server's answer to a `{queryKey, queryFn}`, kept in memory. */
 export function useRemote(query) {
-  const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery(query);
-  return { data, loading: isFetching, error, refresh: refetch, staleSince: dataUpdatedAt };
+  const result = useQuery(query);
+  const { data, error, refetch } = result;
+  // Only what is read here causes a render, so a quiet refresh of the same data causes none.
+  return {
+    data,
+    error,
+    loading: !data && result.isFetching,
+    refresh: refetch,
+    staleSince: error && result.dataUpdatedAt,
+  };
 }
 
 /** The same for a form, which must start from the server's latest and not from an older copy. */

@@ -1,52 +1,43 @@
-import { createStore } from "zustand/vanilla";
-
 const MAX_PLACES = 100;
+const LISTS = ["menu", "packages", "partners", "settings"];
 
-export const placeKey = ({ zip, state = "" }) => `${zip} ${state}`;
+const placeKey = ({ zip, state }) => `${zip} ${state ?? ""}`;
 
-/** The server's menu, packages, partners, settings and address checks, each kept for offline. */
-export function createCatalogStore({ guestApi }, saved) {
-  // Why the last fetch of each list failed, if it did.
-  const store = createStore(() => ({}));
-  const fetches = new Map();
-  const cached = (name) => saved.getState().cache[name]?.data;
-
-  function keep(name, fresh) {
-    // The same object for the same content spares every list a render.
-    const data = JSON.stringify(fresh) === JSON.stringify(cached(name)) ? cached(name) : fresh;
+/** Queries for the public lists and address checks. Each starts from the copy kept for offline. */
+export function createCatalogStore({ guestApi, queryClient }, saved) {
+  const copyOf = (name) => saved.getState().cache[name];
+  const keep = (name, data) =>
     saved.put("cache", name, { data, updatedAt: new Date().toISOString() });
-  }
 
-  async function fetchList(name) {
-    try {
-      keep(name, await guestApi.catalog(name));
-      store.setState({ [name]: null });
-    } catch (error) {
-      store.setState({ [name]: error });
-    }
-    fetches.delete(name);
-  }
+  const listQuery = (name) => ({
+    queryKey: ["catalog", name],
+    async queryFn() {
+      const list = await guestApi.catalog(name);
+      keep(name, list);
+      return list;
+    },
+    initialData: () => copyOf(name)?.data,
+    initialDataUpdatedAt: () => Date.parse(copyOf(name).updatedAt),
+  });
 
-  function refresh(name) {
-    if (!fetches.has(name)) fetches.set(name, fetchList(name));
-    return fetches.get(name);
-  }
-
-  async function checkPlace(address) {
-    const place = await guestApi.checkAddress(address);
-    const keys = [placeKey(address), placeKey({ ...address, state: place.state ?? "" })];
-    const others = Object.entries(cached("places") ?? {}).filter(([key]) => !keys.includes(key));
-    keep(
-      "places",
-      Object.fromEntries([...others.slice(-MAX_PLACES), ...keys.map((key) => [key, place])]),
-    );
-    return place;
-  }
+  const placeQuery = ({ zip, state }) => ({
+    queryKey: ["place", zip, state],
+    async queryFn() {
+      const place = await guestApi.checkAddress({ zip, state });
+      const keys = [placeKey({ zip, state }), placeKey({ zip, state: place.state })];
+      const others = Object.entries(copyOf("places")?.data ?? {})
+        .filter(([key]) => !keys.includes(key))
+        .slice(-MAX_PLACES);
+      keep("places", Object.fromEntries([...others, ...keys.map((key) => [key, place])]));
+      return place;
+    },
+    initialData: () => copyOf("places")?.data[placeKey({ zip, state })],
+  });
 
   return {
-    ...store,
-    refresh,
-    checkPlace,
-    refreshUsed: () => Object.keys(store.getState()).forEach(refresh),
+    listQuery,
+    placeQuery,
+    /** Fetches every list, so that a screen which was never opened works offline too. */
+    fetchAll: () => Promise.all(LISTS.map((name) => queryClient.prefetchQuery(listQuery(name)))),
   };
 }

@@ -21,8 +21,8 @@ export function createStores(services) {
     send();
     following.refresh();
     session.refreshRole();
-    catalog.refreshUsed();
-    queryClient.invalidateQueries();
+    queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    catalog.fetchAll();
   }
 
   const resume = () => catchUp(sending.resume);
