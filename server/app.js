@@ -17,7 +17,6 @@ import { neverStore, securityHeaders, trustedProxies } from "./middleware/securi
 
 export function createApp(services) {
   const { config, log, live } = services;
-  const fail = answerError(log);
   const app = express();
   app.set("trust proxy", trustedProxies(config));
   app.use(requestLog(log), securityHeaders(config));
@@ -27,6 +26,7 @@ export function createApp(services) {
   app.use(
     "/api",
     readJson,
+    catalogController(services),
     guestController(services),
     accountController(services),
     adminInquiriesController(services),
@@ -36,13 +36,5 @@ export function createApp(services) {
     adminSettingsController(services),
     refuseUnknownPath,
   );
-  app.use(webAppController(config), refuseUnknownPath, fail);
-
-  // Every visit asks for the catalog, so its ready-made replies skip Express's routing.
-  const catalog = catalogController(services);
-  const handler = (request, response) =>
-    catalog(request, response, (error) =>
-      error ? fail(error, request, response) : app(request, response),
-    );
-  return Object.assign(handler, { router: app.router });
+  return app.use(webAppController(config), refuseUnknownPath, answerError(log));
 }

@@ -34,9 +34,9 @@ export const answerError = (log) => (error, _request, response, _next) => {
   if (status >= 500) log.error({ error }, "A request failed");
   if (response.headersSent) return response.destroy();
   if (retryAfterSeconds) response.setHeader("Retry-After", retryAfterSeconds);
-  response.writeHead(status, {
-    "Content-Type": "application/json; charset=utf-8",
-    "Cache-Control": "no-store",
-  });
-  response.end(JSON.stringify({ error: { code, message, fields } }));
+  response
+    .status(status)
+    .type("json")
+    .set("Cache-Control", "no-store")
+    .json({ error: { code, message, fields } });
 };

@@ -37,7 +37,6 @@ export function recordTable(
     INSERT INTO ${name} VALUES (${columns.map((column) => `@${column}`)})
     ON CONFLICT (id) DO UPDATE SET ${columns.slice(1).map((column) => `"${column}" = @${column}`)}`);
   const remove = db.prepare(`DELETE FROM ${name} WHERE id = ?`);
-  let version = 0;
 
   /** Prepares a query, and returns the function that runs it. */
   function where(condition) {
@@ -50,15 +49,7 @@ export function recordTable(
     where,
     list: where("true"),
     find: (id) => withId(id)[0],
-    save(record) {
-      upsert.run({ ...nulls, ...toRow(record) });
-      version += 1;
-    },
-    remove(id) {
-      remove.run(id);
-      version += 1;
-    },
-    /** Grows with every write, so a cache can tell that it is stale. */
-    version: () => version,
+    save: (record) => upsert.run({ ...nulls, ...toRow(record) }),
+    remove: (id) => remove.run(id),
   };
 }

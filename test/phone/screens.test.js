@@ -20,6 +20,7 @@ jest.mock("../../Components/pdf/PdfPages.js", () => jest.fn(() => null));
 configure({ asyncUtilTimeout: 30_000 });
 
 let server;
+let services;
 let stores;
 
 beforeEach(async () => {
@@ -35,7 +36,7 @@ beforeEach(async () => {
     notifier: createRecordingNotifier(),
     crashReports: { setEnabled() {}, report: (error) => expect(error).toBeUndefined() },
   };
-  const services = { ...createServices(adapters), connectLive: () => () => {} };
+  services = { ...createServices(adapters), connectLive: () => () => {} };
   stores = createStores(services);
   render(<App services={services} stores={stores} />);
   await screen.findByText("Plan an event");
@@ -44,7 +45,7 @@ beforeEach(async () => {
 afterEach(async () => {
   server.disconnect();
   await once(server, "exit");
-  stores.services.queryClient.clear();
+  services.queryClient.clear();
 });
 
 const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
