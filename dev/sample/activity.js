@@ -135,8 +135,8 @@ export async function seedActivity({ repo, bookings, calendar, inquiries, propos
   bookings.confirm(revise("reyes", { adults: 52 }, null, 3), {
     message: "Final head count noted.",
   });
-  repo.plans.setNotes(
-    repo.inquiries.find("holloway").planId,
+  repo.deals.setNotes(
+    repo.inquiries.find("holloway").dealId,
     "Wants a tasting first. Call on Tuesday.",
   );
 

@@ -12,7 +12,7 @@ const CODES_PER_ADDRESS = 5;
 const TRIES_PER_CLIENT = 300;
 
 const emailIn = (request) => parse(emailOnlySchema, request.body).email;
-const withoutAdminIds = ({ planId, inquiryId, ...record }) => record;
+const withoutAdminIds = ({ dealId, inquiryId, ...record }) => record;
 
 export function accountController(services) {
   const { repo, accounts, uploads } = services;

@@ -10,11 +10,11 @@ export function adminCustomersController({ repo, customers, documents, linkedEve
   const uploadDocument = [
     readUpload(MAX_DOCUMENT_BYTES),
     ({ body, file }, response) => {
-      const planId =
-        typeof body.inquiryId === "string" ? repo.inquiries.find(body.inquiryId)?.planId : null;
+      const dealId =
+        typeof body.inquiryId === "string" ? repo.inquiries.find(body.inquiryId)?.dealId : null;
       response
         .status(201)
-        .json(documents.add(parse(documentSchema, body), file.buffer, { planId }));
+        .json(documents.add(parse(documentSchema, body), file.buffer, { dealId }));
     },
   ];
 

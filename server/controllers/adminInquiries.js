@@ -44,7 +44,7 @@ export function adminInquiriesController({
   };
 
   function prepSheetFor(request) {
-    const booking = mustExist(repo.bookings.ofPlan(inquiryIn(request).planId), "booking");
+    const booking = mustExist(repo.bookings.ofDeal(inquiryIn(request).dealId), "booking");
     return prepSheet(repo.inquiries.find(booking.inquiryId), repo.settings.read());
   }
 
@@ -61,18 +61,18 @@ export function adminInquiriesController({
     )
     .get("/admin/inquiries/:id", sendDetail)
     .get("/admin/inquiries/:id/availability", (request, response) => {
-      response.json(calendar.availability(spanInQuery(request), inquiryIn(request).planId));
+      response.json(calendar.availability(spanInQuery(request), inquiryIn(request).dealId));
     })
     .patch("/admin/inquiries/:id", change(statusChangeSchema, bookings.setStatus))
     .post("/admin/inquiries/:id/confirm", change(confirmationSchema, bookings.confirm))
     .post("/admin/inquiries/:id/cancel", change(cancellationSchema, bookings.cancel))
     .put(
       "/admin/inquiries/:id/notes",
-      change(notesSchema, ({ planId }, { notes }) => repo.plans.setNotes(planId, notes)),
+      change(notesSchema, ({ dealId }, { notes }) => repo.deals.setNotes(dealId, notes)),
     )
     .put(
       "/admin/inquiries/:id/email",
-      change(emailOnlySchema, ({ planId }, { email }) => customers.correctEmail(planId, email)),
+      change(emailOnlySchema, ({ dealId }, { email }) => customers.correctEmail(dealId, email)),
     )
     .post("/admin/inquiries/:id/proposal", async (request, response) => {
       response.status(201).json(await proposals.send(inquiryIn(request), request.body));

@@ -1,9 +1,8 @@
-import { mkdirSync, readFileSync, readdirSync } from "node:fs";
+import { mkdirSync } from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
 import { SetupError } from "../errors.js";
-
-const MIGRATIONS_DIR = path.join(import.meta.dirname, "migrations");
+import { DATABASE_VERSION, migrate } from "./migrate.js";
 
 export const databaseFile = (folder) => path.join(folder, "fornovia.sqlite");
 
@@ -20,10 +19,7 @@ function connect(dataDir) {
 /** Opens the database in `dataDir`, making it if need be, and runs the migrations it lacks. */
 export function openDatabase(dataDir) {
   const { db, applied } = connect(dataDir);
-  const migrations = readdirSync(MIGRATIONS_DIR)
-    .filter((name) => name.endsWith(".sql"))
-    .sort();
-  if (applied > migrations.length) {
+  if (applied > DATABASE_VERSION) {
     db.close();
     throw new SetupError(
       "The database in DATA_DIR is from a newer release. Run that release, or restore a backup.",
@@ -37,11 +33,6 @@ export function openDatabase(dataDir) {
   // An erased customer must not linger in free pages.
   db.pragma("secure_delete = ON");
 
-  for (let version = applied + 1; version <= migrations.length; version++) {
-    db.transaction(() => {
-      db.exec(readFileSync(path.join(MIGRATIONS_DIR, migrations[version - 1]), "utf8"));
-      db.pragma(`user_version = ${version}`);
-    })();
-  }
+  migrate(db, applied);
   return db;
 }

@@ -3,14 +3,14 @@ import { recordTable } from "./table.js";
 export function eventsRepository(db) {
   const table = recordTable(db, "linkedEvents", {
     select:
-      "SELECT linkedEvents.*, bookings.inquiryId FROM linkedEvents LEFT JOIN bookings USING (planId)",
+      "SELECT linkedEvents.*, bookings.inquiryId FROM linkedEvents LEFT JOIN bookings USING (dealId)",
     order: "linkedEvents.date DESC",
   });
-  const ofPlan = table.where("linkedEvents.planId = ?");
+  const ofDeal = table.where("linkedEvents.dealId = ?");
   return {
     ...table,
     ofCustomer: table.where("customerEmail = ?"),
-    ofPlan: (planId) => ofPlan(planId)[0],
+    ofDeal: (dealId) => ofDeal(dealId)[0],
   };
 }
 
@@ -20,14 +20,14 @@ export function documentsRepository(db) {
     order: "rowid DESC",
   });
   const link = db.prepare(
-    "UPDATE documents SET linkedEventId = ? WHERE planId = ? AND linkedEventId IS NULL",
+    "UPDATE documents SET linkedEventId = ? WHERE dealId = ? AND linkedEventId IS NULL",
   );
   return {
     ...table,
     ofCustomer: table.where("customerEmail = ?"),
-    ofPlan: table.where("planId = ?"),
+    ofDeal: table.where("dealId = ?"),
     ofEvent: table.where("linkedEventId = ?"),
-    linkToEvent: (planId, eventId) => link.run(eventId, planId),
+    linkToEvent: (dealId, eventId) => link.run(eventId, dealId),
   };
 }
 
@@ -42,31 +42,31 @@ const READDRESS_MAIL = `
 
 /** Changes that reach across all of one customer's tables. */
 export function customersRepository(db) {
-  const selectPlanIds = db
+  const selectDealIds = db
     .prepare(
       `
-      SELECT id FROM plans WHERE email = @email
-      UNION SELECT planId FROM inquiries JOIN plans ON plans.id = planId
+      SELECT id FROM deals WHERE email = @email
+      UNION SELECT dealId FROM inquiries JOIN deals ON deals.id = dealId
       WHERE contact ->> 'email' = @email AND NOT emailCorrected`,
     )
     .pluck();
 
   return {
-    planIds: (email) => selectPlanIds.all({ email }),
-    readdressPlan: runEach(db, [
-      "UPDATE plans SET email = @email, emailCorrected = 1 WHERE id = @planId",
-      "UPDATE linkedEvents SET customerEmail = @email WHERE planId = @planId",
-      "UPDATE documents SET customerEmail = @email WHERE planId = @planId",
-      `${READDRESS_MAIL} planId = @planId`,
+    dealIds: (email) => selectDealIds.all({ email }),
+    readdressDeal: runEach(db, [
+      "UPDATE deals SET email = @email, emailCorrected = 1 WHERE id = @dealId",
+      "UPDATE linkedEvents SET customerEmail = @email WHERE dealId = @dealId",
+      "UPDATE documents SET customerEmail = @email WHERE dealId = @dealId",
+      `${READDRESS_MAIL} dealId = @dealId`,
     ]),
     readdressDocument: runEach(db, [
       "UPDATE documents SET customerEmail = @email WHERE id = @documentId",
       `${READDRESS_MAIL} documentId = @documentId`,
     ]),
     // A booked time stays blocked, but no longer says for whom.
-    erasePlan: runEach(db, [
-      "UPDATE windows SET note = '' WHERE id = (SELECT windowId FROM bookings WHERE planId = @planId)",
-      "DELETE FROM plans WHERE id = @planId",
+    eraseDeal: runEach(db, [
+      "UPDATE windows SET note = '' WHERE id = (SELECT windowId FROM bookings WHERE dealId = @dealId)",
+      "DELETE FROM deals WHERE id = @dealId",
     ]),
     eraseLinked: runEach(db, [
       "DELETE FROM documents WHERE customerEmail = @email",

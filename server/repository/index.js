@@ -3,7 +3,7 @@ import { bookingsRepository, proposalsRepository } from "./bookings.js";
 import { catalogRepositories } from "./catalog.js";
 import { customersRepository, documentsRepository, eventsRepository } from "./customers.js";
 import { inboxRepository } from "./inbox.js";
-import { inquiriesRepository, plansRepository } from "./inquiries.js";
+import { inquiriesRepository, dealsRepository } from "./inquiries.js";
 import { mailRepository } from "./mail.js";
 import { settingsRepository, taxRatesRepository } from "./settings.js";
 import { windowsRepository } from "./windows.js";
@@ -20,7 +20,7 @@ export function createRepository(db) {
     inbox: inboxRepository(db),
     inquiries: inquiriesRepository(db),
     mail: mailRepository(db),
-    plans: plansRepository(db),
+    deals: dealsRepository(db),
     proposals: proposalsRepository(db),
     settings: settingsRepository(db),
     taxRates: taxRatesRepository(db),

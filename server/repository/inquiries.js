@@ -1,14 +1,14 @@
 import { rowCodec } from "./table.js";
 
-export function plansRepository(db) {
-  const selectOne = db.prepare("SELECT * FROM plans WHERE id = ?");
-  const selectByKey = db.prepare("SELECT * FROM plans WHERE keyHash = ?");
+export function dealsRepository(db) {
+  const selectOne = db.prepare("SELECT * FROM deals WHERE id = ?");
+  const selectByKey = db.prepare("SELECT * FROM deals WHERE keyHash = ?");
   const insert = db.prepare(`
-    INSERT INTO plans (id, keyHash, email, firstMonth) VALUES (@id, @keyHash, @email, @firstMonth)
+    INSERT INTO deals (id, keyHash, email, firstMonth) VALUES (@id, @keyHash, @email, @firstMonth)
     RETURNING *`);
-  const updateNotes = db.prepare("UPDATE plans SET notes = ? WHERE id = ?");
+  const updateNotes = db.prepare("UPDATE deals SET notes = ? WHERE id = ?");
   const updateSummary = db.prepare(`
-    UPDATE plans SET status = @status, currentInquiryId = @currentInquiryId,
+    UPDATE deals SET status = @status, currentInquiryId = @currentInquiryId,
       latestSequence = @latestSequence, searchText = @searchText
     WHERE id = @id`);
 
@@ -29,10 +29,10 @@ export function inquiriesRepository(db) {
       FROM inquiries ${rest}`);
   const selectOne = select("WHERE id = ?");
   const selectBySubmission = select("WHERE submissionId = ?");
-  const selectOfPlan = select("WHERE planId = ? ORDER BY sequence");
+  const selectOfDeal = select("WHERE dealId = ? ORDER BY sequence");
   const selectAfter = select("WHERE sequence > ? ORDER BY sequence LIMIT ?");
   const insert = db.prepare(`
-    INSERT INTO inquiries VALUES (NULL, @id, @submissionId, @planId, @revisionOf, @source, 'new',
+    INSERT INTO inquiries VALUES (NULL, @id, @submissionId, @dealId, @revisionOf, @source, 'new',
       @contact, @plan, @estimate, @seenTotalCents, @createdAt)`);
   const updateStatus = db.prepare("UPDATE inquiries SET status = @status WHERE id = @inquiryId");
   const insertChange = db.prepare(
@@ -45,7 +45,7 @@ export function inquiriesRepository(db) {
   return {
     find: (id) => fromRow(selectOne.get(id)),
     findBySubmission: (submissionId) => fromRow(selectBySubmission.get(submissionId)),
-    ofPlan: (planId) => selectOfPlan.all(planId).map(fromRow),
+    ofDeal: (dealId) => selectOfDeal.all(dealId).map(fromRow),
     after: (sequence, limit) => selectAfter.all(sequence, limit).map(fromRow),
     add: (inquiry) => insert.run(toRow(inquiry)),
     statusChanges: (inquiryId) => selectChanges.all(inquiryId),

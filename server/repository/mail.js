@@ -1,17 +1,17 @@
 const IN_TROUBLE = `
-  SELECT mail.id, recipient, subject, state, problem, createdAt, plans.currentInquiryId AS inquiryId
-  FROM mail LEFT JOIN plans ON plans.id = mail.planId
+  SELECT mail.id, recipient, subject, state, problem, createdAt, deals.currentInquiryId AS inquiryId
+  FROM mail LEFT JOIN deals ON deals.id = mail.dealId
   WHERE problem IS NOT NULL`;
 
 export function mailRepository(db) {
   const insert = db.prepare(`
-    INSERT INTO mail (id, planId, documentId, attachmentName, audience, recipient, replyTo, subject, body, createdAt)
-    VALUES (@id, @planId, @documentId, @attachmentName, @audience, @recipient, @replyTo, @subject, @body, @createdAt)`);
+    INSERT INTO mail (id, dealId, documentId, attachmentName, audience, recipient, replyTo, subject, body, createdAt)
+    VALUES (@id, @dealId, @documentId, @attachmentName, @audience, @recipient, @replyTo, @subject, @body, @createdAt)`);
   const selectNext = db.prepare(
     "SELECT * FROM mail WHERE state = 'queued' ORDER BY dueAt, rowid LIMIT 1",
   );
   const selectInTrouble = db.prepare(`${IN_TROUBLE} ORDER BY createdAt DESC LIMIT 100`);
-  const selectInTroubleOfPlan = db.prepare(`${IN_TROUBLE} AND mail.planId = ?`);
+  const selectInTroubleOfDeal = db.prepare(`${IN_TROUBLE} AND mail.dealId = ?`);
   // A mail that was readdressed during the attempt stays queued for its new recipient.
   const updateOutcome = db.prepare(`
     UPDATE mail SET state = @state, problem = @problem, dueAt = @dueAt, attempts = attempts + 1
@@ -25,10 +25,10 @@ export function mailRepository(db) {
   const removeUnsent = db.prepare("DELETE FROM mail WHERE id = ? AND state != 'sent'");
 
   return {
-    add: (mail) => insert.run({ planId: null, documentId: null, attachmentName: null, ...mail }),
+    add: (mail) => insert.run({ dealId: null, documentId: null, attachmentName: null, ...mail }),
     next: () => selectNext.get(),
     inTrouble: () => selectInTrouble.all(),
-    inTroubleOfPlan: (planId) => selectInTroubleOfPlan.all(planId),
+    inTroubleOfDeal: (dealId) => selectInTroubleOfDeal.all(dealId),
     recordOutcome: ({ id, recipient }, outcome) =>
       updateOutcome.run({ id, recipient, problem: null, dueAt: 0, ...outcome }),
     flagAllQueued: (problem) => flagQueued.run(problem),

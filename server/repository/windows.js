@@ -3,7 +3,7 @@ import { recordTable } from "./table.js";
 export function windowsRepository(db) {
   const table = recordTable(db, "windows", {
     select: `
-      SELECT windows.*, bookings.planId, bookings.inquiryId
+      SELECT windows.*, bookings.dealId, bookings.inquiryId
       FROM windows LEFT JOIN bookings ON bookings.windowId = windows.id`,
     flags: ["closure"],
     order: "start",

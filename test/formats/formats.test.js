@@ -7,10 +7,16 @@ import { fakeDevice } from "../support/fakeDevice.js";
 import { serverFor } from "../support/realServer.js";
 import { RELEASES, readEverything } from "./releases.js";
 
-/** A later release may add fields, but must keep every value that was there. */
+const RENAMED = { planId: "dealId" };
+// Worked out on each read, by rules that a release may change.
+const COMPUTED = ["clashes", "changes", "window"];
+
+/** A later release may add fields, but must keep every stored value that was there. */
 function assertKept(now, then, path = "") {
   if (then === null || typeof then !== "object") return assert.equal(now, then, path);
-  for (const key of Object.keys(then)) assertKept(now?.[key], then[key], `${path} ${key}`);
+  for (const key of Object.keys(then).filter((name) => !COMPUTED.includes(name))) {
+    assertKept(now?.[RENAMED[key] ?? key], then[key], `${path} ${key}`);
+  }
 }
 
 for (const release of readdirSync(RELEASES)) {

@@ -41,7 +41,7 @@ test("twenty racing retries make one inquiry, and one mail for each side", async
   assert.equal(new Set(replies.map(({ body }) => body.id)).size, 1);
   assert.equal(
     server.query(
-      "SELECT 1 FROM inquiries JOIN mail USING (planId) WHERE submissionId = ?",
+      "SELECT 1 FROM inquiries JOIN mail USING (dealId) WHERE submissionId = ?",
       request.submissionId,
     ).length,
     2,

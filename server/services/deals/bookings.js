@@ -7,8 +7,8 @@ import { conflict, parse } from "../../errors.js";
 
 /** Every change of an inquiry's status. Each is one transaction, with its mail. */
 export function createBookings({ repo, calendar, inquiries, notices }) {
-  function refuseClash(span, planId) {
-    const [first, ...others] = calendar.clashes(span, planId);
+  function refuseClash(span, dealId) {
+    const [first, ...others] = calendar.clashes(span, dealId);
     if (!first) return;
     const more = others.length > 0 ? `, and ${others.length} more` : "";
     throw conflict(
@@ -17,13 +17,13 @@ export function createBookings({ repo, calendar, inquiries, notices }) {
     );
   }
 
-  function saveEvent({ planId, plan }) {
-    const id = repo.events.ofPlan(planId)?.id ?? randomUUID();
+  function saveEvent({ dealId, plan }) {
+    const id = repo.events.ofDeal(dealId)?.id ?? randomUUID();
     const { title, date, startTime, endTime } = plan;
-    const customerEmail = repo.plans.find(planId).email;
+    const customerEmail = repo.deals.find(dealId).email;
     repo.events.save({
       id,
-      planId,
+      dealId,
       customerEmail,
       title,
       date,
@@ -32,36 +32,36 @@ export function createBookings({ repo, calendar, inquiries, notices }) {
       venue: describeVenue(plan),
       status: "confirmed",
     });
-    repo.documents.linkToEvent(planId, id);
+    repo.documents.linkToEvent(dealId, id);
   }
 
   function confirm(inquiry, { message, force, ...chosenSpan }) {
     if (inquiry.booked) return;
-    const { id, planId, plan, contact, estimate } = inquiry;
+    const { id, dealId, plan, contact, estimate } = inquiry;
     const span = parse(spanSchema, { ...bookingSpan(plan, repo.settings.read()), ...chosenSpan });
-    if (!force) refuseClash(span, planId);
+    if (!force) refuseClash(span, dealId);
 
-    const windowId = repo.bookings.ofPlan(planId)?.windowId ?? randomUUID();
-    const valueCents = (repo.proposals.ofPlan(planId).at(-1) ?? estimate).totalCents;
+    const windowId = repo.bookings.ofDeal(dealId)?.windowId ?? randomUUID();
+    const valueCents = (repo.proposals.ofDeal(dealId).at(-1) ?? estimate).totalCents;
     repo.windows.save({
       id: windowId,
       ...span,
       note: `${contact.name}: ${plan.title}`,
       closure: false,
     });
-    repo.bookings.save({ planId, inquiryId: id, windowId, date: plan.date, valueCents });
+    repo.bookings.save({ dealId, inquiryId: id, windowId, date: plan.date, valueCents });
     saveEvent(inquiry);
     repo.inquiries.setStatus(id, "confirmed", message);
     notices.statusChanged(inquiry, "confirmed", message);
   }
 
-  function cancel({ planId }, { message }) {
-    const booking = repo.bookings.ofPlan(planId);
+  function cancel({ dealId }, { message }) {
+    const booking = repo.bookings.ofDeal(dealId);
     if (!booking) return;
-    repo.bookings.remove(planId);
+    repo.bookings.remove(dealId);
     repo.windows.remove(booking.windowId);
-    repo.events.save({ ...repo.events.ofPlan(planId), status: "cancelled" });
-    const all = repo.inquiries.ofPlan(planId);
+    repo.events.save({ ...repo.events.ofDeal(dealId), status: "cancelled" });
+    const all = repo.inquiries.ofDeal(dealId);
     for (const inquiry of all) {
       if (inquiry.status === "confirmed" || inquiry === all.at(-1)) {
         repo.inquiries.setStatus(inquiry.id, "declined", message);
@@ -76,7 +76,7 @@ export function createBookings({ repo, calendar, inquiries, notices }) {
       throw conflict("booked", "This inquiry is booked. Cancel the booking first.");
     }
     if (status === inquiry.status && !message) return;
-    const bookingStands = status === "declined" && repo.bookings.ofPlan(inquiry.planId);
+    const bookingStands = status === "declined" && repo.bookings.ofDeal(inquiry.dealId);
     repo.inquiries.setStatus(inquiry.id, status, message);
     notices.statusChanged(inquiry, bookingStands ? "changeDeclined" : status, message);
   }
@@ -84,7 +84,7 @@ export function createBookings({ repo, calendar, inquiries, notices }) {
   const atomically = (change) => (inquiry, options) =>
     repo.transaction(() => {
       change(inquiry, options);
-      inquiries.settle(inquiry.planId);
+      inquiries.settle(inquiry.dealId);
     });
 
   return {

@@ -12,10 +12,12 @@ const CHART_MONTHS_BACK = 5;
 
 /** What the caterer reads: the inbox, one inquiry in full, and the overview. */
 export function createInbox({ repo, calendar, settings }) {
-  const counts = () =>
-    Object.fromEntries(
-      Object.keys(INQUIRY_STATUSES).map((status) => [status, repo.inbox.tally("status", status)]),
+  function counts() {
+    const found = repo.inbox.dealsByStatus();
+    return Object.fromEntries(
+      Object.keys(INQUIRY_STATUSES).map((status) => [status, found[status] ?? 0]),
     );
+  }
 
   function page({ status, q, cursor }) {
     const before = Number(cursor || Number.MAX_SAFE_INTEGER);
@@ -28,11 +30,11 @@ export function createInbox({ repo, calendar, settings }) {
     };
   }
 
-  function detail({ sequence, planId, ...inquiry }) {
-    const plan = repo.plans.find(planId);
-    const versions = repo.inquiries.ofPlan(planId);
+  function detail({ sequence, dealId, ...inquiry }) {
+    const plan = repo.deals.find(dealId);
+    const versions = repo.inquiries.ofDeal(dealId);
     const parent = versions.find(({ id }) => id === inquiry.revisionOf);
-    const booking = repo.bookings.ofPlan(planId);
+    const booking = repo.bookings.ofDeal(dealId);
     const { start, end } = inquiry.booked
       ? repo.windows.find(booking.windowId)
       : bookingSpan(inquiry.plan, repo.settings.read());
@@ -44,9 +46,9 @@ export function createInbox({ repo, calendar, settings }) {
       notes: plan.notes,
       currentInquiryId: plan.currentInquiryId,
       bookedInquiryId: booking?.inquiryId ?? null,
-      eventId: repo.events.ofPlan(planId)?.id ?? null,
+      eventId: repo.events.ofDeal(dealId)?.id ?? null,
       window: { start, end },
-      clashes: calendar.clashes({ start, end }, planId),
+      clashes: calendar.clashes({ start, end }, dealId),
       changes: parent ? planChanges(parent.plan, inquiry.plan) : [],
       versions: versions.map(({ id, revisionOf, source, status, booked, createdAt, estimate }) => ({
         id,
@@ -58,9 +60,9 @@ export function createInbox({ repo, calendar, settings }) {
         totalCents: estimate.totalCents,
       })),
       statusChanges: repo.inquiries.statusChanges(inquiry.id),
-      proposals: repo.proposals.ofPlan(planId),
-      documents: repo.documents.ofPlan(planId),
-      mailProblems: repo.mail.inTroubleOfPlan(planId),
+      proposals: repo.proposals.ofDeal(dealId),
+      documents: repo.documents.ofDeal(dealId),
+      mailProblems: repo.mail.inTroubleOfDeal(dealId),
     };
   }
 
@@ -69,6 +71,8 @@ export function createInbox({ repo, calendar, settings }) {
     const months = Array.from({ length: CHART_MONTHS }, (_month, at) =>
       addMonths(monthOf(today), at - CHART_MONTHS_BACK),
     );
+    const arrived = repo.inbox.dealsByMonth(months[0]);
+    const booked = repo.inbox.bookedCentsByMonth(months[0], months.at(-1));
     return {
       checklist: settings.checklist(),
       counts: counts(),
@@ -79,8 +83,8 @@ export function createInbox({ repo, calendar, settings }) {
       upcoming: repo.inbox.upcoming(today, OVERVIEW_ROWS),
       months: months.map((month) => ({
         month,
-        inquiries: repo.inbox.tally("inquiries", month),
-        bookedCents: repo.inbox.tally("bookedCents", month),
+        inquiries: arrived[month] ?? 0,
+        bookedCents: booked[month] ?? 0,
       })),
       mailProblems: repo.mail.inTrouble(),
     };

@@ -23,12 +23,12 @@ const searchTerms = ({ contact, plan }) => [
 
 export function createInquiries({ repo, live, notices, places }) {
   /** Brings a plan's inbox row up to date after any change, and tells the guest's device. */
-  function settle(planId) {
-    const plan = repo.plans.find(planId);
-    const inquiries = repo.inquiries.ofPlan(planId);
+  function settle(dealId) {
+    const plan = repo.deals.find(dealId);
+    const inquiries = repo.inquiries.ofDeal(dealId);
     const current = currentInquiry(inquiries);
-    repo.plans.setSummary({
-      id: planId,
+    repo.deals.setSummary({
+      id: dealId,
       status: current.status,
       currentInquiryId: current.id,
       latestSequence: inquiries.at(-1).sequence,
@@ -57,11 +57,11 @@ export function createInquiries({ repo, live, notices, places }) {
 
   /** A guest reaches a plan only through its key. The caterer may revise any. */
   function findPlan({ revisionOf, keyHash }) {
-    const namedPlanId = revisionOf && repo.inquiries.find(revisionOf)?.planId;
+    const namedDealId = revisionOf && repo.inquiries.find(revisionOf)?.dealId;
     const plan = keyHash
-      ? repo.plans.findByKeyHash(keyHash)
-      : namedPlanId && repo.plans.find(namedPlanId);
-    if (revisionOf && (!plan || plan.id !== namedPlanId)) {
+      ? repo.deals.findByKeyHash(keyHash)
+      : namedDealId && repo.deals.find(namedDealId);
+    if (revisionOf && (!plan || plan.id !== namedDealId)) {
       throw new ApiError(404, "no_parent", "The inquiry that this revises wasn't found.");
     }
     return plan;
@@ -80,7 +80,7 @@ export function createInquiries({ repo, live, notices, places }) {
       const keyHash = planKey ? hashSecret(planKey) : null;
       const plan =
         findPlan({ revisionOf, keyHash }) ||
-        repo.plans.add({
+        repo.deals.add({
           id: randomUUID(),
           keyHash,
           email: contact.email,
@@ -89,11 +89,11 @@ export function createInquiries({ repo, live, notices, places }) {
       // The sender may not know of the latest inquiry, when its reply was lost.
       const parent = revisionOf
         ? repo.inquiries.find(revisionOf)
-        : repo.inquiries.ofPlan(plan.id).at(-1);
+        : repo.inquiries.ofDeal(plan.id).at(-1);
       repo.inquiries.add({
         id,
         submissionId,
-        planId: plan.id,
+        dealId: plan.id,
         revisionOf: parent?.id ?? null,
         source: planKey ? "guest" : "caterer",
         contact,
@@ -106,14 +106,14 @@ export function createInquiries({ repo, live, notices, places }) {
       return { inquiry, isNew: true };
     });
 
-  const planWithKey = (planKey) => repo.plans.findByKeyHash(hashSecret(planKey));
+  const planWithKey = (planKey) => repo.deals.findByKeyHash(hashSecret(planKey));
 
   /** A plan's inquiries as the holder of its key may see them: no contact and no private notes. */
   function historyFor(planKey) {
     const plan = planWithKey(planKey);
     if (!plan) return [];
-    const proposals = repo.proposals.ofPlan(plan.id);
-    return repo.inquiries.ofPlan(plan.id).map(({ sequence, planId, contact, ...inquiry }) => ({
+    const proposals = repo.proposals.ofDeal(plan.id);
+    return repo.inquiries.ofDeal(plan.id).map(({ sequence, dealId, contact, ...inquiry }) => ({
       ...inquiry,
       message: repo.inquiries.statusChanges(inquiry.id).at(-1)?.message ?? "",
       proposalTotalCents:

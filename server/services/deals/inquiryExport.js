@@ -40,9 +40,9 @@ const COLUMNS = {
 const csvLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`;
 
 function rowOf(repo, inquiry) {
-  const { email } = repo.plans.find(inquiry.planId);
+  const { email } = repo.deals.find(inquiry.dealId);
   const proposal = repo.proposals
-    .ofPlan(inquiry.planId)
+    .ofDeal(inquiry.dealId)
     .findLast(({ inquiryId }) => inquiryId === inquiry.id);
   const facts = { ...inquiry, email, proposal };
   return Object.values(COLUMNS).map((read) => read(facts));

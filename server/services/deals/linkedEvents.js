@@ -7,7 +7,7 @@ export function createLinkedEvents({ repo, customers, documents }) {
     }
     repo.events.save(event);
     if (!before || event.customerEmail === before.customerEmail) return;
-    if (event.planId) customers.correctEmail(event.planId, event.customerEmail);
+    if (event.dealId) customers.correctEmail(event.dealId, event.customerEmail);
     for (const { id } of repo.documents.ofEvent(event.id)) {
       documents.readdress(id, event.customerEmail);
     }

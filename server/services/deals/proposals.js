@@ -7,7 +7,7 @@ import { documentFile } from "../files/uploads.js";
 import { renderProposal } from "../pdf/proposalPdf.js";
 
 export function createProposals({ repo, inquiries, notices, uploads }) {
-  const nextVersion = (planId) => repo.proposals.ofPlan(planId).length + 1;
+  const nextVersion = (dealId) => repo.proposals.ofDeal(dealId).length + 1;
 
   /** `changes` are laid over the estimate as it stands. Nothing is saved. */
   async function compose(inquiry, changes) {
@@ -20,8 +20,8 @@ export function createProposals({ repo, inquiries, notices, uploads }) {
     if (fields) throw badInput(fields);
 
     const figures = priceProposal(draft, inquiry.estimate, settings);
-    const version = nextVersion(inquiry.planId);
-    const customer = { ...inquiry.contact, email: repo.plans.find(inquiry.planId).email };
+    const version = nextVersion(inquiry.dealId);
+    const customer = { ...inquiry.contact, email: repo.deals.find(inquiry.dealId).email };
     const pdf = await renderProposal({
       plan: inquiry.plan,
       customer,
@@ -34,9 +34,9 @@ export function createProposals({ repo, inquiries, notices, uploads }) {
     return { draft, figures, version, pdf };
   }
 
-  function record({ id: inquiryId, planId, plan }, proposal, figures) {
+  function record({ id: inquiryId, dealId, plan }, proposal, figures) {
     // Another request may have got in while the PDF was being drawn.
-    if (nextVersion(planId) !== proposal.version) {
+    if (nextVersion(dealId) !== proposal.version) {
       throw conflict(
         "newer_proposal",
         "Another proposal was sent just now. Look at it before you send this one.",
@@ -44,20 +44,20 @@ export function createProposals({ repo, inquiries, notices, uploads }) {
     }
     repo.documents.save({
       id: proposal.documentId,
-      planId,
-      linkedEventId: repo.events.ofPlan(planId)?.id ?? null,
-      customerEmail: repo.plans.find(planId).email,
+      dealId,
+      linkedEventId: repo.events.ofDeal(dealId)?.id ?? null,
+      customerEmail: repo.deals.find(dealId).email,
       title: `Proposal ${proposal.version}: ${plan.title}`,
       kind: "proposal",
       createdAt: proposal.createdAt,
     });
-    repo.proposals.save({ ...proposal, planId, inquiryId });
-    repo.bookings.setValue(planId, proposal.totalCents);
+    repo.proposals.save({ ...proposal, dealId, inquiryId });
+    repo.bookings.setValue(dealId, proposal.totalCents);
     if (repo.inquiries.find(inquiryId).status !== "confirmed") {
       repo.inquiries.setStatus(inquiryId, "proposal_sent", proposal.draft.note);
     }
-    notices.proposalSent({ planId, plan }, proposal, figures);
-    inquiries.settle(planId);
+    notices.proposalSent({ dealId, plan }, proposal, figures);
+    inquiries.settle(dealId);
   }
 
   /** A repeat of a `proposalId` sends nothing more. */

@@ -6,23 +6,23 @@ const isPdf = (bytes) => /^\s*%PDF-\d/.test(bytes.toString("utf8", 0, 1024));
 
 export function createDocuments({ repo, mailQueue, notices, uploads }) {
   /** A document follows a plan only while both belong to the same customer. */
-  function planIdFor({ linkedEventId, customerEmail }, planId) {
+  function dealIdFor({ linkedEventId, customerEmail }, dealId) {
     const event = linkedEventId && repo.events.find(linkedEventId);
     if (linkedEventId && event?.customerEmail !== customerEmail) {
       throw badInput({ linkedEventId: "Choose one of this customer's events." });
     }
-    const plan = repo.plans.find(event?.planId ?? planId ?? null);
+    const plan = repo.deals.find(event?.dealId ?? dealId ?? null);
     return plan?.email === customerEmail ? plan.id : null;
   }
 
-  function add(fields, bytes, { planId, id = randomUUID() } = {}) {
+  function add(fields, bytes, { dealId, id = randomUUID() } = {}) {
     if (!isPdf(bytes)) {
       throw badInput({ file: "That file isn't a PDF. Save or print it as one first." });
     }
     const document = {
       ...fields,
       id,
-      planId: planIdFor(fields, planId),
+      dealId: dealIdFor(fields, dealId),
       createdAt: new Date().toISOString(),
     };
     uploads.store(documentFile(id), bytes, () => {
@@ -33,7 +33,7 @@ export function createDocuments({ repo, mailQueue, notices, uploads }) {
   }
 
   function save(document, before) {
-    repo.documents.save({ ...document, planId: planIdFor(document, document.planId) });
+    repo.documents.save({ ...document, dealId: dealIdFor(document, document.dealId) });
     if (document.customerEmail !== before.customerEmail) {
       readdress(document.id, document.customerEmail);
     }

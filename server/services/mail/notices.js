@@ -52,7 +52,7 @@ export function createNotices({ config, repo, mailQueue }) {
   function toCustomer({ body, ...mail }) {
     const { businessName, businessPhone, businessEmail } = repo.settings.read();
     mailQueue.add({
-      recipient: mail.recipient ?? repo.plans.find(mail.planId).email,
+      recipient: mail.recipient ?? repo.deals.find(mail.dealId).email,
       ...mail,
       audience: "customer",
       replyTo: businessEmail || repo.accounts.catererEmails()[0],
@@ -68,10 +68,10 @@ export function createNotices({ config, repo, mailQueue }) {
 
   return {
     inquiryReceived(inquiry, parent) {
-      const { planId, plan, contact } = inquiry;
+      const { dealId, plan, contact } = inquiry;
       const kind = parent ? "revision" : "inquiry";
       toCustomer({
-        planId,
+        dealId,
         recipient: contact.email,
         subject: `We have your ${kind}: ${occasion(plan)}`,
         body: paragraphs(
@@ -84,7 +84,7 @@ export function createNotices({ config, repo, mailQueue }) {
       });
       if (inquiry.source === "caterer") return;
       toCaterers({
-        planId,
+        dealId,
         replyTo: contact.email,
         subject: `New ${kind} from ${contact.name}: ${occasion(plan)}`,
         body: paragraphs(
@@ -97,18 +97,18 @@ export function createNotices({ config, repo, mailQueue }) {
       });
     },
 
-    statusChanged({ planId, plan }, news, message) {
+    statusChanged({ dealId, plan }, news, message) {
       const [subject, opening] = STATUS_NEWS[news];
       toCustomer({
-        planId,
+        dealId,
         subject: `${subject}: ${occasion(plan)}`,
         body: paragraphs(opening, message, chosenFacts(plan), news === "confirmed" && accountLink),
       });
     },
 
-    proposalSent({ planId, plan }, { documentId, version, draft }, figures) {
+    proposalSent({ dealId, plan }, { documentId, version, draft }, figures) {
       toCustomer({
-        planId,
+        dealId,
         documentId,
         attachmentName: `Proposal ${version}.pdf`,
         subject: `Your proposal: ${occasion(plan)}`,
@@ -121,9 +121,9 @@ export function createNotices({ config, repo, mailQueue }) {
       });
     },
 
-    documentLinked({ id, planId, customerEmail, title }) {
+    documentLinked({ id, dealId, customerEmail, title }) {
       toCustomer({
-        planId,
+        dealId,
         documentId: id,
         recipient: customerEmail,
         subject: `A new document for you: ${title}`,

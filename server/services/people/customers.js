@@ -2,27 +2,27 @@ import { documentFile } from "../files/uploads.js";
 
 export function createCustomers({ repo, inquiries, mailQueue, uploads }) {
   /** Moves a plan's event, documents and unsent mail to the right address. */
-  const correctEmail = (planId, email) =>
+  const correctEmail = (dealId, email) =>
     repo.transaction(() => {
-      repo.customers.readdressPlan({ planId, email });
-      inquiries.settle(planId);
+      repo.customers.readdressDeal({ dealId, email });
+      inquiries.settle(dealId);
       mailQueue.wake();
     });
 
   function recordsOf(email) {
-    const planIds = repo.customers.planIds(email);
+    const dealIds = repo.customers.dealIds(email);
     const documents = [
       ...repo.documents.ofCustomer(email),
-      ...planIds.flatMap((id) => repo.documents.ofPlan(id)),
+      ...dealIds.flatMap((id) => repo.documents.ofDeal(id)),
     ];
-    return { planIds, documentIds: [...new Set(documents.map(({ id }) => id))] };
+    return { dealIds, documentIds: [...new Set(documents.map(({ id }) => id))] };
   }
 
   function count(email) {
-    const { planIds, documentIds } = recordsOf(email);
+    const { dealIds, documentIds } = recordsOf(email);
     return {
       email,
-      plans: planIds.length,
+      plans: dealIds.length,
       events: repo.events.ofCustomer(email).length,
       documents: documentIds.length,
       accounts: Number(repo.accounts.find(email)?.role === "customer"),
@@ -30,9 +30,9 @@ export function createCustomers({ repo, inquiries, mailQueue, uploads }) {
   }
 
   function erase(email) {
-    const { planIds, documentIds } = recordsOf(email);
+    const { dealIds, documentIds } = recordsOf(email);
     repo.transaction(() => {
-      for (const planId of planIds) repo.customers.erasePlan({ planId });
+      for (const dealId of dealIds) repo.customers.eraseDeal({ dealId });
       repo.customers.eraseLinked({ email });
       if (!repo.accounts.catererEmails().includes(email)) repo.accounts.remove(email);
     });

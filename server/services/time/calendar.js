@@ -16,17 +16,17 @@ export const partOfBooking = (what) =>
 
 export function createCalendar({ config, repo }) {
   /** The windows that make a span busy, or none. A plan never clashes with its own booking. */
-  function clashes(span, planId) {
+  function clashes(span, dealId) {
     const windows = repo.windows
       .overlapping(span)
-      .filter((window) => !planId || window.planId !== planId);
+      .filter((window) => !dealId || window.dealId !== dealId);
     return windows.length > 0 && isBusy(span, windows, repo.settings.read().concurrentEvents)
       ? windows
       : [];
   }
 
-  function availability(span, planId) {
-    const isFree = (candidate) => clashes(candidate, planId).length === 0;
+  function availability(span, dealId) {
+    const isFree = (candidate) => clashes(candidate, dealId).length === 0;
     if (isFree(span)) return { available: true, alternatives: [] };
     return {
       available: false,
