@@ -68,7 +68,7 @@ test("retiring a package changes no inquiry, and a retry still gets its first an
 });
 
 test("a bad plan is refused in the app's own words, and leaves nothing behind", async () => {
-  const plansBefore = server.query("SELECT id FROM plans");
+  const dealsBefore = server.query("SELECT id FROM deals");
   await assert.rejects(sendInquiry(server, { adults: 30 }), {
     status: 400,
     fields: { "plan.adults": "Festa has a minimum of 40 guests." },
@@ -77,7 +77,7 @@ test("a bad plan is refused in the app's own words, and leaves nothing behind", 
     status: 400,
     message: /32 to 128/,
   });
-  assert.deepEqual(server.query("SELECT id FROM plans"), plansBefore);
+  assert.deepEqual(server.query("SELECT id FROM deals"), dealsBefore);
 });
 
 test("no value in any field makes the server fail", async () => {
