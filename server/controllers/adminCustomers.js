@@ -2,7 +2,7 @@ import { documentSchema, linkedEventSchema } from "@fornovia/domain/catalog/reco
 import { MAX_DOCUMENT_BYTES } from "@fornovia/domain/limits.js";
 import { emailOnlySchema } from "@fornovia/domain/people/signIn.js";
 import { Router } from "express";
-import { mustExist, parse } from "../errors.js";
+import { parse } from "../errors.js";
 import { readUpload } from "../middleware/readUpload.js";
 import { recordRoutes } from "./recordRoutes.js";
 
@@ -39,7 +39,7 @@ export function adminCustomersController({ repo, customers, documents, linkedEve
       response.sendStatus(204);
     })
     .delete("/admin/mail/:id", (request, response) => {
-      mustExist(repo.mail.discard(request.params.id), "mail");
+      mailQueue.dismiss(request.params.id);
       response.sendStatus(204);
     });
 }

@@ -1,39 +1,57 @@
-const IN_TROUBLE = `
-  SELECT mail.id, recipient, subject, state, problem, createdAt, deals.currentInquiryId AS inquiryId
-  FROM mail LEFT JOIN deals ON deals.id = mail.dealId
-  WHERE problem IS NOT NULL`;
+const FIRST_IN_LINE = `(
+  SELECT min(rowid) FROM mail AS queued WHERE recipient = mail.recipient AND state = 'queued')`;
+
+// Mail with a problem of its own, and the mail that waits behind it.
+const inTroubleWhere = (condition) => `
+  SELECT mail.id, mail.recipient, subject, state, stuck.problem, createdAt, deals.currentInquiryId AS inquiryId
+  FROM (
+    SELECT id, problem FROM mail WHERE problem IS NOT NULL
+    UNION ALL
+    SELECT behind.id, 'It waits for an earlier mail to this address.'
+    FROM mail JOIN mail AS behind USING (recipient)
+    WHERE mail.problem IS NOT NULL AND mail.rowid = ${FIRST_IN_LINE}
+      AND behind.state = 'queued' AND behind.problem IS NULL
+  ) AS stuck
+  JOIN mail USING (id) LEFT JOIN deals ON deals.id = mail.dealId
+  WHERE ${condition} ORDER BY createdAt DESC, mail.rowid DESC LIMIT 100`;
 
 export function mailRepository(db) {
   const insert = db.prepare(`
     INSERT INTO mail (id, dealId, documentId, attachmentName, audience, recipient, replyTo, subject, body, createdAt)
     VALUES (@id, @dealId, @documentId, @attachmentName, @audience, @recipient, @replyTo, @subject, @body, @createdAt)`);
-  const selectNext = db.prepare(
-    "SELECT * FROM mail WHERE state = 'queued' ORDER BY dueAt, rowid LIMIT 1",
-  );
-  const selectInTrouble = db.prepare(`${IN_TROUBLE} ORDER BY createdAt DESC LIMIT 100`);
-  const selectInTroubleOfDeal = db.prepare(`${IN_TROUBLE} AND mail.dealId = ?`);
+  // Fewest attempts first, so that an outage isn't probed with the same mail each time.
+  const selectNext = db.prepare(`
+    SELECT * FROM mail
+    WHERE state = 'queued' AND recipient NOT IN (SELECT value FROM json_each(?)) AND rowid = ${FIRST_IN_LINE}
+    ORDER BY dueAt, attempts, rowid LIMIT 1`);
+  const selectInTrouble = db.prepare(inTroubleWhere("true"));
+  const selectInTroubleOfDeal = db.prepare(inTroubleWhere("mail.dealId = ?"));
   // A mail that was readdressed during the attempt stays queued for its new recipient.
-  const updateOutcome = db.prepare(`
+  const updateAttempted = db.prepare(`
     UPDATE mail SET state = @state, problem = @problem, dueAt = @dueAt, attempts = attempts + 1
     WHERE id = @id AND recipient = @recipient`);
-  const flagQueued = db.prepare(
-    "UPDATE mail SET problem = ? WHERE state = 'queued' AND problem IS NULL",
+  const postponeAll = db.prepare(
+    "UPDATE mail SET problem = @problem, dueAt = max(dueAt, @dueAt) WHERE state = 'queued'",
   );
   const hurryAll = db.prepare("UPDATE mail SET dueAt = 0 WHERE state = 'queued' AND dueAt > 0");
+  // The mail ahead of it has to go first.
   const requeue = db.prepare(`
-    UPDATE mail SET state = 'queued', attempts = 0, dueAt = 0, problem = NULL WHERE id = ? AND state != 'sent'`);
+    UPDATE mail SET state = 'queued', attempts = 0, dueAt = 0, problem = NULL
+    WHERE (id = @id OR state = 'queued')
+      AND recipient = (SELECT recipient FROM mail WHERE id = @id AND state != 'sent')`);
   const removeUnsent = db.prepare("DELETE FROM mail WHERE id = ? AND state != 'sent'");
 
   return {
     add: (mail) => insert.run({ dealId: null, documentId: null, attachmentName: null, ...mail }),
-    next: () => selectNext.get(),
+    /** The soonest due of each recipient's oldest mail, leaving out `busyRecipients`. */
+    next: (busyRecipients) => selectNext.get(JSON.stringify(busyRecipients)),
     inTrouble: () => selectInTrouble.all(),
     inTroubleOfDeal: (dealId) => selectInTroubleOfDeal.all(dealId),
-    recordOutcome: ({ id, recipient }, outcome) =>
-      updateOutcome.run({ id, recipient, problem: null, dueAt: 0, ...outcome }),
-    flagAllQueued: (problem) => flagQueued.run(problem),
+    recordAttempt: ({ id, recipient }, outcome) =>
+      updateAttempted.run({ id, recipient, problem: null, dueAt: 0, ...outcome }),
+    postponeAll: (until) => postponeAll.run(until),
     makeAllDue: () => hurryAll.run(),
-    requeue: (id) => requeue.run(id).changes === 1,
+    requeue: (id) => requeue.run({ id }).changes > 0,
     discard: (id) => removeUnsent.run(id).changes === 1,
   };
 }

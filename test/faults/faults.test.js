@@ -69,7 +69,7 @@ test("a mail that can't be marked as sent doesn't go again", async (t) => {
     "CREATE TRIGGER noRoom BEFORE UPDATE ON mail BEGIN SELECT raise(ABORT, 'Full'); END",
   );
   await sendInquiry(server);
-  await eventually(() => server.log.match(/Mail is waiting/g)?.length >= 2);
+  await eventually(() => server.log.match(/outcome can't be noted/g)?.length >= 4);
   server.query("DROP TRIGGER noRoom");
   await eventually(() => server.query("SELECT 1 FROM mail WHERE state = 'sent'").length === 2);
   assert.equal(server.mail.length, 2);

@@ -25,6 +25,7 @@ export async function startRealServer({
   copyOf,
   env: extraEnv,
   command,
+  obstructMail,
 } = {}) {
   const folder = scratchFolder();
   const dataDir = path.join(folder, "data");
@@ -32,7 +33,8 @@ export async function startRealServer({
   else if (fill) await fillDataDir(dataDir, fill);
 
   const mail = [];
-  const startSmtp = (port) => startMailCatcher({ port, onMail: (message) => mail.push(message) });
+  const startSmtp = (port) =>
+    startMailCatcher({ port, obstruct: obstructMail, onMail: (message) => mail.push(message) });
   let catcher = await startSmtp();
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;

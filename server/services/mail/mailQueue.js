@@ -1,91 +1,98 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { mustExist } from "../../errors.js";
-import { documentFile } from "../files/uploads.js";
+import { diagnose } from "./diagnose.js";
+import { outgoingMessage } from "./outgoingMessage.js";
 
+// Some mail servers allow an account three connections, and a sign-in code needs one.
+const SENDS_AT_ONCE = 2;
+// A send that takes longer goes on, but gives its turn to the next recipient.
+const TURN_MS = 2000;
 const STOP_GRACE_MS = 5000;
-const SENT = { state: "sent" };
-const UNREACHABLE = "The mail server can't be reached. We keep trying.";
+const MINUTE_MS = 60_000;
 
 const backOffMs = (failures, longestMs) => Math.min(1000 * 2 ** failures, longestMs);
-// Other errors, such as a refused connection or login, would meet every mail alike.
-const isAboutThisMail = (error) => ["EENVELOPE", "EMESSAGE", "ESTREAM"].includes(error.code);
+const pause = (ms) => sleep(ms, null, { ref: false });
 
-/** Sends what transactions have queued, one mail at a time, until the mail server takes it. */
-export function createMailQueue({ config, log, repo, live, mailer, uploads }) {
+/** Sends what transactions have queued. Each recipient's mail goes in order, and waits on nobody else's. */
+export function createMailQueue(services) {
+  const { log, repo, live, mailer } = services;
+  const deliveries = new Map();
+  let freeTurns = SENDS_AT_ONCE;
   let isRunning = false;
-  let draining = null;
-  let timer;
   let outages = 0;
-  let lastSentId = null;
+  let timer;
 
-  const messageOf = (mail) => ({
-    // The same id on a second attempt lets a mail program drop the copy.
-    messageId: `<${mail.id}@${new URL(config.publicUrl).hostname}>`,
-    to: mail.recipient,
-    replyTo: mail.replyTo,
-    subject: mail.subject,
-    text: mail.body,
-    attachments: mail.attachmentName
-      ? [{ filename: mail.attachmentName, path: uploads.pathOf(documentFile(mail.documentId)) }]
-      : [],
-  });
+  const RECORD = {
+    success(mail) {
+      repo.mail.recordAttempt(mail, { state: "sent" });
+      if (outages === 0) return;
+      outages = 0;
+      repo.mail.makeAllDue();
+      live.tellCaterers();
+    },
+    refusal: (mail, problem) => repo.mail.recordAttempt(mail, { state: "refused", problem }),
+    delay(mail, problem) {
+      const dueAt = Date.now() + backOffMs(mail.attempts, 15 * MINUTE_MS);
+      repo.mail.recordAttempt(mail, { state: "queued", problem, dueAt });
+    },
+    outage(mail, problem) {
+      repo.mail.recordAttempt(mail, { state: "queued", problem });
+      const rounds = Math.floor(outages++ / SENDS_AT_ONCE);
+      repo.mail.postponeAll({ problem, dueAt: Date.now() + backOffMs(rounds, MINUTE_MS) });
+    },
+  };
 
-  function outcomeOf(mail, error) {
-    const answer = error.response ? ` It said: ${error.response}` : "";
-    return error.responseCode < 500
-      ? {
-          state: "queued",
-          problem: `The mail server asked us to try later.${answer}`,
-          dueAt: Date.now() + backOffMs(mail.attempts, 1_800_000),
-        }
-      : { state: "refused", problem: `The mail server refused it.${answer}` };
-  }
-
-  async function send(mail) {
+  async function attempt(mail) {
     try {
-      await mailer.send(messageOf(mail));
-      lastSentId = mail.id;
-      return SENT;
+      await mailer.send(outgoingMessage(mail, services));
+      return { kind: "success", problem: null };
     } catch (error) {
-      if (isAboutThisMail(error)) return outcomeOf(mail, error);
-      if (repo.mail.flagAllQueued(UNREACHABLE).changes > 0) live.tellCaterers();
-      throw error;
+      log.warn({ error }, "A mail didn't go");
+      return diagnose(error, mailer);
     }
   }
 
   async function deliver(mail) {
-    // On a full disk a sent mail can't be marked as sent, and must not go again meanwhile.
-    const outcome = mail.id === lastSentId ? SENT : await send(mail);
-    repo.mail.recordOutcome(mail, outcome);
-    lastSentId = null;
-    if (mail.problem || outcome.problem) live.tellCaterers();
+    const { kind, problem } = await attempt(mail);
+    // On a full disk the outcome can't be noted, and the mail must not go again meanwhile.
+    let failures = 0;
+    do {
+      try {
+        RECORD[kind](mail, problem);
+        if (problem !== mail.problem) live.tellCaterers();
+        return;
+      } catch (error) {
+        log.warn({ error }, "A mail's outcome can't be noted");
+        await pause(backOffMs(failures++, MINUTE_MS));
+      }
+    } while (isRunning);
   }
 
-  /** Returns how long to wait before the next round, or null when the queue is empty. */
-  async function drain() {
-    try {
-      for (let mail = repo.mail.next(); mail && isRunning; mail = repo.mail.next()) {
-        if (mail.dueAt > Date.now()) return mail.dueAt - Date.now();
-        await deliver(mail);
-        outages = 0;
-      }
-      return null;
-    } catch (error) {
-      log.warn({ error }, "Mail is waiting");
-      return backOffMs(outages++, 60_000);
+  async function takeTurn(mail) {
+    const delivery = deliver(mail).then(() => {
+      deliveries.delete(mail.recipient);
+      wake();
+    });
+    deliveries.set(mail.recipient, delivery);
+    freeTurns -= 1;
+    await Promise.race([delivery, pause(TURN_MS)]);
+    freeTurns += 1;
+    wake();
+  }
+
+  function sendWhatIsDue() {
+    while (freeTurns > 0) {
+      const mail = repo.mail.next([...deliveries.keys()]);
+      if (!mail) return;
+      if (mail.dueAt > Date.now()) return wake(mail.dueAt - Date.now());
+      takeTurn(mail);
     }
   }
 
   function wake(delayMs = 0) {
-    if (!isRunning || draining) return;
     clearTimeout(timer);
-    timer = setTimeout(async () => {
-      draining = drain();
-      const waitMs = await draining;
-      draining = null;
-      if (waitMs !== null) wake(waitMs);
-    }, delayMs);
+    if (isRunning) timer = setTimeout(sendWhatIsDue, delayMs);
   }
 
   return {
@@ -99,6 +106,10 @@ export function createMailQueue({ config, log, repo, live, mailer, uploads }) {
       mustExist(repo.mail.requeue(id), "mail");
       wake();
     },
+    dismiss(id) {
+      mustExist(repo.mail.discard(id), "mail");
+      wake();
+    },
     start() {
       isRunning = true;
       repo.mail.makeAllDue();
@@ -107,7 +118,7 @@ export function createMailQueue({ config, log, repo, live, mailer, uploads }) {
     async stop() {
       isRunning = false;
       clearTimeout(timer);
-      await Promise.race([draining, sleep(STOP_GRACE_MS, null, { ref: false })]);
+      await Promise.race([Promise.all(deliveries.values()), pause(STOP_GRACE_MS)]);
     },
   };
 }
