@@ -1,4 +1,9 @@
-import { DIETS, suitsDiets } from "@fornovia/domain/catalog/diets.js";
+import { DIETS } from "@fornovia/domain/catalog/diets.js";
+import {
+  createDishSearch,
+  describeExclusions,
+  readDishQuery,
+} from "@fornovia/domain/catalog/dishSearch.js";
 import { MENU_CATEGORIES } from "@fornovia/domain/labels.js";
 import { useMemo, useState } from "react";
 import { Button } from "../../Components/Button.js";
@@ -9,20 +14,14 @@ import { BrandHeader } from "../../Components/Header.js";
 import { LongList } from "../../Components/LongList.js";
 import { Awaiting, StaleNotice } from "../../Components/Remote.js";
 import { Frame } from "../../Components/Screen.js";
+import { Text } from "../../Components/Text.js";
 import { SearchField } from "../../Components/form/TextField.js";
 import { MenuOnItsWay } from "../../Components/plan/MenuOnItsWay.js";
 import { useCatalog } from "../../hooks/useCatalog.js";
 import { useParamState } from "../../hooks/useParamState.js";
-import { useSearch } from "../../hooks/useSearch.js";
 import { labelsInUse } from "../../utils/labelsInUse.js";
 import { DishCard } from "./DishCard.js";
 
-const textsOf = (dish) => [
-  dish.name,
-  dish.description,
-  MENU_CATEGORIES[dish.category],
-  ...dish.dietaryTags,
-];
 const renderDish = (dish) => <DishCard dish={dish} />;
 
 function NoDishes({ menu, onClear }) {
@@ -41,20 +40,23 @@ function NoDishes({ menu, onClear }) {
 
 export function MenuScreen() {
   const menu = useCatalog("menu");
-  const { query, setQuery, matches } = useSearch(menu.data, textsOf);
+  const [query, setQuery] = useState("");
   const [diets, setDiets] = useState(null);
   const [category, setCategory] = useParamState("category", "all");
   const categories = useMemo(
     () => ({ all: "All", ...labelsInUse(MENU_CATEGORIES, menu.data, "category") }),
     [menu.data],
   );
+  const findDishes = useMemo(() => createDishSearch(menu.data ?? []), [menu.data]);
+  const wishes = useMemo(() => {
+    const typed = readDishQuery(query);
+    return { ...typed, diets: [...typed.diets, ...(diets ?? [])] };
+  }, [query, diets]);
   const dishes = useMemo(
-    () =>
-      matches.filter(
-        (dish) => [dish.category, "all"].includes(category) && suitsDiets(dish, diets ?? []),
-      ),
-    [matches, category, diets],
+    () => findDishes(wishes).filter((dish) => [dish.category, "all"].includes(category)),
+    [findDishes, wishes, category],
   );
+  const exclusions = describeExclusions(wishes);
 
   // A search covers the whole menu, whichever tab it starts from.
   function search(text) {
@@ -107,6 +109,11 @@ export function MenuScreen() {
             value={category}
             onChange={setCategory}
           />
+          {exclusions && (
+            <Text role="status" kind="small" tone="muted">
+              {exclusions}
+            </Text>
+          )}
         </FilterBar>
       )}
       <LongList
