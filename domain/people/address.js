@@ -19,6 +19,9 @@ export const STATES = {
 
 const STATE_CODES = Object.keys(STATES);
 
+/** A few ZIP codes lie outside the states, and go by their code. */
+export const stateName = (code) => STATES[code] ?? code;
+
 /** "Georgia", "ga" and "Ga." all give "GA". */
 function tidyState(text) {
   const typed = tidyLine(text).replaceAll(".", "").toUpperCase();
