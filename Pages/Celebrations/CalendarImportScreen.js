@@ -1,9 +1,11 @@
-import { readCalendarDates } from "@fornovia/domain/celebrations/calendarFile.js";
+import { calendarChoices } from "@fornovia/domain/celebrations/calendarChoices.js";
 import { describeDate, importedDate } from "@fornovia/domain/celebrations/celebrations.js";
+import { deviceDay } from "@fornovia/domain/celebrations/reminders.js";
 import { formatCount } from "@fornovia/domain/format.js";
 import { MAX_CALENDAR_FILE_BYTES } from "@fornovia/domain/limits.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { Badge } from "../../Components/Badge.js";
 import { Button } from "../../Components/Button.js";
 import { EmptyState } from "../../Components/EmptyState.js";
 import { FilterBar } from "../../Components/FilterBar.js";
@@ -40,7 +42,11 @@ function EventRow({ event }) {
     toast(`Added ${date.label}.`);
     navigation.popTo("Celebrations");
   });
-  return <ListRow title={date.label} detail={describeDate(date)} onPress={add} />;
+  return (
+    <ListRow title={date.label} detail={describeDate(date)} onPress={add}>
+      {event.isCancelled && <Badge label="Cancelled" tone="crust" />}
+    </ListRow>
+  );
 }
 
 const renderEvent = (event) => <EventRow event={event} />;
@@ -53,9 +59,8 @@ export function CalendarImportScreen() {
   async function chooseFile() {
     const file = await pick([".ics", ".ical", "text/calendar"], MAX_CALENDAR_FILE_BYTES);
     if (!file) return;
-    setEvents(
-      readCalendarDates(await file.readBytes()).map((event, at) => ({ ...event, id: String(at) })),
-    );
+    const choices = calendarChoices(await file.readBytes(), deviceDay(new Date()));
+    setEvents(choices.map((event, at) => ({ ...event, id: String(at) })));
     setQuery("");
   }
 
