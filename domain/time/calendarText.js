@@ -56,6 +56,21 @@ const eventLines = (event, now) => [
   "END:VEVENT",
 ];
 
+const feedLines = (name) => [
+  `X-WR-CALNAME:${escapeText(name)}`,
+  "REFRESH-INTERVAL;VALUE=DURATION:PT1H",
+  "X-PUBLISHED-TTL:PT1H",
+  // A calendar must hold at least one component, and a feed may have no events.
+  "BEGIN:VTIMEZONE",
+  "TZID:UTC",
+  "BEGIN:STANDARD",
+  "DTSTART:19700101T000000",
+  "TZOFFSETFROM:+0000",
+  "TZOFFSETTO:+0000",
+  "END:STANDARD",
+  "END:VTIMEZONE",
+];
+
 /**
  * Each event has an `id`, a `title`, and either a `span` of UTC instants or an all-day `date`.
  * A `feedName` makes it a calendar to subscribe to.
@@ -65,13 +80,7 @@ export const calendarText = (events, { now, feedName }) =>
     "BEGIN:VCALENDAR",
     "VERSION:2.0",
     "PRODID:-//Fornovia//EN",
-    ...(feedName
-      ? [
-          `X-WR-CALNAME:${escapeText(feedName)}`,
-          "REFRESH-INTERVAL;VALUE=DURATION:PT1H",
-          "X-PUBLISHED-TTL:PT1H",
-        ]
-      : []),
+    ...(feedName ? feedLines(feedName) : []),
     ...events.flatMap((event) => eventLines(event, now)),
     "END:VCALENDAR",
   ]

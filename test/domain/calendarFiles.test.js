@@ -5,21 +5,16 @@ import { reminderEvent } from "@fornovia/domain/celebrations/reminders.js";
 import { calendarText } from "@fornovia/domain/time/calendarText.js";
 import * as fc from "fast-check";
 import ICAL from "ical.js";
+import { calendarOf } from "../support/calendars.js";
 import { between, holds, inEveryZone } from "../support/properties.js";
 
 const NOW = "2027-01-07T12:00:00.000Z";
 const read = (text) => readCalendarDates(new TextEncoder().encode(text));
-const calendar = (...events) =>
-  [
-    "BEGIN:VCALENDAR",
-    ...events.flatMap((lines) => ["BEGIN:VEVENT", ...lines, "END:VEVENT"]),
-    "END:VCALENDAR",
-  ].join("\r\n");
 const dayOf = (line) =>
-  read(calendar([line])).map(({ year, month, day }) => `${year}-${month}-${day}`)[0];
+  read(calendarOf([line])).map(({ year, month, day }) => `${year}-${month}-${day}`)[0];
 const firstEventIn = (text) => new ICAL.Component(ICAL.parse(text)).getFirstSubcomponent("vevent");
 
-const TWO_EVENTS = calendar(
+const TWO_EVENTS = calendarOf(
   [
     "SUMMARY:Zoë's 誕生日 🎂\\, at last\\n",
     "DTSTART;VALUE=DATE:16040229",
@@ -58,14 +53,14 @@ test("a parameter may hold colons", () => {
   assert.equal(dayOf('DTSTART;TZID="(UTC+01:00) Rome":20270612T010000'), "2027-6-12");
   assert.equal(dayOf("DTSTART;TZID=(UTC+01:00) Rome:20270612T010000"), "2027-6-12");
   assert.equal(
-    read(calendar(["DTSTART:20270612", 'SUMMARY;ALTREP="cid:a":Note: cake']))[0].summary,
+    read(calendarOf(["DTSTART:20270612", 'SUMMARY;ALTREP="cid:a":Note: cake']))[0].summary,
     "Note: cake",
   );
 });
 
 test("a component whose name only ends in VEVENT is no event", () => {
   const inner = ["BEGIN:X-OLD-VEVENT", "DTSTART:20200101", "END:X-OLD-VEVENT"];
-  assert.deepEqual(read(calendar([...inner, "DTSTART:20270314"])), [
+  assert.deepEqual(read(calendarOf([...inner, "DTSTART:20270314"])), [
     { summary: "", year: 2027, month: 3, day: 14, annual: false },
   ]);
 });
@@ -73,7 +68,7 @@ test("a component whose name only ends in VEVENT is no event", () => {
 test("alarms and time zones lend an event nothing", () => {
   const zone =
     "BEGIN:VTIMEZONE\nBEGIN:STANDARD\nDTSTART:19701101T020000\nRRULE:FREQ=YEARLY\nEND:STANDARD\nEND:VTIMEZONE\n";
-  const event = calendar([
+  const event = calendarOf([
     "BEGIN:VALARM",
     "SUMMARY:Ring",
     "DTSTART:20000101",
@@ -156,5 +151,13 @@ test("a saved leap day comes round every year, with an alarm at 9 am", () => {
   assert.equal(
     event.getFirstSubcomponent("valarm").getFirstPropertyValue("trigger").toSeconds(),
     -(7 * 24 - 9) * 3600,
+  );
+});
+
+test("a feed with no events still has the one component that the format demands", () => {
+  const feed = new ICAL.Component(ICAL.parse(calendarText([], { now: NOW, feedName: "Bookings" })));
+  assert.deepEqual(
+    feed.getAllSubcomponents().map(({ name }) => name),
+    ["vtimezone"],
   );
 });
