@@ -1,9 +1,13 @@
-// How a tax table's rates and ZIP codes may be written.
+// How a tax table's rates, ZIP codes and names may be written.
 import { formatRate } from "../format.js";
-import { isZip, tidyZip } from "../people/address.js";
+import { tidyZip } from "../people/address.js";
 import { MAX_TAX_RATE } from "../validation.js";
 
-export class TaxTableError extends Error {}
+export class TaxTableError extends Error {
+  constructor(cause, row) {
+    super(row ? `Row ${row}: ${cause}` : cause);
+  }
+}
 
 const quote = (cell) => `"${cell.slice(0, 40)}"`;
 
@@ -36,17 +40,26 @@ const zipsFrom = (first, last) =>
     String(Number(first) + at).padStart(5, "0"),
   );
 
-export function readZips(text, isKnownZip) {
+/** The ZIP codes that a text stands for. One that may have lost its leading zeros stays short. */
+export function readZips(text) {
   // A spreadsheet may have marked it as text, or formatted it as a number.
   const zip = tidyZip(
     text.replace(/^'|^="|"$|[.,]0{1,2}$/g, "").replace(/^(\d\d?)[.,](\d{3})$/, "$1$2"),
   );
-  if (isZip(zip)) return [zip];
-  // A spreadsheet drops a ZIP's leading zeros, but a typo looks the same.
-  if (/^\d{3,4}$/.test(zip) && isKnownZip(zip.padStart(5, "0"))) return [zip.padStart(5, "0")];
+  if (/^\d{3,5}$/.test(zip)) return [zip];
   const [, first, last] = /^(\d{5})(?:\.\.\.|…)(\d{5})$/.exec(zip) ?? [];
   if (first <= last) return zipsFrom(first, last);
   const [, prefix] = /^(\d{2,4})\*$/.exec(zip) ?? [];
   if (prefix) return zipsFrom(prefix.padEnd(5, "0"), prefix.padEnd(5, "9"));
   throw new TaxTableError(`${quote(text.trim())} isn't a 5-digit ZIP code.`);
+}
+
+/** The first of these cells that holds a name, or failing that a code such as 060 or GA-121. */
+export function readJurisdiction(cells) {
+  const isName = (cell) => /\p{L}{3}|^\D+$/u.test(cell);
+  const jurisdiction = cells.find(isName) ?? cells.find(Boolean) ?? "";
+  if (jurisdiction.includes("\uFFFD")) {
+    throw new TaxTableError("Some letters can't be read. Save the file as CSV UTF-8.");
+  }
+  return jurisdiction;
 }

@@ -1,113 +1,93 @@
 // Reads a sales-tax table from the rows of a spreadsheet: Avalara's, WooCommerce's or one's own.
-import { formatRate } from "../format.js";
-import { MAX_NAME_LENGTH } from "../limits.js";
-import { MAX_TAX_RATE, tidyLine } from "../validation.js";
-import { TaxTableError, readRate, readZips } from "./taxCells.js";
+import { HOME_STATE, stateName } from "../people/address.js";
+import { tidyLine } from "../validation.js";
+import { TaxTableError, readJurisdiction, readRate, readZips } from "./taxCells.js";
+import { findColumns } from "./taxColumns.js";
+import { combineParts, withPart } from "./taxSums.js";
 
 const SUMMARY_LABEL = /^((grand |sub)?totals?|sum|average):?$/i;
+const ANYWHERE = /^[*; ]*$/;
 const MAX_ROWS = 300_000;
 const MAX_LISTED_ZIPS = 300_000;
+// With this share of its ZIP codes in Georgia, a table is unlikely to reach New England.
+const HOME_SHARE = 0.1;
 
-// Each column's headers, best first, as lower-case letters only.
-const HEADERS = {
-  zip: [/^(zip|post|postal)(codes?|s)?(zip|postcodes?|postalcode)?$/],
-  rate: [
-    /combined|^total(sales)?(tax)?rate$/,
-    /^(sales)?(tax|rate|taxrate)(percent|percentage|pct)?$/,
-  ],
-  jurisdiction: [
-    /jurisdiction/,
-    /^taxregion(name)?$/,
-    /^taxname$/,
-    /^(region|area|name|county|city)(name)?$/,
-  ],
-  priority: [/^priority$/],
-  compound: [/^compound$/],
-  taxClass: [/^taxclass$/],
-};
-
-/** Where each column is, if these cells are the header row. */
-export function findColumns(cells) {
-  const names = cells.map((cell) => cell.toLowerCase().replace(/[^a-z]/g, ""));
-  const columns = {};
-  for (const [column, patterns] of Object.entries(HEADERS)) {
-    const best = patterns.find((pattern) => names.some((name) => pattern.test(name)));
-    columns[column] = best ? names.flatMap((name, at) => (best.test(name) ? [at] : [])) : [];
-  }
-  if (columns.zip.length === 0 || columns.rate.length === 0) return null;
-  if (columns.zip.length > 1 || columns.rate.length > 1) {
-    throw new TaxTableError("There is more than one ZIP or rate column. Keep one of each.");
-  }
-  return Object.fromEntries(Object.entries(columns).map(([column, [at]]) => [column, at]));
-}
+/** A spreadsheet drops a ZIP's leading zeros, but a typo looks the same. */
+const shortZipQuestion = ({ row, zip, state }) =>
+  new TaxTableError(
+    `Is a digit missing from "${Number(zip)}"? If you mean the ZIP in ${stateName(state)}, write ${zip}.`,
+    row,
+  );
 
 /**
  * Takes a file's rows one at a time through `addRow`, and gives `{zip, rate, jurisdiction}[]`
  * from `finish`. Either throws a TaxTableError that names the row and the cause.
  */
-export function createTaxTableReader({ isKnownZip }) {
+export function createTaxTableReader({ stateOf }) {
   const partsByZip = new Map();
+  const partsByState = new Map();
+  const listed = { zips: 0, atHome: 0 };
+  let firstShortZip = null;
   let header = null;
   let row = 0;
-  let listedZips = 0;
 
-  // WooCommerce adds up a ZIP's rates when their priorities differ.
-  function addPart(zip, part) {
-    const parts = partsByZip.get(zip) ?? [];
-    const twin = parts.find(({ priority }) => priority === part.priority);
-    if (twin && twin.rate !== part.rate) {
+  function restoreZeros(digits, { state: givenState }) {
+    const zip = digits.padStart(5, "0");
+    const short = { zip, state: stateOf(zip) };
+    if (!short.state) throw new TaxTableError(`"${digits}" isn't a 5-digit ZIP code.`);
+    if (!givenState) firstShortZip ??= { ...short, row };
+    else if (givenState !== short.state) throw shortZipQuestion(short);
+    return zip;
+  }
+
+  function addToZips(text, part) {
+    const zips = readZips(text).map((zip) => (zip.length < 5 ? restoreZeros(zip, part) : zip));
+    listed.zips += zips.length;
+    if (listed.zips > MAX_LISTED_ZIPS) {
+      throw new TaxTableError("The file lists more than 300,000 ZIP codes.");
+    }
+    for (const zip of zips) {
+      const state = stateOf(zip);
+      if (state === HOME_STATE) listed.atHome++;
+      // A range such as 39* stops at the state line.
+      if (zips.length > 1 && part.state && state && state !== part.state) continue;
+      partsByZip.set(zip, withPart(partsByZip.get(zip) ?? [], part, `ZIP ${zip}`));
+    }
+  }
+
+  function addToState(part, city) {
+    // Without a priority, nothing says whether this rate is already part of the others.
+    if (!part.priority || !ANYWHERE.test(city)) {
       throw new TaxTableError(
-        `ZIP ${zip} has ${formatRate(part.rate)} here and ${formatRate(twin.rate)} in row ${twin.row}.`,
+        "The ZIP code is missing. List each ZIP code with its whole rate, state tax included.",
       );
     }
-    if (twin) return;
-    if (parts.length > 0 && [part, ...parts].some(({ isCompound }) => isCompound)) {
-      throw new TaxTableError(`ZIP ${zip} has a compound rate. Give it one combined rate.`);
-    }
-    if (parts.length > 9 || sumRates([...parts, part]) > MAX_TAX_RATE) {
-      throw new TaxTableError(
-        `ZIP ${zip} has too many rates added together. Give it one combined rate.`,
-      );
-    }
-    partsByZip.set(zip, [...parts, part]);
+    const place = stateName(part.state) || "The whole country";
+    partsByState.set(part.state, withPart(partsByState.get(part.state) ?? [], part, place));
   }
 
   function readRow(cells) {
     const cell = (column) => cells[header.columns[column]] ?? "";
     if (!/^(standard.*)?$/i.test(cell("taxClass"))) return;
+    if (/^(?!US)[A-Z]{2}$/i.test(cell("country"))) return;
     if (cells.some((text) => SUMMARY_LABEL.test(text))) return;
     if (cells.slice(header.cells.length).some(Boolean)) {
       throw new TaxTableError(
         "There are more values than headers. Put quotes around a value that holds a comma.",
       );
     }
-    if (/^[*; ]*$/.test(cell("zip"))) {
-      throw new TaxTableError(
-        "The ZIP code is missing. A rate for everywhere else belongs in the state base rate.",
-      );
-    }
-    if (cell("jurisdiction").includes("\uFFFD")) {
-      throw new TaxTableError("Some letters can't be read. Save the file as CSV UTF-8.");
-    }
     const priority = cell("priority");
     const isPercentColumn = /%|percent|pct/i.test(header.cells[header.columns.rate]);
     const part = {
       row,
       priority,
+      state: /^[A-Z]{2}$/i.test(cell("state")) ? cell("state").toUpperCase() : "",
       isCompound: cell("compound") === "1",
       rate: readRate(cell("rate"), { isPercentColumn, isPartOfSum: priority !== "" }),
-      jurisdiction: cell("jurisdiction"),
+      jurisdiction: readJurisdiction(header.columns.names.map((at) => cells[at] ?? "")),
     };
-    for (const text of cell("zip")
-      .split(";")
-      .filter((item) => item.trim())) {
-      const zips = readZips(text, isKnownZip);
-      listedZips += zips.length;
-      if (listedZips > MAX_LISTED_ZIPS) {
-        throw new TaxTableError("The file lists more than 300,000 ZIP codes.");
-      }
-      zips.forEach((zip) => addPart(zip, part));
-    }
+    if (ANYWHERE.test(cell("zip"))) return addToState(part, cell("city"));
+    for (const text of cell("zip").split(";")) if (text.trim()) addToZips(text, part);
   }
 
   function addRow(rawCells, { hasBrokenQuotes }) {
@@ -126,28 +106,26 @@ export function createTaxTableReader({ isKnownZip }) {
         readRow(cells);
       }
     } catch (error) {
-      error.message = `Row ${row}: ${error.message}`;
-      throw error;
+      throw error instanceof TaxTableError ? new TaxTableError(error.message, row) : error;
     }
   }
 
   function finish() {
     if (partsByZip.size === 0) {
-      throw new TaxTableError("The file has no tax rates under its headers.");
+      throw new TaxTableError(
+        partsByState.size > 0
+          ? "The file has no ZIP codes. Enter a rate for the whole state as the state base rate."
+          : "The file has no tax rates under its headers.",
+      );
     }
-    return [...partsByZip].map(([zip, parts]) => {
-      const names = new Set(parts.map(({ jurisdiction }) => jurisdiction || `ZIP ${zip}`));
-      return {
-        zip,
-        rate: sumRates(parts),
-        jurisdiction: [...names].join(" + ").slice(0, MAX_NAME_LENGTH),
-      };
+    if (firstShortZip && listed.atHome >= listed.zips * HOME_SHARE)
+      throw shortZipQuestion(firstShortZip);
+    return Array.from(partsByZip, ([zip, parts]) => {
+      const state = parts[0].state || (stateOf(zip) ?? HOME_STATE);
+      const wider = [state, ""].flatMap((key) => partsByState.get(key) ?? []);
+      return combineParts(zip, [...parts, ...wider]);
     });
   }
 
   return { addRow, finish };
-}
-
-function sumRates(parts) {
-  return Number(parts.reduce((sum, { rate }) => sum + rate, 0).toFixed(6));
 }

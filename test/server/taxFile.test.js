@@ -34,6 +34,27 @@ test("WooCommerce's lists, ranges, priorities and classes mean what they do ther
   );
 });
 
+test("a WooCommerce row for a whole state adds to that state's local rows", () => {
+  const rows = [
+    "US,GA,*,*,4,Georgia,1,0,1,",
+    "US,GA,30303,,4.9,Atlanta,2,0,1,",
+    "US,GA,30060,,6,Cobb in all,1,0,1,",
+    "US,TN,37402,,2.25,Hamilton,2,0,1,",
+    "US,TN,,,7,Tennessee,1,0,1,",
+    "CA,,,,5,GST,3,0,1,",
+  ];
+  assert.deepEqual(read(WOO + rows.join("\n")), [
+    "30303 0.089 Georgia + Atlanta",
+    "30060 0.06 Cobb in all",
+    "37402 0.0925 Hamilton + Tennessee",
+  ]);
+});
+
+test("a state's range of ZIP codes leaves out its neighbor's", () => {
+  const zips = read(`${WOO}US,GA,39*,,8,Georgia,1,0,1,`).map((row) => row.slice(0, 5));
+  assert.deepEqual([zips.includes("39817"), zips.includes("39201")], [true, false]);
+});
+
 test("a sheet reads the same however it is saved", () => {
   const spellings = [
     (bp) => `${bp / 10_000}`,
@@ -69,6 +90,31 @@ test("a sheet reads the same however it is saved", () => {
 
 test("a ZIP that lost its leading zero gets it back", () => {
   assert.deepEqual(read(`${OWN}2108,6.25%,Boston`), ["02108 0.0625 Boston"]);
+  assert.equal(read("State,ZIP,Rate\nGA,30303,8.9%\nNH,3060,0%")[1], "03060 0 ZIP 03060");
+});
+
+test("a short ZIP among Georgia's is questioned", () => {
+  const message =
+    'Row 2: Is a digit missing from "3060"? If you mean the ZIP in New Hampshire, write 03060.';
+  for (const text of [
+    `${OWN}3060,6%,Marietta\n30303,8.9%,Atlanta\n37402,9.25%,Chattanooga`,
+    "State,ZIP,Rate\nGA,3060,6%",
+    `${WOO}US,GA,30062;3060,,6,Cobb,1,0,1,`,
+  ]) {
+    assert.throws(() => read(text), { message });
+  }
+});
+
+test("a jurisdiction's name wins over its code", () => {
+  for (const [headers, cells, expected] of [
+    ["Jurisdiction Code,Jurisdiction Name", "060,Fulton", "Fulton"],
+    ["Jurisdiction Type,Jurisdiction Code,Jurisdiction", "County,FUL,Fulton", "Fulton"],
+    ["Jurisdiction FIPS,County", "13121,Fulton", "Fulton"],
+    ["Jurisdiction,County", "GA-060,Fulton", "Fulton"],
+    ["Jurisdiction Code", "060", "060"],
+  ]) {
+    assert.deepEqual(read(`ZIP,Rate,${headers}\n30303,8%,${cells}`), [`30303 0.08 ${expected}`]);
+  }
 });
 
 test("a ZIP formatted as a number is read, and a row of totals is not", () => {
@@ -90,7 +136,10 @@ test("a bad file names the row and the cause", () => {
     [`${OWN}30303,0,089,A`, /^Row 2: There are more values than headers/],
     [`${OWN}30303,8%,A\n30303,7%,B`, /^Row 3: ZIP 30303 has 7% here and 8% in row 2/],
     [`${OWN}30303,8%,"A\n30304,8%,B`, /^Row 2: A quotation mark isn't closed/],
-    [`${WOO}US,GA,*,,4,State,1,0,1,`, /^Row 2: The ZIP code is missing/],
+    [`${OWN},4%,State\n30303,4.9%,A`, /^Row 2: The ZIP code is missing.*state tax included/],
+    [`${WOO}US,GA,*,ATLANTA,4.9,City,2,0,1,`, /^Row 2: The ZIP code is missing/],
+    [`${WOO}US,GA,*,,4,State,1,0,1,`, /as the state base rate/],
+    [`${WOO}US,GA,*,,4,State,1,0,1,\nUS,GA,30303,,3,City,2,1,1,`, /^Row 3: .* a compound rate/],
     [OWN, /no tax rates/],
     ["", /No row has the headers/],
     ["PK\x03\x04", /Save it as CSV/],

@@ -1,6 +1,7 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { TaxTableError } from "@fornovia/domain/prices/taxCells.js";
-import { createTaxTableReader, findColumns } from "@fornovia/domain/prices/taxTable.js";
+import { findColumns } from "@fornovia/domain/prices/taxColumns.js";
+import { createTaxTableReader } from "@fornovia/domain/prices/taxTable.js";
 import Papa from "papaparse";
 import { badInput } from "../../errors.js";
 import { findZipCentre } from "./zipCentres.js";
@@ -33,7 +34,7 @@ function findSeparator(text) {
 /** A CSV file's `{zip, rate, jurisdiction}[]`, or a refusal that names the row and the cause. */
 export function readTaxFile(bytes) {
   const text = legacyHookDecode(bytes).replace(/\r+\n?/g, "\n");
-  const reader = createTaxTableReader({ isKnownZip: findZipCentre });
+  const reader = createTaxTableReader({ stateOf: (zip) => findZipCentre(zip)?.state });
   try {
     refuseNonTable(text);
     Papa.parse(text, {
