@@ -2,7 +2,9 @@ import { randomUUID } from "node:crypto";
 import { badInput } from "../../errors.js";
 import { documentFile } from "./uploads.js";
 
-const isPdf = (bytes) => /^\s*%PDF-\d/.test(bytes.toString("utf8", 0, 1024));
+// Some billing systems put bytes of their own before the header, and readers allow it.
+const PDF_START = /^\s*%PDF-\d|%PDF-\d[^]*\d\s+obj\b/;
+const isPdf = (bytes) => PDF_START.test(bytes.toString("utf8", 0, 2048));
 
 export function createDocuments({ repo, mailQueue, notices, uploads }) {
   /** A document follows a plan only while both belong to the same customer. */

@@ -8,7 +8,8 @@ sharp.block({ operation: ["VipsForeignLoad"] });
 sharp.unblock({ operation: ["Jpeg", "Png", "Webp"].map((kind) => `VipsForeignLoad${kind}Buffer`) });
 
 export const resizePhoto = (bytes, size) =>
-  sharp(bytes, { limitInputPixels: MAX_PIXELS, autoOrient: true })
+  // Some phones write JPEGs that draw a warning, yet decode whole.
+  sharp(bytes, { limitInputPixels: MAX_PIXELS, autoOrient: true, failOn: "error" })
     .resize(size)
     .webp({ quality: 78 })
     .toBuffer();
