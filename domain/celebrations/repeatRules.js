@@ -82,8 +82,9 @@ function fits({ frequency, months, monthDays, weekdays }, day) {
 
 function fallsOn(rule, day) {
   const periodOf = (someDay) => PERIODS[rule.frequency](someDay, rule.weekStart);
-  if ((periodOf(day) - periodOf(rule.first)) % rule.interval !== 0 || !fits(rule, day))
+  if ((periodOf(day) - periodOf(rule.first)) % rule.interval !== 0 || !fits(rule, day)) {
     return false;
+  }
 
   function othersInPeriod(step) {
     let count = 0;

@@ -118,8 +118,9 @@ export function createTaxTableReader({ stateOf }) {
           : "The file has no tax rates under its headers.",
       );
     }
-    if (firstShortZip && listed.atHome >= listed.zips * HOME_SHARE)
+    if (firstShortZip && listed.atHome >= listed.zips * HOME_SHARE) {
       throw shortZipQuestion(firstShortZip);
+    }
     return Array.from(partsByZip, ([zip, parts]) => {
       const state = parts[0].state || (stateOf(zip) ?? HOME_STATE);
       const wider = [state, ""].flatMap((key) => partsByState.get(key) ?? []);
