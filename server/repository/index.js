@@ -6,6 +6,7 @@ import { inboxRepository } from "./inbox.js";
 import { inquiriesRepository, dealsRepository } from "./inquiries.js";
 import { mailRepository } from "./mail.js";
 import { settingsRepository, taxRatesRepository } from "./settings.js";
+import { storageRepository } from "./storage.js";
 import { windowsRepository } from "./windows.js";
 
 export function createRepository(db) {
@@ -23,6 +24,7 @@ export function createRepository(db) {
     deals: dealsRepository(db),
     proposals: proposalsRepository(db),
     settings: settingsRepository(db),
+    storage: storageRepository(db),
     taxRates: taxRatesRepository(db),
     windows: windowsRepository(db),
     transaction: db.transaction((work) => work()).immediate,

@@ -9,6 +9,7 @@ import { createUploads } from "./files/uploads.js";
 import { createMailQueue } from "./mail/mailQueue.js";
 import { createMailer } from "./mail/mailer.js";
 import { createNotices } from "./mail/notices.js";
+import { createErasure } from "./operations/erasure.js";
 import { createAccounts } from "./people/accounts.js";
 import { createCustomers } from "./people/customers.js";
 import { createPlaces } from "./prices/places.js";
@@ -19,6 +20,7 @@ import { createCalendar } from "./time/calendar.js";
 const FACTORIES = {
   live: createLive,
   uploads: createUploads,
+  erasure: createErasure,
   mailer: createMailer,
   mailQueue: createMailQueue,
   notices: createNotices,

@@ -4,11 +4,16 @@ import { test } from "node:test";
 import { eventually } from "../support/eventually.js";
 import { CONTACT, sendInquiry, someInquiry } from "../support/examples.js";
 import { START, serverFor } from "../support/realServer.js";
+import { killErasures } from "./killedErasures.js";
 import { playHistories } from "./outboxHistories.js";
 import { killUnderLoad } from "./serverKills.js";
 
 test("killing the server under concurrent sends loses and doubles nothing", async (t) => {
   assert.ok((await killUnderLoad(await serverFor(t), 4)).inquiries >= 10);
+});
+
+test("killing the server during an erasure leaves all of the customer, or no trace", async (t) => {
+  await killErasures(await serverFor(t, { env: { BACKUPS_KEPT: "0" } }), 3);
 });
 
 test("seeded outbox histories lose and double nothing", async (t) => {

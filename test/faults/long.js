@@ -1,12 +1,17 @@
 // `npm run faults`: the long runs of what faults.test.js does briefly.
 import { startRealServer } from "../support/realServer.js";
+import { killErasures } from "./killedErasures.js";
 import { playHistories } from "./outboxHistories.js";
 import { killUnderLoad } from "./serverKills.js";
 
-for (const [run, times] of [
+for (const [run, times, env] of [
   [killUnderLoad, 100],
+  [killErasures, 40, { BACKUPS_KEPT: "0" }],
   [playHistories, 1000],
 ]) {
-  const server = await startRealServer();
-  console.log("Nothing lost or doubled:", await run(server, times).finally(server.stop));
+  const server = await startRealServer({ env });
+  console.log(
+    "Nothing lost, doubled or left behind:",
+    await run(server, times).finally(server.stop),
+  );
 }

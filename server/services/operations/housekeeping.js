@@ -3,7 +3,7 @@ import { backUp, listBackups } from "./backups.js";
 const HOUR_MS = 3_600_000;
 
 /** Tidies up now and every hour, and makes the day's backup if there is none. Returns its stop. */
-export function startHousekeeping(db, { config, log, repo, uploads }) {
+export function startHousekeeping(db, { config, log, repo, erasure, uploads }) {
   async function backUpDaily() {
     if (config.backupsKept === 0) return;
     const today = new Date().toISOString().slice(0, 10);
@@ -12,7 +12,12 @@ export function startHousekeeping(db, { config, log, repo, uploads }) {
   }
 
   async function doChores() {
-    for (const chore of [repo.accounts.removeExpired, uploads.removeUnclaimed, backUpDaily]) {
+    for (const chore of [
+      erasure.finish,
+      repo.accounts.removeExpired,
+      uploads.removeUnclaimed,
+      backUpDaily,
+    ]) {
       try {
         await chore();
       } catch (error) {
