@@ -12,8 +12,8 @@ const ICONS = {
   muted: "information-outline",
 };
 
-/** A tinted note. Its children are what can be done about it. */
-export function Notice({ tone = "sky", icon = ICONS[tone], title, text, children }) {
+/** A tinted note, with its `text` or a richer `detail`. Its children are what can be done about it. */
+export function Notice({ tone = "sky", icon = ICONS[tone], title, text, detail, children }) {
   const styles = useStyles(stylesFor);
   const { tint, edge } = useTheme();
   return (
@@ -30,6 +30,7 @@ export function Notice({ tone = "sky", icon = ICONS[tone], title, text, children
           </Text>
         )}
         {text ? <Text kind="small">{text}</Text> : null}
+        {detail}
         {children && (
           <Row wrap style={styles.actions}>
             {children}

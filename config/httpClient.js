@@ -40,11 +40,11 @@ export function createHttpClient(baseURL, session) {
     },
     ({ response }) => {
       if (!response?.status) throw noReply();
-      const { code, message, fields } = refusalIn(response);
+      const { code, message, fields, conflicts } = refusalIn(response);
       if (response.config.headers.Authorization === `Bearer ${session.token()}`) {
         session.onRefused(code);
       }
-      throw new Refusal(message, { status: response.status, code, fields });
+      throw new Refusal(message, { status: response.status, code, fields, conflicts });
     },
   );
 

@@ -1,7 +1,9 @@
 import { validate } from "@fornovia/domain/validation.js";
 import { useRef, useState } from "react";
 import { useForm as useHookForm } from "react-hook-form";
+import { useServices } from "../context/AppContext.js";
 import { readValues, showValues } from "../utils/fieldValues.js";
+import { trackAttempts } from "../utils/saveAttempts.js";
 import { useAction } from "./useAction.js";
 
 /** From messages by dotted path, such as "address.zip", to one error for each of the form's fields. */
@@ -15,9 +17,17 @@ function errorsByField(messages = {}) {
   return errors;
 }
 
+function askAbout(fields, conflicts) {
+  const labels = fields.filter(({ name }) => name in conflicts).map(({ label }) => label);
+  return labels.length > 0 && `Not saved yet. Choose what to keep for: ${labels.join(", ")}.`;
+}
+
 /**
  * A form over `fields`, checked by the same `schema` as the server uses, or by a `check` that
- * answers as `validate` does. A failed `save` keeps what was typed.
+ * answers as `validate` does. A failed save keeps what was typed.
+ *
+ * `save(values, {edit, requestId, isRepeat})` sends `edit` to change something that is stored, and
+ * `values` with `requestId` to create it.
  */
 export function useForm({
   fields,
@@ -27,24 +37,41 @@ export function useForm({
   save,
   onSaved,
 }) {
+  const { device } = useServices();
+  const [attempts] = useState(() => trackAttempts(fields, initial, device.newId()));
   const [problem, setProblem] = useState(null);
+  const [conflicts, setConflicts] = useState({});
   const hasFinished = useRef(false);
 
-  const { control, formState, handleSubmit, setError, setValue, subscribe } = useHookForm({
-    defaultValues: showValues(fields, initial),
-    resolver(typed) {
-      const { value = {}, fields: messages } = check(readValues(fields, typed));
-      return { values: value, errors: errorsByField(messages) };
+  const { control, formState, handleSubmit, setError, setFocus, setValue, subscribe } = useHookForm(
+    {
+      defaultValues: showValues(fields, initial),
+      resolver(typed) {
+        const { value = {}, fields: messages } = check(readValues(fields, typed));
+        return { values: value, errors: errorsByField(messages) };
+      },
     },
-  });
+  );
 
-  function showRefusal({ message, fields: messages }) {
+  function showRefusal({ message, fields: messages, conflicts: found }) {
+    if (found) {
+      setConflicts(found);
+      return setFocus(Object.keys(found)[0]);
+    }
     const errors = Object.entries(errorsByField(messages)).filter(([name]) =>
       fields.some((field) => field.name === name),
     );
     errors.forEach(([name, error]) => setError(name, error, { shouldFocus: true }));
     if (errors.length === 0) setProblem(message);
     else pointAtErrors();
+  }
+
+  /** Ends a field's conflict, with this in the field, or else with what was saved meanwhile. */
+  function settle(name, typed) {
+    const { [name]: saved, ...others } = conflicts;
+    const seen = attempts.see({ [name]: saved });
+    setValue(name, typed ?? showValues(fields, seen)[name], { shouldDirty: true });
+    setConflicts(others);
   }
 
   // In a long form, the field at fault may be out of sight.
@@ -62,14 +89,16 @@ export function useForm({
     onSaved?.(result);
   }
 
-  const submit = () => withValues(async (values) => finish(await save(values)));
+  const submit = () => withValues(async (values) => finish(await attempts.attempt(save, values)));
 
   return {
     fields,
     control,
     setValue,
     subscribe,
-    problem,
+    problem: problem ?? askAbout(fields, conflicts),
+    conflicts,
+    settle,
     withValues,
     submit,
     submitOnEnter: fields.length <= 2 ? submit : undefined,

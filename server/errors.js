@@ -1,3 +1,4 @@
+import { CHANGED_MEANWHILE, conflictsOf, editSchema } from "@fornovia/domain/edits.js";
 import { validate } from "@fornovia/domain/validation.js";
 
 /** Something the operator must put right. Its message is one line. */
@@ -5,9 +6,9 @@ export class SetupError extends Error {}
 
 /** A refusal, whose message is fit to show a person. */
 export class ApiError extends Error {
-  constructor(status, code, message, { fields, retryAfterSeconds } = {}) {
+  constructor(status, code, message, { fields, conflicts, retryAfterSeconds } = {}) {
     super(message);
-    Object.assign(this, { status, code, fields, retryAfterSeconds });
+    Object.assign(this, { status, code, fields, conflicts, retryAfterSeconds });
   }
 }
 
@@ -36,4 +37,10 @@ export function parse(schema, input) {
   const { value, fields } = validate(schema, input);
   if (fields) throw badInput(fields);
   return value;
+}
+
+/** Refuses an edit that would undo a change to `current` which its author hasn't seen. */
+export function refuseConflicts(edit, current) {
+  const conflicts = conflictsOf(parse(editSchema, edit), current);
+  if (conflicts) throw new ApiError(409, "changed", CHANGED_MEANWHILE, { conflicts });
 }

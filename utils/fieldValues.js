@@ -1,4 +1,11 @@
 // A form holds what was typed. These turn a record's values into that, and back.
+import {
+  formatAddress,
+  formatDay,
+  formatInstant,
+  formatMoney,
+  formatRate,
+} from "@fornovia/domain/format.js";
 import { blankAddress } from "@fornovia/domain/people/address.js";
 import { toWallTime } from "@fornovia/domain/time/easternTime.js";
 import { readNumber, shiftPoint } from "./typedNumbers.js";
@@ -28,6 +35,25 @@ const KINDS = {
     read: (address) => (`${address.street}${address.city}${address.zip}`.trim() ? address : null),
   },
 };
+
+const labelIn = (options, value) => options[value] ?? value;
+
+const DESCRIPTIONS = {
+  money: formatMoney,
+  percent: formatRate,
+  toggle: (isOn) => (isOn ? "On" : "Off"),
+  choice: (value, options) => labelIn(options, value),
+  choices: (values, options) => values.map((value) => labelIn(options, value)).join(", "),
+  select: (value, options) => new Map(options).get(value),
+  day: formatDay,
+  dateTime: formatInstant,
+  address: formatAddress,
+  optionalAddress: formatAddress,
+};
+
+/** A record's value in words, as its field would show it. */
+export const describeValue = ({ kind, options }, value) =>
+  (value !== null && (DESCRIPTIONS[kind] ?? String)(value, options)) || "Nothing";
 
 const converter = (direction) => (fields, values) =>
   Object.fromEntries(

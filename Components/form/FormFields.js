@@ -3,6 +3,7 @@ import { Chips } from "../Chips.js";
 import { Column } from "../Layout.js";
 import { Notice } from "../Notice.js";
 import { AddressFields } from "./AddressFields.js";
+import { Conflict } from "./Conflict.js";
 import { DateField } from "./DateField.js";
 import { Labelled } from "./Labelled.js";
 import { SelectField } from "./SelectField.js";
@@ -38,21 +39,25 @@ const CONTROLS = {
   optionalAddress: [AddressFields],
 };
 
-function FormField({ form, name, kind = "text", Control: Custom, ...description }) {
-  const { field, fieldState } = useController({ control: form.control, name });
+function FormField({ form, field }) {
+  const { name, kind = "text", Control: Custom, Value, ...description } = field;
+  const { field: typed, fieldState } = useController({ control: form.control, name });
   const [Control, preset] = Custom ? [Custom, { form }] : CONTROLS[kind];
-  const { ref, value, onChange } = field;
+  const { ref, value, onChange } = typed;
   return (
-    <Control
-      {...(Control === TextField
-        ? { ref, onSubmitEditing: form.submitOnEnter }
-        : { errors: fieldState.error?.parts })}
-      {...preset}
-      {...description}
-      value={value}
-      onChange={onChange}
-      error={fieldState.error?.message}
-    />
+    <>
+      <Control
+        {...(Control === TextField
+          ? { ref, onSubmitEditing: form.submitOnEnter }
+          : { errors: fieldState.error?.parts })}
+        {...preset}
+        {...description}
+        value={value}
+        onChange={onChange}
+        error={fieldState.error?.message}
+      />
+      {name in form.conflicts && <Conflict form={form} field={field} typed={value} />}
+    </>
   );
 }
 
@@ -63,7 +68,7 @@ export function FormFields({ form, names }) {
       {form.fields
         .filter(({ name }) => !names || names.includes(name))
         .map((field) => (
-          <FormField key={field.name} form={form} {...field} />
+          <FormField key={field.name} form={form} field={field} />
         ))}
     </Column>
   );

@@ -7,6 +7,7 @@ import {
   flag,
   integerBetween,
   numberBetween,
+  oneOf,
   paragraphs,
   requiredLine,
   shape,
@@ -91,5 +92,6 @@ export const settingsSchema = v.partial(
     sparePizzaRate: numberBetween(0, 1, "Enter from 0% to 100%."),
     proposalValidDays: integerBetween(1, 365, "Enter from 1 to 365 days."),
     proposalTerms: paragraphs(),
+    reviewed: v.array(oneOf(DEFAULT_SETTINGS, "Name a setting."), "List the settings reviewed."),
   }),
 );

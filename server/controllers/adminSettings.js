@@ -1,7 +1,7 @@
 import { settingsSchema } from "@fornovia/domain/catalog/settings.js";
 import { MAX_TAX_FILE_BYTES } from "@fornovia/domain/limits.js";
 import { Router } from "express";
-import { parse } from "../errors.js";
+import { parse, refuseConflicts } from "../errors.js";
 import { readUpload } from "../middleware/readUpload.js";
 import { readTaxFile } from "../services/prices/taxFile.js";
 
@@ -13,6 +13,7 @@ export function adminSettingsController({ settings }) {
   return Router()
     .get("/admin/settings", (_request, response) => response.json(settings.read()))
     .patch("/admin/settings", (request, response) => {
+      refuseConflicts(request.body, settings.read());
       settings.update(parse(settingsSchema, request.body));
       response.json(settings.read());
     })

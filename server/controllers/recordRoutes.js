@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { Router } from "express";
-import { mustExist, parse } from "../errors.js";
+import { mustExist, parse, refuseConflicts } from "../errors.js";
 
 /**
  * List, create, edit and delete for one of the caterer's tables. `list`, `save` and `remove`
@@ -27,9 +27,11 @@ export function recordRoutes(repo, name, { schema, ...custom }) {
     .get(`/admin/${name}`, (request, response) => response.json(list(request)))
     .post(`/admin/${name}`, create)
     .get(`/admin/${name}/:id`, (request, response) => response.json(existing(request)))
-    .patch(`/admin/${name}/:id`, (request, response) =>
-      response.json(saveChecked(request.body, existing(request))),
-    )
+    .patch(`/admin/${name}/:id`, (request, response) => {
+      const before = existing(request);
+      refuseConflicts(request.body, before);
+      response.json(saveChecked(request.body, before));
+    })
     .delete(`/admin/${name}/:id`, (request, response) => {
       remove(existing(request));
       response.sendStatus(204);

@@ -30,7 +30,7 @@ export function refuseUnknownPath() {
 }
 
 export const answerError = (log) => (error, _request, response, _next) => {
-  const { status, code, message, fields, retryAfterSeconds } = asApiError(error);
+  const { status, code, message, fields, conflicts, retryAfterSeconds } = asApiError(error);
   if (status >= 500) log.error({ error }, "A request failed");
   if (response.headersSent) return response.destroy();
   if (retryAfterSeconds) response.setHeader("Retry-After", retryAfterSeconds);
@@ -38,5 +38,5 @@ export const answerError = (log) => (error, _request, response, _next) => {
     .status(status)
     .type("json")
     .set("Cache-Control", "no-store")
-    .json({ error: { code, message, fields } });
+    .json({ error: { code, message, fields, conflicts } });
 };

@@ -41,9 +41,9 @@ function RecordForm({ table, record, extras }) {
       ? { fields: [upload, ...fields], check: withFile(schema) }
       : { fields, schema }),
     initial: { ...NEW_RECORD, ...record },
-    async save(values) {
+    async save(values, { edit }) {
       await (record.id
-        ? adminApi.updateRecord(table, record.id, values)
+        ? adminApi.updateRecord(table, record.id, edit)
         : adminApi.createRecord(table, { ...extras, ...values }));
       toast("Saved.");
     },

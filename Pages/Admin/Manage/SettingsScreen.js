@@ -66,7 +66,7 @@ function SettingsForm({ group, settings }) {
     fields,
     initial: settings,
     schema: settingsSchema,
-    save: (changes) => adminApi.saveSettings(changes),
+    save: (values, { edit }) => adminApi.saveSettings({ ...edit, reviewed: Object.keys(values) }),
     onSaved() {
       toast("Saved.");
       navigation.goBack();

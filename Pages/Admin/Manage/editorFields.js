@@ -4,11 +4,16 @@ import { useWatch } from "react-hook-form";
 import { Button } from "../../../Components/Button.js";
 import { DishPhoto } from "../../../Components/DishPhoto.js";
 import { Row } from "../../../Components/Layout.js";
+import { Text } from "../../../Components/Text.js";
 import { Labelled } from "../../../Components/form/Labelled.js";
 import { SelectField } from "../../../Components/form/SelectField.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useFiles } from "../../../hooks/useFiles.js";
 import { useRemote } from "../../../hooks/useRemote.js";
+
+export function PhotoValue({ value }) {
+  return <DishPhoto dish={{ photoUrl: value }} />;
+}
 
 export function PhotoField({ label, error, value, onChange }) {
   const { adminApi } = useServices();
@@ -22,7 +27,7 @@ export function PhotoField({ label, error, value, onChange }) {
   return (
     <Labelled label={label} error={error} hint="JPEG, PNG or WebP, up to 15 MB.">
       <Row wrap>
-        <DishPhoto dish={{ photoUrl: value }} />
+        <PhotoValue value={value} />
         <Button kind="outline" label={value ? "Change photo" : "Choose a photo"} onPress={choose} />
         {value && <Button kind="quiet" label="Remove" onPress={() => onChange(null)} />}
       </Row>
@@ -46,15 +51,23 @@ export function PdfField({ label, error, value, onChange }) {
   );
 }
 
+const nameEvent = ({ title, date }) => `${title}, ${formatDay(date)}`;
+
+function useEvents() {
+  const { adminApi } = useServices();
+  return useRemote(adminApi.recordsQuery("events")).data ?? [];
+}
+
+export function EventValue({ value }) {
+  const event = useEvents().find(({ id }) => id === value);
+  return <Text kind="strong">{event ? nameEvent(event) : "None"}</Text>;
+}
+
 /** Offers the events of whichever customer the form names. */
 export function EventField({ form, ...select }) {
-  const { adminApi } = useServices();
   const email = useWatch({ control: form.control, name: "customerEmail" }).trim().toLowerCase();
-  const events =
-    useRemote(adminApi.recordsQuery("events")).data?.filter(
-      ({ customerEmail }) => customerEmail === email,
-    ) ?? [];
-  const options = events.map(({ id, title, date }) => [id, `${title}, ${formatDay(date)}`]);
+  const events = useEvents().filter(({ customerEmail }) => customerEmail === email);
+  const options = events.map((event) => [event.id, nameEvent(event)]);
   const isAnothers = select.value !== "" && !events.some(({ id }) => id === select.value);
   return (
     <SelectField

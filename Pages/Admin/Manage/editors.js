@@ -17,7 +17,7 @@ import {
   SETUPS,
 } from "@fornovia/domain/labels.js";
 import { describePartner } from "../../Partners/describePartner.js";
-import { EventField, PdfField, PhotoField } from "./editorFields.js";
+import { EventField, EventValue, PdfField, PhotoField, PhotoValue } from "./editorFields.js";
 
 const name = { name: "name", label: "Name", autoCapitalize: "words" };
 const title = { name: "title", label: "Title" };
@@ -51,7 +51,7 @@ export const EDITORS = {
       { name: "category", label: "Category", kind: "choice", options: MENU_CATEGORIES },
       description,
       { name: "dietaryTags", label: "Dietary tags", kind: "choices", options: DIETARY_TAGS },
-      { name: "photoUrl", label: "Photo", kind: "custom", Control: PhotoField },
+      { name: "photoUrl", label: "Photo", kind: "custom", Control: PhotoField, Value: PhotoValue },
       active,
     ],
   },
@@ -111,6 +111,7 @@ export const EDITORS = {
       },
       {
         name: "address",
+        label: "Address",
         kind: "optionalAddress",
         hint: "Optional. It fills in the plan of a guest who picks this venue.",
       },
@@ -153,7 +154,13 @@ export const EDITORS = {
       },
       title,
       { name: "kind", label: "Kind", kind: "choice", options: DOCUMENT_KINDS },
-      { name: "linkedEventId", label: "Event", kind: "select", Control: EventField },
+      {
+        name: "linkedEventId",
+        label: "Event",
+        kind: "select",
+        Control: EventField,
+        Value: EventValue,
+      },
     ],
   },
   windows: {

@@ -23,6 +23,7 @@ export const SETTING_GROUPS = {
     fields: [
       {
         name: "baseAddress",
+        label: "Address",
         kind: "address",
         hint: "Guests never see it. Distances are measured from its ZIP code.",
       },

@@ -11,10 +11,13 @@ function placeBase(baseAddress) {
 export const createSettings = ({ repo }) => ({
   read: () => ({ ...repo.settings.read(), taxRates: repo.taxRates.list() }),
 
-  update: ({ taxRates, ...changes }) =>
+  /** A setting that is `reviewed` keeps its value, which is the caterer's own from then on. */
+  update: ({ taxRates, reviewed = [], ...changes }) =>
     repo.transaction(() => {
       if (taxRates) repo.taxRates.replace(taxRates);
+      const current = repo.settings.read();
       repo.settings.update({
+        ...Object.fromEntries(reviewed.map((name) => [name, current[name]])),
         ...(taxRates && { taxTableDate: easternDay(Date.now()) }),
         ...(changes.baseLatLng && { baseAddress: null }),
         ...(changes.baseAddress && { baseLatLng: placeBase(changes.baseAddress) }),

@@ -1,0 +1,66 @@
+import { adminForms } from "../support/adminForms.js";
+import { expect, test } from "./fixtures.js";
+
+test.use({ serviceWorkers: "block" });
+
+/** Another value that is as good as this one, be it a number, a name, an email or an address. */
+function varied(value) {
+  if (value.street) return { ...value, street: varied(value.street) };
+  return Number.isNaN(Number(value)) ? `x${value}` : Number(value) * 2;
+}
+
+test("every form that is saved against a newer change asks which value to keep", async ({
+  caterer: app,
+  page,
+}) => {
+  const field = page.getByRole("textbox").first();
+  async function changeItFirst(route) {
+    const { startedFrom, ...mine } = route.request().postDataJSON();
+    const [name] = Object.keys(startedFrom);
+    await app.api.patch(route.request().url().split("/api")[1], { [name]: varied(mine[name]) });
+    await route.continue();
+  }
+
+  for (const address of await adminForms(app.api)) {
+    await test.step(address, async () => {
+      await page.goto(address, { waitUntil: "networkidle" });
+      const typed = String(varied(await field.inputValue()));
+      await field.fill(typed);
+      await page.route("**/api/admin/**", changeItFirst, { times: 1 });
+      await app.tap("Save");
+      await app.sees("Saved now");
+      await expect(field).toHaveValue(typed);
+      await app.tap("Keep mine");
+      await app.tap("Save");
+      await app.sees("Saved.");
+    });
+  }
+});
+
+test("a save leaves the other fields alone, and two texts can both be kept", async ({
+  caterer: app,
+  page,
+}) => {
+  const path = "/admin/packages/festa";
+  await app.api.patch(path, { description: "Pizza" });
+  await page.goto(path);
+  await app.fill({ Name: "Gran Festa", Description: "Pizza\nGelato", "Most dishes": "9" });
+  await app.api.patch(path, {
+    pricePerGuestCents: 3100,
+    description: "Pizza\nSalad",
+    maxDishes: 8,
+  });
+  await app.tap("Save");
+  await app.sees("Choose what to keep for: Description, Most dishes");
+  await app.sees(/^Pizza\sSalad$/);
+  await app.tap("Keep both");
+  await app.tap("Use the saved one");
+  await app.tap("Save");
+  await app.sees("Saved.");
+  expect(await app.api.get(path)).toMatchObject({
+    name: "Gran Festa",
+    pricePerGuestCents: 3100,
+    description: "Pizza\nSalad\nGelato",
+    maxDishes: 8,
+  });
+});
