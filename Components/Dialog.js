@@ -11,10 +11,7 @@ export const DISCARD_CHANGES = {
   no: "Keep editing",
 };
 
-/**
- * `ask({title, text, yes})` resolves to the answer. Render `dialog` where the question comes
- * from: iOS can show one modal over another only when it is nested in it.
- */
+/** `ask({title, text, yes})` resolves to the answer, as long as `dialog` is rendered. */
 export function useDialog() {
   const [question, setQuestion] = useState(null);
   const ask = (words) => new Promise((resolve) => setQuestion({ no: "Cancel", ...words, resolve }));

@@ -1,5 +1,5 @@
 import { MotiView } from "moti";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RISE } from "../constants/motion.js";
 import { useStyles } from "../context/ThemeContext.js";
@@ -7,6 +7,7 @@ import { useIsWide } from "../hooks/useIsWide.js";
 import { AfterPaint } from "./AfterPaint.js";
 import { IconButton } from "./Button.js";
 import { Column, Row } from "./Layout.js";
+import { Overlay } from "./Overlay";
 import { Text } from "./Text.js";
 
 /** Shown for as long as it is rendered: from the bottom on a phone, and floating when wide. */
@@ -16,14 +17,7 @@ export function Sheet({ title, onClose, notice, footer, isSmall, children }) {
   const floats = useIsWide() || isSmall;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.stage, floats && styles.centered, { paddingTop: top }]}
@@ -64,7 +58,7 @@ export function Sheet({ title, onClose, notice, footer, isSmall, children }) {
           </MotiView>
         </AfterPaint>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
