@@ -15,6 +15,10 @@ export const formatNumber = (number) => String(number).replace(/\B(?=(\d{3})+(?!
 export const formatCount = (count, one, many = `${one}s`) =>
   `${formatNumber(count)} ${count === 1 ? one : many}`;
 
+/** "Fridays, Saturdays and Sundays" */
+export const formatList = (texts, joiner = "and") =>
+  [texts.slice(0, -1).join(", "), texts.at(-1)].filter(Boolean).join(` ${joiner} `);
+
 export function formatMoney(cents) {
   const size = Math.abs(cents);
   return `${cents < 0 ? "-" : ""}$${formatNumber(Math.floor(size / 100))}.${twoDigits(size % 100)}`;

@@ -51,6 +51,27 @@ export const INQUIRY_STATUSES = {
   declined: "Declined",
 };
 
+export const STAGES = {
+  new: "New",
+  reviewing: "Reviewing",
+  proposed: "Proposal sent",
+  accepted: "Accepted",
+  booked: "Confirmed",
+  closed: "Closed",
+};
+
+export const CLOSED_REASONS = {
+  declined: "Declined",
+  cancelled: "Cancelled",
+  withdrawn: "Withdrawn",
+  lost: "Lost",
+  junk: "Junk",
+};
+
+export const ADD_ON_UNITS = { guest: "For each guest", each: "By quantity" };
+
+export const RULE_KINDS = { minimum: "Minimum spend", fee: "Fee", percent: "Percentage" };
+
 export const LINKED_EVENT_STATUSES = {
   confirmed: "Confirmed",
   completed: "Completed",

@@ -12,7 +12,15 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTES_LENGTH = 2000;
 export const MAX_PREFERENCE_LENGTH = 80;
 export const MAX_SHARED_PREFERENCES = 100;
+export const MAX_ADD_ON_QUANTITY = 1000;
 export const MAX_FOLLOWED_PLANS = 100;
+
+// For each deal.
+export const MAX_VERSIONS = 100;
+export const MAX_PROPOSALS = 100;
+export const MAX_MESSAGES = 1000;
+export const MAX_GUEST_MESSAGES_AN_HOUR = 30;
+export const MAX_SHARED_LINKS = 100;
 
 export const fileTooLarge = (limitBytes) =>
   `That file is larger than the ${limitBytes / MB} MB limit.`;
