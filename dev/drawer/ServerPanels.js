@@ -12,7 +12,12 @@ const MODES = { normal: "Normal", delay: "Delay", fail: "Fail", unauthorized: "A
 
 function useDevServer() {
   const http = createHttpClient(useServices().resolveUrl("/dev"), { token: () => null });
-  const source = useRemote(["dev"], () => http.get("/state"), { refetchInterval: 1000, gcTime: 0 });
+  const source = useRemote({
+    queryKey: ["dev"],
+    queryFn: () => http.get("/state"),
+    refetchInterval: 1000,
+    gcTime: 0,
+  });
   return { ...source, setMode: (mode) => http.put(`/mode/${mode}`).then(source.refresh) };
 }
 
