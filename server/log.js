@@ -11,5 +11,8 @@ const withoutMessage = (error) => ({
     .map((line) => line.trim()),
 });
 
+// A log on a full disk loses its lines, and must not take the server with it.
+const output = process.stdout.on("error", () => {});
+
 export const createLog = (level) =>
-  pino({ level, base: null, serializers: { error: withoutMessage } });
+  pino({ level, base: null, serializers: { error: withoutMessage } }, output);

@@ -1,18 +1,32 @@
-import { mkdirSync } from "node:fs";
+import { mkdirSync, statSync } from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
 import { SetupError } from "../errors.js";
+import { isDiskFull } from "../fullDisk.js";
 import { DATABASE_VERSION, migrate } from "./migrate.js";
 
 export const databaseFile = (folder) => path.join(folder, "fornovia.sqlite");
 
-function connect(dataDir) {
+const isFilled = (file) => statSync(file, { throwIfNoEntry: false })?.size > 0;
+export const hasDatabase = (folder) => isFilled(databaseFile(folder));
+export const hasLog = (folder) => isFilled(`${databaseFile(folder)}-wal`);
+
+export const versionOf = (db) => db.pragma("user_version", { simple: true });
+
+export const dataDirProblem = (error) => new SetupError(`DATA_DIR can't be used: ${error.message}`);
+
+function connect(dataDir, lockingMode = "NORMAL") {
+  let db;
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    const db = new Database(databaseFile(dataDir));
-    return { db, applied: db.pragma("user_version", { simple: true }) };
+    db = new Database(databaseFile(dataDir));
+    db.pragma(`locking_mode = ${lockingMode}`);
+    return { db, applied: versionOf(db) };
   } catch (error) {
-    throw new SetupError(`DATA_DIR can't be used: ${error.message}`);
+    db?.close();
+    // Sharing the database with other processes takes a file, even to read.
+    if (isDiskFull(error) && lockingMode === "NORMAL") return connect(dataDir, "EXCLUSIVE");
+    throw dataDirProblem(error);
   }
 }
 

@@ -1,7 +1,6 @@
 import { MAX_JSON_BYTES } from "@fornovia/domain/limits.js";
 import { ApiError, notFound } from "../errors.js";
-
-const CANNOT_WRITE = /^(SQLITE_FULL|SQLITE_IOERR|ENOSPC|EDQUOT|EFBIG)/;
+import { isDiskFull } from "../fullDisk.js";
 
 function asApiError(error) {
   if (error instanceof ApiError) return error;
@@ -15,7 +14,7 @@ function asApiError(error) {
   if (error.status >= 400 && error.status < 500) {
     return new ApiError(400, "bad_input", "That request couldn't be read.");
   }
-  if (CANNOT_WRITE.test(error.code)) {
+  if (isDiskFull(error)) {
     return new ApiError(
       507,
       "storage_full",

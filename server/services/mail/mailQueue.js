@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { mustExist } from "../../errors.js";
+import { ifThereIsRoom } from "../../fullDisk.js";
 import { diagnose } from "./diagnose.js";
 import { outgoingMessage } from "./outgoingMessage.js";
 
@@ -112,7 +113,7 @@ export function createMailQueue(services) {
     },
     start() {
       isRunning = true;
-      repo.mail.makeAllDue();
+      ifThereIsRoom(repo.mail.makeAllDue);
       wake();
     },
     async stop() {

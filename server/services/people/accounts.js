@@ -2,6 +2,7 @@ import { randomBytes, randomInt, scrypt, timingSafeEqual } from "node:crypto";
 import { promisify } from "node:util";
 import { CODE_LENGTH, CODE_MINUTES } from "@fornovia/domain/people/signIn.js";
 import { ApiError, conflict, tooMany } from "../../errors.js";
+import { ifThereIsRoom } from "../../fullDisk.js";
 import { hashSecret, newSecret } from "../secrets.js";
 
 const MINUTE_MS = 60_000;
@@ -86,7 +87,7 @@ export function createAccounts({ log, repo, mailer, notices }) {
       Date.now() + LONGEST_IDLE_MS,
     );
     if (expiresAt - session.expiresAt > DAY_MS) {
-      repo.accounts.extendSession(session.tokenHash, expiresAt);
+      ifThereIsRoom(() => repo.accounts.extendSession(session.tokenHash, expiresAt));
     }
     return { email: session.email, role: session.role };
   }
