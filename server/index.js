@@ -3,10 +3,11 @@ import { SetupError } from "./errors.js";
 import { startServer } from "./start.js";
 
 try {
-  const server = await startServer(loadServerConfig(process.env));
+  const starting = startServer(loadServerConfig(process.env));
   for (const signal of ["SIGTERM", "SIGINT"]) {
-    process.once(signal, () => server.stop().then(() => process.exit(0)));
+    process.once(signal, () => starting.then(({ stop }) => stop()).then(() => process.exit(0)));
   }
+  await starting;
 } catch (error) {
   if (!(error instanceof SetupError)) throw error;
   process.stderr.write(`${error.message}\n`);
