@@ -4,6 +4,7 @@ import { adminCalendarController } from "./controllers/adminCalendar.js";
 import { adminCatalogController } from "./controllers/adminCatalog.js";
 import { adminCustomersController } from "./controllers/adminCustomers.js";
 import { adminInquiriesController } from "./controllers/adminInquiries.js";
+import { adminOperationsController } from "./controllers/adminOperations.js";
 import { adminSettingsController } from "./controllers/adminSettings.js";
 import { catalogController } from "./controllers/catalog.js";
 import { guestController } from "./controllers/guest.js";
@@ -34,6 +35,7 @@ export function createApp(services) {
     adminCatalogController(services),
     adminCustomersController(services),
     adminSettingsController(services),
+    adminOperationsController(services),
     refuseUnknownPath,
   );
   return app.use(webAppController(config), refuseUnknownPath, answerError(log));

@@ -6,6 +6,7 @@ import { SetupError } from "./errors.js";
 import { createLog } from "./log.js";
 import { createRepository } from "./repository/index.js";
 import { createServices } from "./services/index.js";
+import { claimDataDir, refuseLostDatabase } from "./services/operations/dataFolder.js";
 import { startHousekeeping } from "./services/operations/housekeeping.js";
 
 const REQUEST_GRACE_MS = 5000;
@@ -29,6 +30,8 @@ async function listen(httpServer, { host, port }) {
 /** `decorate` may wrap the request handler, to put middleware in front of every route. */
 export async function startServer(config, { decorate = (handler) => handler } = {}) {
   const log = createLog(config.logLevel);
+  const releaseDataDir = await claimDataDir(config.dataDir);
+  await refuseLostDatabase(config);
   const db = openDatabase(config.dataDir);
   const repo = createRepository(db);
   appointFirstCaterer(repo, config.catererEmail);
@@ -38,7 +41,7 @@ export async function startServer(config, { decorate = (handler) => handler } = 
   services.live.attach(httpServer);
   await listen(httpServer, config);
   services.mailQueue.start();
-  const stopHousekeeping = startHousekeeping(db, services);
+  const stopHousekeeping = startHousekeeping(services);
 
   const { port } = httpServer.address();
   log.info({ host: config.host, port }, "Fornovia is listening");
@@ -49,6 +52,7 @@ export async function startServer(config, { decorate = (handler) => handler } = 
     await Promise.all([services.live.close(), services.mailQueue.stop(), stopHousekeeping()]);
     clearTimeout(impatience);
     db.close();
+    releaseDataDir();
   }
 
   return { port, stop };

@@ -1,6 +1,5 @@
 import { emailSchema } from "@fornovia/domain/people/contact.js";
 import { SetupError, mustExist, parse } from "../errors.js";
-import { createRepository } from "../repository/index.js";
 import { refuseLastCaterer } from "../services/people/accounts.js";
 import { openExisting, runCommand } from "./runCommand.js";
 
@@ -32,6 +31,6 @@ await runCommand(({ dataDir }, [action, email]) => {
     );
   }
   const address = action === "sign-out-everyone" ? null : parse(emailSchema, email);
-  const repo = createRepository(openExisting(dataDir));
+  const repo = openExisting(dataDir);
   return repo.transaction(() => ACTIONS[action](repo, address));
 });

@@ -1,14 +1,15 @@
-import { existsSync } from "node:fs";
 import { loadStorageConfig } from "../config.js";
-import { databaseFile, openDatabase } from "../database/open.js";
-import { ApiError, SetupError } from "../errors.js";
+import { hasDatabase, openDatabase } from "../database/open.js";
+import { SetupError } from "../errors.js";
+import { createRepository } from "../repository/index.js";
 
-/** Runs an operator's command, and prints its one-line result or refusal. */
+/** Runs an operator's command, and prints its result or refusal. */
 export async function runCommand(command) {
   try {
     console.log(await command(loadStorageConfig(process.env), process.argv.slice(2)));
   } catch (error) {
-    if (!(error instanceof SetupError || error instanceof ApiError)) throw error;
+    // An error with a code is a refusal by us, SQLite or the system. Any other is a bug.
+    if (!(error instanceof SetupError || error.code)) throw error;
     console.error(error.message);
     process.exitCode = 1;
   }
@@ -16,8 +17,6 @@ export async function runCommand(command) {
 
 /** A mistyped DATA_DIR must not quietly become a new, empty database. */
 export function openExisting(dataDir) {
-  if (!existsSync(databaseFile(dataDir))) {
-    throw new SetupError(`DATA_DIR has no database: ${dataDir}`);
-  }
-  return openDatabase(dataDir);
+  if (!hasDatabase(dataDir)) throw new SetupError(`DATA_DIR has no database: ${dataDir}`);
+  return createRepository(openDatabase(dataDir));
 }

@@ -6,7 +6,7 @@ import { parse } from "../errors.js";
 import { readUpload } from "../middleware/readUpload.js";
 import { recordRoutes } from "./recordRoutes.js";
 
-export function adminCustomersController({ repo, customers, documents, linkedEvents, mailQueue }) {
+export function adminCustomersController({ repo, customers, documents, linkedEvents }) {
   const uploadDocument = [
     readUpload(MAX_DOCUMENT_BYTES),
     ({ body, file }, response) => {
@@ -32,14 +32,6 @@ export function adminCustomersController({ repo, customers, documents, linkedEve
     })
     .post("/admin/customers/erase", (request, response) => {
       customers.erase(parse(emailOnlySchema, request.body).email);
-      response.sendStatus(204);
-    })
-    .post("/admin/mail/:id/resend", (request, response) => {
-      mailQueue.resend(request.params.id);
-      response.sendStatus(204);
-    })
-    .delete("/admin/mail/:id", (request, response) => {
-      mailQueue.dismiss(request.params.id);
       response.sendStatus(204);
     });
 }

@@ -9,6 +9,7 @@ import { createUploads } from "./files/uploads.js";
 import { createMailQueue } from "./mail/mailQueue.js";
 import { createMailer } from "./mail/mailer.js";
 import { createNotices } from "./mail/notices.js";
+import { createBackups } from "./operations/backups.js";
 import { createErasure } from "./operations/erasure.js";
 import { createAccounts } from "./people/accounts.js";
 import { createCustomers } from "./people/customers.js";
@@ -21,6 +22,7 @@ const FACTORIES = {
   live: createLive,
   uploads: createUploads,
   erasure: createErasure,
+  backups: createBackups,
   mailer: createMailer,
   mailQueue: createMailQueue,
   notices: createNotices,

@@ -1,9 +1,14 @@
 import assert from "node:assert/strict";
 import { randomBytes } from "node:crypto";
-import { once } from "node:events";
-import { readFileSync, watch } from "node:fs";
+import { readFileSync, readdirSync, watch } from "node:fs";
 import Database from "better-sqlite3";
 import { databaseFile } from "../../server/database/open.js";
+
+/** What a folder holds, apart from locks. */
+export const namesIn = (folder) =>
+  readdirSync(folder)
+    .filter((name) => !name.endsWith(".lock"))
+    .sort();
 
 /** Links PDFs to a customer, and gives each one's bytes by its id. */
 export async function uploadDocuments(admin, customerEmail, count, size = 50_000) {
@@ -32,8 +37,8 @@ export function assertWhole(folder, contents) {
   return ids;
 }
 
-/** Resolves at the next change in a folder. */
-export function untilChanged(folder) {
-  const watcher = watch(folder);
-  return once(watcher, "change").finally(() => watcher.close());
-}
+/** Resolves at the next change in a folder to a name that matches. */
+export const untilChanged = (folder, pattern = /./) =>
+  new Promise((resolve) => {
+    const watcher = watch(folder, (_event, name) => pattern.test(name) && resolve(watcher.close()));
+  });

@@ -6,7 +6,7 @@ import { documentFile } from "./uploads.js";
 const PDF_START = /^\s*%PDF-\d|%PDF-\d[^]*\d\s+obj\b/;
 const isPdf = (bytes) => PDF_START.test(bytes.toString("utf8", 0, 2048));
 
-export function createDocuments({ repo, mailQueue, notices, uploads }) {
+export function createDocuments({ repo, erasure, mailQueue, notices, uploads }) {
   /** A document follows a plan only while both belong to the same customer. */
   function dealIdFor({ linkedEventId, customerEmail }, dealId) {
     const event = linkedEventId && repo.events.find(linkedEventId);
@@ -48,7 +48,7 @@ export function createDocuments({ repo, mailQueue, notices, uploads }) {
 
   function remove({ id }) {
     repo.documents.remove(id);
-    uploads.remove(documentFile(id));
+    erasure.finish();
   }
 
   return { add, save, readdress, remove };

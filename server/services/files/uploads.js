@@ -1,12 +1,30 @@
-import { mkdirSync, rmSync, writeFileSync } from "node:fs";
-import { readdir, stat } from "node:fs/promises";
+import { mkdirSync, readdirSync, renameSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { readdir } from "node:fs/promises";
 import path from "node:path";
+import { thumbnailOf } from "@fornovia/domain/catalog/photos.js";
+import { nullIfMissing } from "../operations/disk.js";
 
 const DAY_MS = 86_400_000;
+const BEING_WRITTEN = ".part";
 
 export const uploadsDir = (folder) => path.join(folder, "uploads");
 export const documentFile = (documentId) => `${documentId}.pdf`;
 export const photoUrlOf = (photoId) => `/api/photos/${photoId}.webp`;
+
+// An upload's path within a data or backup folder.
+const uploadPath = (name) => path.join(uploadsDir(""), path.basename(name));
+
+export const uploadPathsOf = ({ documentIds, photoUrls }) =>
+  new Set(
+    [...documentIds.map(documentFile), ...photoUrls, ...photoUrls.map(thumbnailOf)].map(uploadPath),
+  );
+
+export async function listUploads(folder) {
+  const entries = await readdir(uploadsDir(folder), { withFileTypes: true }).catch(nullIfMissing);
+  return (entries ?? [])
+    .filter((entry) => entry.isFile() && !entry.name.endsWith(BEING_WRITTEN))
+    .map(({ name }) => uploadPath(name));
+}
 
 /** Documents and photos on disk. A file is named by the server and never rewritten. */
 export function createUploads({ config, repo }) {
@@ -18,22 +36,22 @@ export function createUploads({ config, repo }) {
   /** Writes the file, then runs `record` in a transaction. If either fails, neither remains. */
   function store(name, bytes, record = () => {}) {
     try {
-      writeFileSync(pathOf(name), bytes, { flush: true });
+      // A backup in another process must never see half of it.
+      writeFileSync(pathOf(name + BEING_WRITTEN), bytes, { flush: true });
+      renameSync(pathOf(name + BEING_WRITTEN), pathOf(name));
       return repo.transaction(record);
     } catch (error) {
-      remove(name);
+      [name, name + BEING_WRITTEN].forEach(remove);
       throw error;
     }
   }
 
   /** A photo is uploaded before its dish is saved, so a file gets a day to be claimed. */
-  async function removeUnclaimed() {
-    for (const name of await readdir(folder)) {
-      const [id] = name.split(".");
-      const isClaimed = name.endsWith(".pdf")
-        ? repo.documents.find(id)
-        : repo.menu.withPhoto(photoUrlOf(id)).length > 0;
-      if (!isClaimed && (await stat(pathOf(name))).mtimeMs < Date.now() - DAY_MS) remove(name);
+  function removeUnclaimed() {
+    const claimed = uploadPathsOf(repo.storage.uploadsReferredTo());
+    for (const name of readdirSync(folder)) {
+      if (claimed.has(uploadPath(name))) continue;
+      if (statSync(pathOf(name)).mtimeMs < Date.now() - DAY_MS) remove(name);
     }
   }
 

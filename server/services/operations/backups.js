@@ -1,57 +1,80 @@
-import { existsSync } from "node:fs";
-import { cp, mkdir, readdir, rename, rm } from "node:fs/promises";
-import path from "node:path";
-import { databaseFile } from "../../database/open.js";
+import { formatCount } from "@fornovia/domain/format.js";
 import { SetupError } from "../../errors.js";
-import { uploadsDir } from "../files/uploads.js";
+import { ifThereIsRoom, isDiskFull } from "../../fullDisk.js";
+import { listBackups, retireOldBackups, withBackupsLocked } from "./backupFolders.js";
+import { makeBackup } from "./makeBackup.js";
 
-const FINISHED = /^\d{4}-\d\d-\d\dT[\d.-]+Z$/;
-const UNFINISHED = ".unfinished";
+const now = () => new Date().toISOString();
 
-/** The names of the finished backups, oldest first. Each starts with its UTC date. */
-export async function listBackups(backupDir) {
-  await mkdir(backupDir, { recursive: true, mode: 0o700 });
-  return (await readdir(backupDir)).filter((name) => FINISHED.test(name)).sort();
-}
-
-const copyUploads = (from, to) =>
-  cp(uploadsDir(from), uploadsDir(to), { recursive: true, force: false });
-
-/** Copies the database and uploads into a new folder, drops the oldest, and returns its path. */
-export async function backUp(db, { dataDir, backupDir, backupsKept }) {
-  const earlier = await listBackups(backupDir);
-
-  const finished = path.join(backupDir, new Date().toISOString().replaceAll(":", "-"));
-  const unfinished = finished + UNFINISHED;
-  try {
-    // Copying on both sides of the snapshot catches a file that comes or goes meanwhile.
-    await copyUploads(dataDir, unfinished);
-    await db.backup(databaseFile(unfinished));
-    await copyUploads(dataDir, unfinished);
-    await rename(unfinished, finished);
-  } finally {
-    await rm(unfinished, { recursive: true, force: true });
-  }
-  const surplus = backupsKept > 0 ? Math.max(0, earlier.length + 1 - backupsKept) : 0;
-  // An unfinished one that is older than a finished one was cut short by a crash.
-  const abandoned = (await readdir(backupDir)).filter(
-    (name) => name.endsWith(UNFINISHED) && name < earlier.at(-1),
+const lostUploads = (count) =>
+  new SetupError(
+    `The server has lost ${formatCount(count, "uploaded file")}, which only older backups can hold.`,
   );
-  for (const name of [...earlier.slice(0, surplus), ...abandoned]) {
-    await rm(path.join(backupDir, name), { recursive: true });
-  }
-  return finished;
+
+function causeOf(error) {
+  if (error instanceof SetupError) return error.message;
+  if (isDiskFull(error)) return "The disk is full, or can't be written to.";
+  if (/^SQLITE_CORRUPT/.test(error.code)) return "The database is damaged.";
+  return `A file or folder couldn't be used (${error.code ?? error.name}).`;
 }
 
-export async function restore(backup, dataDir) {
-  if (!existsSync(databaseFile(backup))) throw new SetupError(`${backup} isn't a backup folder.`);
-  // A log left from the old database would be replayed into the restored one.
-  if (["", "-wal"].some((suffix) => existsSync(databaseFile(dataDir) + suffix))) {
-    throw new SetupError(
-      "DATA_DIR already has a database. Stop the server and move that folder aside first.",
-    );
+export function createBackups(services) {
+  const { config, log, repo } = services;
+  let unsavedFailure = null;
+
+  const lastBackupAt = () => listBackups(config.backupDir).findLast(({ at }) => at <= now())?.at;
+
+  function currentFailure() {
+    const failure = unsavedFailure ?? repo.storage.backupFailure();
+    return failure && failure.at >= (lastBackupAt() ?? "") ? failure : null;
   }
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  await copyUploads(backup, dataDir);
-  await cp(databaseFile(backup), databaseFile(dataDir));
+
+  function saveFailure(failure) {
+    unsavedFailure = ifThereIsRoom(() => repo.storage.saveBackupFailure(failure)) ? null : failure;
+  }
+
+  function noteProblem(problem, earlier) {
+    const isMailed = problem === earlier?.problem && earlier.isMailed;
+    saveFailure({ problem, since: earlier?.since ?? now(), at: now(), isMailed });
+  }
+
+  /** Gives the new `folder` and the uploads that are `lost` to it, a `problem`, or both. */
+  async function backUpIf(isWanted) {
+    const earlier = currentFailure();
+    let outcome = {};
+    try {
+      await withBackupsLocked(config, async () => {
+        if (!isWanted()) return;
+        outcome = await makeBackup(services);
+        await retireOldBackups(config);
+      });
+      if (outcome.folder) log.info(outcome, "Backed up");
+      if (outcome.lost?.length > 0) throw lostUploads(outcome.lost.length);
+    } catch (error) {
+      log.error({ error }, "A backup failed");
+      outcome.problem = causeOf(error);
+      noteProblem(outcome.problem, earlier);
+    }
+    return outcome;
+  }
+
+  const isDaily = config.backupsKept > 0;
+  const isDue = () => isDaily && !lastBackupAt()?.startsWith(now().slice(0, 10));
+
+  return {
+    backUpNow: () => backUpIf(() => true),
+    backUpIfDue: () => backUpIf(isDue),
+
+    /** Reads one row and one folder's names, so any screen may ask. */
+    status() {
+      const failure = currentFailure();
+      return {
+        isDaily,
+        lastBackupAt: lastBackupAt() ?? null,
+        failure: failure && { problem: failure.problem, since: failure.since },
+      };
+    },
+    hasUnmailedFailure: () => currentFailure()?.isMailed === false,
+    noteFailureMailed: () => saveFailure({ ...currentFailure(), isMailed: true }),
+  };
 }

@@ -1,27 +1,24 @@
-import { backUp, listBackups } from "./backups.js";
+import { mailBackupFailure } from "./backupAlerts.js";
 
 const HOUR_MS = 3_600_000;
 
-/** Tidies up now and every hour, and makes the day's backup if there is none. Returns its stop. */
-export function startHousekeeping(db, { config, log, repo, erasure, uploads }) {
-  async function backUpDaily() {
-    if (config.backupsKept === 0) return;
-    const today = new Date().toISOString().slice(0, 10);
-    if ((await listBackups(config.backupDir)).some((name) => name.startsWith(today))) return;
-    log.info({ folder: await backUp(db, config) }, "Backed up");
-  }
+const CHORES = {
+  erasures: ({ erasure }) => erasure.finish(),
+  signIns: ({ repo }) => repo.accounts.removeExpired(),
+  backup: ({ backups }) => backups.backUpIfDue(),
+  backupAlert: mailBackupFailure,
+  // After the backup, which so keeps a copy of what this removes.
+  uploads: ({ uploads }) => uploads.removeUnclaimed(),
+};
 
+/** Does the chores now and every hour. Returns its stop. */
+export function startHousekeeping(services) {
   async function doChores() {
-    for (const chore of [
-      erasure.finish,
-      repo.accounts.removeExpired,
-      uploads.removeUnclaimed,
-      backUpDaily,
-    ]) {
+    for (const [chore, run] of Object.entries(CHORES)) {
       try {
-        await chore();
+        await run(services);
       } catch (error) {
-        log.error({ error, chore: chore.name }, "Housekeeping failed");
+        services.log.error({ error, chore }, "Housekeeping failed");
       }
     }
   }
