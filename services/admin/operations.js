@@ -1,4 +1,5 @@
-export const operationsCalls = ({ write }) => ({
+export const operationsCalls = ({ query, write }) => ({
+  backupsQuery: () => query("/backups"),
   resendMail: (id) => write("post", `/mail/${id}/resend`),
   dismissMail: (id) => write("delete", `/mail/${id}`),
 });

@@ -7,6 +7,7 @@ import { useServices, useStores } from "../../../context/AppContext.js";
 import { useAction } from "../../../hooks/useAction.js";
 import { useFiles } from "../../../hooks/useFiles.js";
 import { AdminLink } from "./AdminLink.js";
+import { BackupStatus } from "./BackupStatus.js";
 
 const linksTo = (...names) => names.map((name) => <AdminLink key={name} to={name} />);
 
@@ -46,6 +47,9 @@ export function Hub() {
             onPress={() => navigation.navigate("EraseCustomer")}
           />
         </Grid>
+      </Section>
+      <Section title="Backups">
+        <BackupStatus />
       </Section>
       <Button kind="outline" icon="logout" label="Sign out" onPress={session.signOut} />
     </ScrollingBody>

@@ -1,0 +1,22 @@
+import { describeBackups } from "@fornovia/domain/backups.js";
+import { Notice } from "../../../Components/Notice.js";
+import { Awaiting, StaleNotice } from "../../../Components/Remote.js";
+import { useServices } from "../../../context/AppContext.js";
+import { useRemote } from "../../../hooks/useRemote.js";
+
+function toneOf({ isDaily, lastBackupAt, failure }) {
+  if (failure) return "tomato";
+  return isDaily && lastBackupAt ? "basil" : "crust";
+}
+
+export function BackupStatus() {
+  const backups = useRemote(useServices().adminApi.backupsQuery());
+  if (!backups.data) return <Awaiting source={backups} />;
+  const { title, lines } = describeBackups(backups.data);
+  return (
+    <>
+      <StaleNotice source={backups} />
+      <Notice tone={toneOf(backups.data)} title={title} text={lines.join("\n")} />
+    </>
+  );
+}
