@@ -41,6 +41,7 @@ export default defineConfig([
   {
     languageOptions: { ecmaVersion: "latest" },
     rules: {
+      "import/no-extraneous-dependencies": ["error", { includeInternal: true }],
       "import/no-restricted-paths": ["error", { zones, basePath: import.meta.dirname }],
       "import/order": [
         "error",
