@@ -1,3 +1,17 @@
+import "./fakes/calendar.js";
+import "./fakes/files.js";
+import "./fakes/notifications.js";
+import "./fakes/system.js";
+import "./fakes/watch.js";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { resetPhone } from "./fakes/phone.js";
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  resetPhone();
+  await AsyncStorage.clear();
+});
+
 // The libraries' own mocks, for what only a real phone has.
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -19,9 +33,20 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
+// The presets have no network, so requests and sockets go through the libraries' builds for Node.
+const mockForNode = (name) =>
+  process.getBuiltinModule("module").createRequire(`${process.cwd()}/`)(name);
+jest.mock("socket.io-client", () => mockForNode("socket.io-client"));
+jest.mock("axios", () => {
+  const axios = mockForNode("axios");
+  const { phone } = require("./fakes/phone.js");
+  axios.defaults.adapter = (request) =>
+    phone.network.isConnected
+      ? axios.getAdapter("http")(request)
+      : Promise.reject(new axios.AxiosError("Network Error", "ERR_NETWORK", request));
+  return axios;
+});
+
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 jest.mock("expo-constants", () => ({ expoConfig: require("../../app.config.js").default }));
 jest.mock("expo-crypto", () => ({ getRandomValues: require("node:crypto").randomFillSync }));
-jest.mock("expo-network", () => ({
-  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
-  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
-}));

@@ -1,73 +1,11 @@
-import { fork } from "node:child_process";
-import { once } from "node:events";
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import App from "../../App.js";
+import { waitFor } from "@testing-library/react-native";
 import PdfPages from "../../Components/pdf/PdfPages.js";
-import { device } from "../../adapters/device.js";
-import { sessionVault } from "../../adapters/sessionVault.js";
-import { storage } from "../../adapters/storage.js";
 import { LOGINS } from "../../dev/logins.js";
-import { createRecordingNotifier } from "../../dev/standIns/recordingNotifier.js";
-import { createServices } from "../../services/index.js";
-import { createStores } from "../../stores/index.js";
+import { fill, launch, sees, signIn, tap } from "./driver.js";
 
-// The presets have no network, so requests go through axios's build for Node.
-jest.mock("axios", () =>
-  process.getBuiltinModule("module").createRequire(`${process.cwd()}/`)("axios"),
-);
 jest.mock("../../Components/pdf/PdfPages.js", () => jest.fn(() => null));
-configure({ asyncUtilTimeout: 30_000 });
 
-let server;
-let services;
-let stores;
-
-beforeEach(async () => {
-  server = fork("test/phone/serverProcess.js");
-  const [url] = await once(server, "message");
-  await AsyncStorage.clear();
-  const adapters = {
-    apiUrl: `${url}/api`,
-    device,
-    sessionVault,
-    storage,
-    files: { shareLabel: "Share", clearCopies() {} },
-    notifier: createRecordingNotifier(),
-    crashReports: { setEnabled() {}, report: (error) => expect(error).toBeUndefined() },
-  };
-  services = { ...createServices(adapters), connectLive: () => () => {} };
-  stores = createStores(services);
-  render(<App services={services} stores={stores} />);
-  await screen.findByText("Plan an event");
-});
-
-afterEach(async () => {
-  server.disconnect();
-  await once(server, "exit");
-  services.queryClient.clear();
-});
-
-const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
-const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-
-async function tap(...texts) {
-  for (const text of texts) {
-    const find = () => [...screen.queryAllByText(text), ...screen.queryAllByLabelText(text)].at(-1);
-    await waitFor(() => expect(find()).toBeEnabled());
-    await act(async () => fireEvent.press(find()));
-  }
-}
-
-async function signIn(email) {
-  await tap("More", "Account");
-  await fill("Email", email);
-  await tap("Send me a code");
-  await sees("Check your mail");
-  server.send(email);
-  const [code] = await act(() => once(server, "message"));
-  await fill("Six-digit code", code);
-}
+beforeEach(() => launch());
 
 test("a guest browses, plans, prices and sends an inquiry", async () => {
   await tap("Menu");

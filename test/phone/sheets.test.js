@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Modal, Platform } from "react-native";
 import { Sheet } from "../../Components/Sheet.js";
 import { FormSheet } from "../../Components/form/FormSheet.js";
+import { createAdapters } from "../../adapters/index.js";
 import { AppProvider } from "../../context/AppContext.js";
 import { createServices } from "../../services/index.js";
 
@@ -17,7 +18,7 @@ function Form() {
   return isOpen && <FormSheet title="A form" fields={FIELDS} onClose={() => setIsOpen(false)} />;
 }
 
-const services = createServices({ apiUrl: "http://127.0.0.1/api" });
+const services = createServices(createAdapters({ apiUrl: "http://127.0.0.1/api" }));
 const wrapper = ({ children }) => <AppProvider services={services}>{children}</AppProvider>;
 
 // It throws unless there is exactly one.

@@ -1,0 +1,34 @@
+// NetworkModule.kt, NetworkModule.swift, SecureStoreModule.swift, and React Native's own events.
+import { AppState, Linking, Platform } from "react-native";
+import { installModule, listen, phone } from "./phone.js";
+
+/** Android also tells of every change in a network's capabilities, such as its signal. */
+export function changeNetwork(changes) {
+  phone.network = { ...phone.network, ...changes };
+  phone.events.emit("onNetworkStateChanged", phone.network);
+}
+
+installModule("ExpoNetwork", {
+  getNetworkStateAsync: async () => phone.network,
+  addListener(name, listener) {
+    if (Platform.OS === "ios") Promise.resolve(phone.network).then(listener);
+    return listen(name, listener);
+  },
+});
+
+installModule("ExpoSecureStore", {
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
+  getValueWithKeyAsync: async (key) => phone.keychain.get(key)?.value ?? null,
+  setValueWithKeyAsync: async (value, key, options) =>
+    void phone.keychain.set(key, { value, ...options }),
+  deleteValueWithKeyAsync: async (key) => void phone.keychain.delete(key),
+});
+
+Object.defineProperty(Platform, "Version", { get: () => phone.systemVersion });
+AppState.addEventListener = (name, listener) => listen(`app ${name}`, listener);
+Linking.addEventListener = listen;
+
+export const leaveAndReturn = () =>
+  ["inactive", "background", "active"].forEach((state) => phone.events.emit("app change", state));
+
+export const tapLink = (url) => phone.events.emit("url", { url });
