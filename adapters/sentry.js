@@ -1,4 +1,6 @@
 import { captureException, init } from "@sentry/react-native";
+import Constants from "expo-constants";
+import { Platform } from "react-native";
 
 const SAFE_PARTS = [
   "event_id",
@@ -6,7 +8,6 @@ const SAFE_PARTS = [
   "level",
   "platform",
   "release",
-  "dist",
   "environment",
   "sdk",
   "debug_meta",
@@ -21,9 +22,9 @@ const placeInCode = ({ filename, function: name, lineno, colno, in_app }) => ({
 });
 
 // Any message could quote what someone typed, so a report is rebuilt from a list of safe parts.
-const withoutPersonalData = ({ contexts, exception, ...event }) => ({
+const withoutPersonalData = ({ exception, ...event }) => ({
   ...Object.fromEntries(SAFE_PARTS.map((part) => [part, event[part]])),
-  contexts: { os: { name: contexts?.os?.name, version: contexts?.os?.version } },
+  contexts: { os: { name: Platform.OS, version: String(Platform.Version) } },
   exception: {
     values: exception.values.map(({ type, mechanism, stacktrace }) => ({
       type,
@@ -37,13 +38,12 @@ const withoutPersonalData = ({ contexts, exception, ...event }) => ({
 export function startSentry(dsn, isEnabled) {
   init({
     dsn,
+    release: Constants.expoConfig.extra.release,
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
-    // The native layer would send these itself, past the scrubbing and the person's choice.
-    enableNativeCrashHandling: false,
-    enableNdk: false,
-    enableAppHangTracking: false,
-    enableWatchdogTerminationTracking: false,
+    // The native layer sends crashes and freezes itself, past the scrubbing and the person's choice.
+    enableNative: false,
+    enableNativeNagger: false,
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
     sendClientReports: false,
