@@ -9,13 +9,25 @@ const newId = () => uuidFromBytes({ random: getRandomValues(new Uint8Array(16)) 
 
 const remover = (subscription) => () => subscription.remove();
 
+// Android tells of every change in a network's capabilities, and iOS of the state it starts in.
+function onReconnect(listener) {
+  let wasOnline;
+  getNetworkStateAsync().then(({ isInternetReachable }) => (wasOnline ??= isInternetReachable));
+  return remover(
+    addNetworkStateListener(({ isInternetReachable }) => {
+      const isBack = isInternetReachable && wasOnline === false;
+      wasOnline = isInternetReachable;
+      if (isBack) listener();
+    }),
+  );
+}
+
 export const device = {
   newId,
   newSecret: () => newId() + newId(),
 
   isOnline: async () => (await getNetworkStateAsync()).isConnected,
-  onReconnect: (listener) =>
-    remover(addNetworkStateListener(({ isConnected }) => isConnected && listener())),
+  onReconnect,
   onForeground: (listener) =>
     remover(AppState.addEventListener("change", (state) => state === "active" && listener())),
 
