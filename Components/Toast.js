@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStyles } from "../context/ThemeContext.js";
 import { useCurrentToast } from "../context/ToastContext.js";
+import { Button } from "./Button.js";
 import { Icon } from "./Icon.js";
 import { Text } from "./Text.js";
 
@@ -18,12 +19,13 @@ export function Toast() {
   return (
     <View role="status" style={[styles.stage, { marginBottom: bottom }]}>
       {toast && (
-        <View style={styles.toast}>
+        <View style={[styles.toast, !toast.action && styles.untouchable]}>
           <Icon
             name={toast.tone === "basil" ? "check-circle" : "alert-circle-outline"}
             tone={toast.tone}
           />
           <Text kind="label">{toast.message}</Text>
+          {toast.action && <Button kind="quiet" {...toast.action} />}
         </View>
       )}
     </View>
@@ -39,8 +41,9 @@ const stylesFor = ({ color, radius, shadow, space, width }) =>
       bottom: 88,
       flexDirection: "row",
       justifyContent: "center",
-      pointerEvents: "none",
+      pointerEvents: "box-none",
     },
+    untouchable: { pointerEvents: "none" },
     toast: {
       flexShrink: 1,
       maxWidth: width.sheet,

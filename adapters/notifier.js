@@ -2,6 +2,14 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 const CHANNEL = "reminders";
+const hasChannels = Platform.OS === "android";
+
+async function hasPermission() {
+  // On Android, the answer's `granted` stays true when notifications are off in Settings.
+  const { status } = await Notifications.getPermissionsAsync();
+  const channel = hasChannels ? await Notifications.getNotificationChannelAsync(CHANNEL) : null;
+  return status === "granted" && channel?.importance !== Notifications.AndroidImportance.NONE;
+}
 
 export function createNotifier() {
   // Without a handler, a reminder that falls due while the app is open is dropped.
@@ -16,16 +24,18 @@ export function createNotifier() {
 
   return {
     canSchedule: true,
+    hasPermission,
 
     async requestPermission() {
       // Android shows its prompt only once a channel exists.
-      if (Platform.OS === "android") {
+      if (hasChannels) {
         await Notifications.setNotificationChannelAsync(CHANNEL, {
           name: "Planning reminders",
           importance: Notifications.AndroidImportance.DEFAULT,
         });
       }
-      return (await Notifications.requestPermissionsAsync()).granted;
+      await Notifications.requestPermissionsAsync();
+      return hasPermission();
     },
 
     schedule: (id, date, text) =>

@@ -7,7 +7,10 @@ const CurrentToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
-  const show = useCallback((message, tone = "basil") => setToast({ message, tone }), []);
+  const show = useCallback(
+    (message, tone = "basil", action) => setToast({ message, tone, action }),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return;
@@ -22,5 +25,6 @@ export function ToastProvider({ children }) {
   );
 }
 
+/** `toast(message, tone, action)`, where an `action` is a button's `{label, onPress}`. */
 export const useToast = () => use(ShowToastContext);
 export const useCurrentToast = () => use(CurrentToastContext);

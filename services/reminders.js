@@ -10,14 +10,17 @@ function missingFrom(others, reminders) {
 
 export function createReminders(notifier) {
   let wantedDates = [];
+  // A force-stop cancels Android's alarms but leaves them listed, so each launch sets them all again.
+  let trustsList = false;
 
   const apply = oneAtATime(async () => {
     const scheduled = await notifier.list();
     const planned = plannedReminders(wantedDates, new Date());
     for (const { id } of missingFrom(planned, scheduled)) await notifier.cancel(id);
-    for (const { id, date, text } of missingFrom(scheduled, planned)) {
+    for (const { id, date, text } of missingFrom(trustsList ? scheduled : [], planned)) {
       await notifier.schedule(id, date, text);
     }
+    trustsList = true;
   });
 
   return {

@@ -1,7 +1,11 @@
 import { isSameDate, isSamePreference } from "@fornovia/domain/celebrations/celebrations.js";
+import { createStore } from "zustand/vanilla";
 import { refuseField } from "../utils/refusal.js";
 
-export function createCelebrationsStore({ device, notifier }, saved) {
+export function createCelebrationsStore({ crashReports, device, notifier }, saved) {
+  // Whether the device lets the app notify. The person can change that at any time, in its settings.
+  const permission = createStore(() => ({ isGranted: false }));
+
   /** Adds a record, or replaces the one with its id, unless that would double another. */
   const saver = (kind, isSame, field) => (fields) => {
     const record = { id: device.newId(), ...fields };
@@ -22,11 +26,20 @@ export function createCelebrationsStore({ device, notifier }, saved) {
     saveDate: saver("dates", isSameDate, "label"),
     removeDate: (id) => saved.drop("dates", id),
 
-    /** Resolves to whether reminders are now on. They stay off without the device's permission. */
-    async setReminders(wanted) {
-      const isOn = wanted && (await notifier.requestPermission());
-      saved.put("options", "reminders", isOn);
-      return isOn;
+    permission,
+    async checkPermission() {
+      if (!notifier.canSchedule) return;
+      await notifier
+        .hasPermission()
+        .then((isGranted) => permission.setState({ isGranted }), crashReports.report);
     },
+
+    /** Resolves to whether reminders are now on. Wanted ones wait for the device's permission. */
+    async setReminders(wanted) {
+      if (wanted) permission.setState({ isGranted: await notifier.requestPermission() });
+      saved.put("options", "reminders", wanted);
+      return wanted && permission.getState().isGranted;
+    },
+    hasTurnedRemindersOff: () => saved.getState().options.reminders === false,
   };
 }

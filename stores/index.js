@@ -15,6 +15,7 @@ export function createStores(services) {
   const sending = createSendingStore(services, saved);
   const following = createFollowing(services, saved, plans);
   const catalog = createCatalogStore(services, saved);
+  const celebrations = createCelebrationsStore(services, saved);
   const session = createSessionStore(services);
 
   function catchUp(send) {
@@ -30,10 +31,11 @@ export function createStores(services) {
   /** Starts the work that goes on behind the screens, and returns its stop. */
   function run() {
     const stops = [
-      ...startMirrors(services, saved),
+      ...startMirrors(services, saved, celebrations.permission),
       saved.followOtherTabs(),
       services.device.onReconnect(resume),
       services.device.onForeground(() => catchUp(sending.flush)),
+      services.device.onForeground(celebrations.checkPermission),
       sending.stop,
     ];
     resume();
@@ -47,9 +49,9 @@ export function createStores(services) {
     following,
     catalog,
     session,
-    celebrations: createCelebrationsStore(services, saved),
+    celebrations,
     personal: createPersonalStore(saved, session),
-    load: () => Promise.all([saved.load(), session.load()]),
+    load: () => Promise.all([saved.load(), session.load(), celebrations.checkPermission()]),
     run,
     resume,
   };

@@ -2,7 +2,7 @@ import { watchSummary } from "../services/watchSummary.js";
 import { selectOption, selectPlanOverviews } from "./selectors.js";
 
 /** Keeps the device's reminders, the watch and crash reports in step with what is saved. */
-export function startMirrors({ crashReports, device, reminders, watchLink }, saved) {
+export function startMirrors({ crashReports, device, reminders, watchLink }, saved, permission) {
   function mirror(select, apply) {
     let applied;
     function update() {
@@ -19,13 +19,16 @@ export function startMirrors({ crashReports, device, reminders, watchLink }, sav
       update();
     }
     update();
-    return [saved.subscribe(update), device.onForeground(reapply)];
+    return [saved.subscribe(update), permission.subscribe(update), device.onForeground(reapply)];
   }
 
   return [
     mirror((state) => selectOption(state, "crashReports"), crashReports.setEnabled),
     mirror(
-      (state) => (selectOption(state, "reminders") ? Object.values(state.dates) : []),
+      (state) =>
+        selectOption(state, "reminders") && permission.getState().isGranted
+          ? Object.values(state.dates)
+          : [],
       (dates) => reminders.reconcile(dates).catch(crashReports.report),
     ),
     watchLink ? mirror((state) => watchSummary(selectPlanOverviews(state)), watchLink.send) : [],

@@ -3,7 +3,7 @@ import { LEAD_DAYS, describeLead } from "@fornovia/domain/celebrations/reminders
 import { MONTH_NAMES } from "@fornovia/domain/format.js";
 import { FormSheet } from "../../Components/form/FormSheet.js";
 import { useServices, useStores } from "../../context/AppContext.js";
-import { useToast } from "../../context/ToastContext.js";
+import { useDenialToast } from "../../hooks/useDenialToast.js";
 
 const FIELDS = [
   { name: "label", label: "What are you celebrating?", placeholder: "Nonna's birthday" },
@@ -32,16 +32,21 @@ const FIELDS = [
 export function DateSheet({ date, onSaved, onClose }) {
   const { notifier } = useServices();
   const { celebrations } = useStores();
-  const toast = useToast();
+  const showDenial = useDenialToast();
 
   async function save(values) {
     const saved = celebrations.saveDate(date ? { ...values, id: date.id } : values);
-    // Choosing a lead time is asking to be reminded.
-    const asksForReminder = ![null, date?.reminderDaysBefore].includes(values.reminderDaysBefore);
-    if (asksForReminder && notifier.canSchedule && !(await celebrations.setReminders(true))) {
-      toast("Saved, but reminders stay off until you allow notifications.", "tomato");
-    }
-    return saved;
+    // Choosing a lead time is asking to be reminded, unless the person has said no to all reminders.
+    const asksForReminders =
+      notifier.canSchedule &&
+      ![null, date?.reminderDaysBefore].includes(values.reminderDaysBefore) &&
+      !celebrations.hasTurnedRemindersOff();
+    return { saved, isDenied: asksForReminders && !(await celebrations.setReminders(true)) };
+  }
+
+  function finish({ saved, isDenied }) {
+    onSaved?.(saved);
+    if (isDenied) showDenial("Saved, but reminders stay off until you allow notifications.");
   }
 
   return (
@@ -60,7 +65,7 @@ export function DateSheet({ date, onSaved, onClose }) {
           remove: () => celebrations.removeDate(date.id),
         }
       }
-      onSaved={onSaved}
+      onSaved={finish}
       onClose={onClose}
     />
   );

@@ -1,20 +1,16 @@
-import { useState } from "react";
 import { Button } from "../../Components/Button.js";
 import { Card } from "../../Components/Layout.js";
 import { Notice } from "../../Components/Notice.js";
 import { Toggle } from "../../Components/form/Toggle.js";
 import { useServices, useStores } from "../../context/AppContext.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useOption } from "../../hooks/useSaved.js";
+import { useReminders } from "../../hooks/useReminders.js";
 
 export function RemindersSwitch() {
   const { device, notifier } = useServices();
   const { celebrations } = useStores();
-  const isOn = useOption("reminders");
-  const [wasDenied, setWasDenied] = useState(false);
-  const { run: change } = useAction(async (wanted) =>
-    setWasDenied(wanted !== (await celebrations.setReminders(wanted))),
-  );
+  const { isOn, isBlocked } = useReminders();
+  const { run: change } = useAction(celebrations.setReminders);
 
   if (!notifier.canSchedule) {
     return (
@@ -31,18 +27,19 @@ export function RemindersSwitch() {
         label="Reminders"
         hint={
           isOn
-            ? "At 9 am, as far ahead as each date says."
+            ? "Around 9 am, as far ahead as each date says."
             : "Off. Turn on to be reminded of your dates."
         }
         value={isOn}
         onChange={change}
       />
-      {wasDenied && (
+      {isBlocked && (
         <Notice
           tone="crust"
-          text="Notifications are turned off for Fornovia. Allow them in your device's settings, then try again."
+          text="Notifications are turned off for Fornovia. Allow them in your device's settings, and your reminders start."
         >
           <Button kind="outline" label="Open settings" onPress={device.openSettings} />
+          <Button kind="quiet" label="Leave them off" onPress={() => change(false)} />
         </Notice>
       )}
     </Card>

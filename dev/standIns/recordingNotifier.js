@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 function createMemoryNotifier() {
   const reminders = new Map();
   return {
+    hasPermission: async () => true,
     requestPermission: async () => true,
     schedule: async (id, date, text) => reminders.set(id, { id, date, text }),
     cancel: async (id) => reminders.delete(id),
@@ -15,6 +16,7 @@ function createMemoryNotifier() {
 export function createRecordingNotifier(realNotifier) {
   const inner = realNotifier?.canSchedule ? realNotifier : createMemoryNotifier();
   const record = createStore(() => ({ scheduled: [], deniesPermission: false, open: null }));
+  const unlessDenied = (ask) => async () => !record.getState().deniesPermission && ask();
 
   async function list() {
     const scheduled = await inner.list();
@@ -26,7 +28,8 @@ export function createRecordingNotifier(realNotifier) {
     record,
     canSchedule: true,
     list,
-    requestPermission: async () => !record.getState().deniesPermission && inner.requestPermission(),
+    hasPermission: unlessDenied(inner.hasPermission),
+    requestPermission: unlessDenied(inner.requestPermission),
     schedule: (id, date, text) => inner.schedule(id, date, text).then(list),
     cancel: (id) => inner.cancel(id).then(list),
     onOpen(listener) {

@@ -1,5 +1,5 @@
 // Reminders follow the device's own clock, unlike an event's times.
-import { formatCount } from "../format.js";
+import { formatCount, formatDay } from "../format.js";
 import { addDays, joinDay, splitDay } from "../time/calendarDay.js";
 import { byWhatComesNext, countdown, upcomingOccurrences } from "./celebrations.js";
 
@@ -13,6 +13,9 @@ const USUAL_LEAD_DAYS = 7;
 
 export const describeLead = (days) =>
   days === 0 ? "On the day" : `${formatCount(days, "day")} before`;
+
+export const describeLeadOf = ({ reminderDaysBefore }) =>
+  `Reminder: ${describeLead(reminderDaysBefore).toLowerCase()}`;
 
 export const deviceDay = (now) =>
   joinDay({ year: now.getFullYear(), month: now.getMonth() + 1, day: now.getDate() });
@@ -42,20 +45,31 @@ export const plannedReminders = (dates, now) =>
     .sort((one, other) => one.date - other.date)
     .slice(0, MAX_SCHEDULED);
 
+/** Says when a date from `byWhatComesNext` reminds, which for a near one may be next year or never. */
+export function describeReminder(date, now) {
+  const [first] = plannedReminders([date], now);
+  if (!first) return "Reminder time has passed";
+  return first.id === reminderFor(date, date.next).id
+    ? describeLeadOf(date)
+    : `Next reminder: ${formatDay(deviceDay(first.date))}`;
+}
+
 /** The dates whose lead time has begun. */
 export const dueDates = (dates, today) =>
   byWhatComesNext(dates.filter(hasReminder), today).filter(
     ({ next, reminderDaysBefore }) => next && addDays(next, -reminderDaysBefore) <= today,
   );
 
+export const EVERY_YEAR = "FREQ=YEARLY";
+export const END_OF_FEBRUARY = "FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=-1";
+
 /** A date from `byWhatComesNext` as an event for `calendarText`, with an alarm. */
 export function reminderEvent({ id, label, next, annual, month, day, reminderDaysBefore }) {
-  const leapDayRule = month === 2 && day === 29 ? ";BYMONTH=2;BYMONTHDAY=-1" : "";
   return {
     id,
     title: label,
     date: next,
-    repeatRule: annual && `FREQ=YEARLY${leapDayRule}`,
+    repeatRule: annual && (month === 2 && day === 29 ? END_OF_FEBRUARY : EVERY_YEAR),
     alarmHoursBefore: (reminderDaysBefore ?? USUAL_LEAD_DAYS) * 24 - REMINDER_HOUR,
   };
 }

@@ -9,7 +9,12 @@ import {
   selectedForSharing,
   shareableItems,
 } from "@fornovia/domain/celebrations/celebrations.js";
-import { deviceDay, dueDates, plannedReminders } from "@fornovia/domain/celebrations/reminders.js";
+import {
+  describeReminder,
+  deviceDay,
+  dueDates,
+  plannedReminders,
+} from "@fornovia/domain/celebrations/reminders.js";
 import { validate } from "@fornovia/domain/validation.js";
 import * as fc from "fast-check";
 import { between, holds, inEveryZone } from "../support/properties.js";
@@ -37,6 +42,15 @@ test("an annual date needs only a real month and day", () => {
     day: "February has only 28 days.",
   });
   assert.deepEqual(Object.keys(problemsWith({ annual: false })), ["year"]);
+});
+
+test("a date nearer than its lead time promises no reminder that won't come", () => {
+  const reads = (changes, now) =>
+    describeReminder(byWhatComesNext([someDate(changes)], deviceDay(now))[0], now);
+  const [before, after] = [8, 10].map((hour) => new Date(2027, 2, 7, hour));
+  assert.equal(reads({}, before), "Reminder: 7 days before");
+  assert.equal(reads({}, after), "Next reminder: Tue, Mar 7, 2028");
+  assert.equal(reads({ annual: false, year: 2027 }, after), "Reminder time has passed");
 });
 
 test("a preference has 80 characters at most", () => {
