@@ -1,10 +1,10 @@
 import { eventSpan } from "@fornovia/domain/time/eventTime.js";
-import { useFiles } from "../hooks/useFiles.js";
+import { useAddToCalendar } from "../hooks/useAddToCalendar.js";
 import { Button } from "./Button.js";
 import { Row } from "./Layout.js";
 
 export function AddToCalendar({ event }) {
-  const { shareEvent } = useFiles();
+  const addToCalendar = useAddToCalendar();
   const { id, title, date, startTime, venue } = event;
   return (
     <Row>
@@ -13,7 +13,7 @@ export function AddToCalendar({ event }) {
         icon="calendar-plus"
         label="Add to my calendar"
         onPress={() =>
-          shareEvent({ id, title, date, span: startTime && eventSpan(event), location: venue })
+          addToCalendar({ id, title, date, span: startTime && eventSpan(event), location: venue })
         }
       />
     </Row>

@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
 } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
+import { fileName } from "./fileName.js";
 
 const SHARED = "Shared";
 // Where the two pickers leave their copies.
@@ -34,8 +35,8 @@ export const files = {
       }),
     ),
 
-  async share({ name, type, content }) {
-    const file = new File(Paths.cache, SHARED, name.replace(/[/\\:*?"<>|%#]/g, " "));
+  async share({ title, extension, type, content }) {
+    const file = new File(Paths.cache, SHARED, fileName(title, extension));
     file.create({ intermediates: true, overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType: type });

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
+import { fileName } from "./fileName.js";
 
 async function pick(accepted) {
   const { canceled, assets } = await getDocumentAsync({ type: accepted, base64: false });
@@ -20,10 +21,13 @@ export const files = {
   pick,
   pickPhoto: () => pick(["image/jpeg", "image/png", "image/webp"]),
 
-  async share({ name, type, content }) {
+  async share({ title, extension, type, content }) {
     const href = URL.createObjectURL(new Blob([content], { type }));
     downloadUrls.push(href);
-    Object.assign(document.createElement("a"), { href, download: name }).click();
+    Object.assign(document.createElement("a"), {
+      href,
+      download: fileName(title, extension),
+    }).click();
   },
 
   clearCopies: () => downloadUrls.splice(0).forEach((url) => URL.revokeObjectURL(url)),

@@ -1,3 +1,4 @@
+import { calendar } from "./calendar";
 import { createCrashReports } from "./crashReports";
 import { device } from "./device.js";
 import { files } from "./files";
@@ -9,6 +10,7 @@ import { createWatchLink } from "./watchLink";
 // An import without an extension lets the bundler take the platform's own file.
 export const createAdapters = ({ apiUrl, sentryDsn }) => ({
   apiUrl,
+  calendar,
   crashReports: createCrashReports(sentryDsn),
   device,
   files,

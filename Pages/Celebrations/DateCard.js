@@ -1,16 +1,31 @@
 import { countdown, describeDate } from "@fornovia/domain/celebrations/celebrations.js";
-import { describeLead, reminderEvent } from "@fornovia/domain/celebrations/reminders.js";
+import {
+  describeLeadOf,
+  describeReminder,
+  reminderEvent,
+} from "@fornovia/domain/celebrations/reminders.js";
 import { Badge } from "../../Components/Badge.js";
 import { Button, IconButton } from "../../Components/Button.js";
 import { IconTile } from "../../Components/Icon.js";
 import { Card, Column, Row } from "../../Components/Layout.js";
 import { Text } from "../../Components/Text.js";
 import { SHARED_LOOKS } from "../../constants/looks.js";
-import { useFiles } from "../../hooks/useFiles.js";
+import { useServices } from "../../context/AppContext.js";
+import { useAddToCalendar } from "../../hooks/useAddToCalendar.js";
+import { useReminders } from "../../hooks/useReminders.js";
 import { useStartPlan } from "../../hooks/useStartPlan.js";
 
+function ReminderBadge({ date }) {
+  const { notifier } = useServices();
+  const { isOn } = useReminders();
+  // A browser reminds by showing the date on Home, for all of its lead time.
+  if (!notifier.canSchedule) return <Badge tone="sky" label={describeLeadOf(date)} />;
+  if (!isOn) return <Badge label="Reminders are off" />;
+  return <Badge tone="sky" label={describeReminder(date, new Date())} />;
+}
+
 export function DateCard({ date, today, onEdit }) {
-  const { shareEvent } = useFiles();
+  const addToCalendar = useAddToCalendar();
   const startPlan = useStartPlan();
   const { label, next, reminderDaysBefore } = date;
 
@@ -25,12 +40,7 @@ export function DateCard({ date, today, onEdit }) {
           </Text>
           <Row wrap gap="xs">
             <Badge tone={next ? "crust" : "muted"} label={countdown(next, today)} />
-            {reminderDaysBefore !== null && (
-              <Badge
-                tone="sky"
-                label={`Reminder: ${describeLead(reminderDaysBefore).toLowerCase()}`}
-              />
-            )}
+            {next && reminderDaysBefore !== null && <ReminderBadge date={date} />}
           </Row>
         </Column>
         {onEdit && (
@@ -47,7 +57,7 @@ export function DateCard({ date, today, onEdit }) {
           <Button
             kind="quiet"
             label="Add to calendar"
-            onPress={() => shareEvent(reminderEvent(date))}
+            onPress={() => addToCalendar(reminderEvent(date))}
           />
         </Row>
       )}

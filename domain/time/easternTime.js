@@ -1,7 +1,7 @@
 import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import { isDay } from "./calendarDay.js";
 
-const EASTERN = "America/New_York";
+export const EASTERN = "America/New_York";
 
 const HOUR_MS = 3_600_000;
 const DATE_TIME =
