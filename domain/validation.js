@@ -7,6 +7,10 @@ import { isDateTime, toInstant } from "./time/easternTime.js";
 /** One line, with no stray spaces or control characters. */
 export const tidyLine = (text) => text.replace(/[\s\p{Cc}]+/gu, " ").trim();
 
+/** Also drops the invisible marks that come along with a paste. Not for words, which may need them. */
+export const tidyPasted = (text) =>
+  tidyLine(text.replace(/\p{Default_Ignorable_Code_Point}/gu, ""));
+
 export const tidyLines = (text) =>
   text
     .split(/\r\n?|\n/)
@@ -20,7 +24,12 @@ export const optionalLine = (length = MAX_NAME_LENGTH) =>
   v.pipe(v.string("Enter this as text."), v.transform(tidyLine), atMost(length));
 
 export const requiredLine = (message, length = MAX_NAME_LENGTH) =>
-  v.pipe(v.string(message), v.transform(tidyLine), v.nonEmpty(message), atMost(length));
+  v.pipe(
+    v.string(message),
+    v.transform(tidyLine),
+    v.check((text) => tidyPasted(text) !== "", message),
+    atMost(length),
+  );
 
 export const paragraphs = (length = MAX_NOTES_LENGTH) =>
   v.pipe(v.string("Enter this as text."), v.transform(tidyLines), atMost(length));
@@ -46,7 +55,10 @@ export const dateTime = (message) =>
 
 export const MAX_CENTS = 10_000_000;
 
-export const cents = integerBetween(0, MAX_CENTS, "Enter an amount from $0 to $100,000.");
+export const cents = v.pipe(
+  numberBetween(0, MAX_CENTS, "Enter an amount from $0 to $100,000."),
+  v.integer("Use whole cents."),
+);
 
 export const MAX_TAX_RATE = 0.25;
 

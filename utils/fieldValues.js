@@ -8,21 +8,30 @@ import {
 } from "@fornovia/domain/format.js";
 import { blankAddress } from "@fornovia/domain/people/address.js";
 import { toWallTime } from "@fornovia/domain/time/easternTime.js";
-import { readNumber, shiftPoint } from "./typedNumbers.js";
+import { readCount, readDecimal, readMoney, readPercent, shiftPoint } from "./typedNumbers.js";
 
 const same = (value) => value;
 const startingAs = (blank) => ({ show: (value) => value ?? blank, read: same });
 
-const number = (places, format = String) => ({
-  show: (value) => (typeof value === "number" ? format(shiftPoint(value, places)) : ""),
-  read: (text) => shiftPoint(readNumber(text), -places),
+const number = (readText, format = String) => ({
+  show: (value) => (typeof value === "number" ? format(value) : ""),
+  read(text) {
+    const { value = NaN } = readText(text);
+    return value;
+  },
+  problem: (text) => readText(text).problem,
 });
 
+function percentText(rate) {
+  const text = String(shiftPoint(rate, 2));
+  return readPercent(text).meanings ? `${text}%` : text;
+}
+
 const KINDS = {
-  integer: number(0),
-  decimal: number(0),
-  money: number(-2, (dollars) => dollars.toFixed(2)),
-  percent: number(2),
+  integer: number(readCount),
+  decimal: number(readDecimal),
+  money: number(readMoney, (cents) => (cents / 100).toFixed(2)),
+  percent: number(readPercent, percentText),
   toggle: startingAs(false),
   choices: startingAs([]),
   // A picker has no use for null, so "" stands for no choice.
@@ -65,3 +74,11 @@ const converter = (direction) => (fields, values) =>
 
 export const showValues = converter("show");
 export const readValues = converter("read");
+
+/** Why what was typed can't be read, for each field where it can't. */
+export const typingProblems = (fields, typed) =>
+  Object.fromEntries(
+    fields
+      .map(({ name, kind }) => [name, KINDS[kind]?.problem?.(typed[name])])
+      .filter(([, problem]) => problem),
+  );

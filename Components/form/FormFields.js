@@ -6,6 +6,7 @@ import { AddressFields } from "./AddressFields.js";
 import { Conflict } from "./Conflict.js";
 import { DateField } from "./DateField.js";
 import { Labelled } from "./Labelled.js";
+import { PercentField } from "./PercentField.js";
 import { SelectField } from "./SelectField.js";
 import { TextField } from "./TextField.js";
 import { DateTimeField } from "./TimeField.js";
@@ -28,7 +29,7 @@ const CONTROLS = {
   integer: [TextField, { inputMode: "numeric" }],
   decimal: [TextField, { inputMode: "decimal" }],
   money: [TextField, { inputMode: "decimal", prefix: "$" }],
-  percent: [TextField, { inputMode: "decimal", suffix: "%" }],
+  percent: [PercentField],
   toggle: [Toggle],
   choice: [ChipsField],
   choices: [ChipsField, { role: "checkbox" }],
@@ -47,7 +48,7 @@ function FormField({ form, field }) {
   return (
     <>
       <Control
-        {...(Control === TextField
+        {...([TextField, PercentField].includes(Control)
           ? { ref, onSubmitEditing: form.submitOnEnter }
           : { errors: fieldState.error?.parts })}
         {...preset}

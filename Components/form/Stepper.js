@@ -1,47 +1,54 @@
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../context/ThemeContext.js";
+import { readCount } from "../../utils/typedNumbers.js";
 import { IconButton } from "../Button.js";
 import { Column, Row } from "../Layout.js";
 import { Text } from "../Text.js";
+import { Labelled } from "./Labelled.js";
 import { Input } from "./TextField.js";
 
-/** A whole number, to type or to nudge. */
-export function Stepper({ label, hint, value, onChange, step = 1 }) {
+/** A whole number, to type or to nudge. Its `value` is the text. */
+export function Stepper({ label, hint, error, value, onChange, step = 1 }) {
   const styles = useStyles(stylesFor);
   const things = label.toLowerCase();
+  const { value: count, problem } = readCount(value);
+  const nudge = (by) => () => onChange(String(Math.max(0, count + by)));
   return (
-    <Row wrap spread>
-      <Column gap="none" style={styles.words}>
-        <Text kind="strong">{label}</Text>
-        <Text kind="small" tone="muted">
-          {hint}
-        </Text>
-      </Column>
-      <Row gap="xs">
-        <IconButton
-          outlined
-          label={`Fewer ${things}`}
-          icon="minus"
-          disabled={value === 0}
-          onPress={() => onChange(Math.max(0, value - step))}
-        />
-        <Input
-          aria-label={label}
-          inputMode="numeric"
-          maxLength={5}
-          placeholder="0"
-          value={value === 0 ? "" : String(value)}
-          onChange={(text) => onChange(Math.abs(parseInt(text.replaceAll(",", ""), 10)) || 0)}
-          style={styles.number}
-        />
-        <IconButton
-          outlined
-          label={`More ${things}`}
-          icon="plus"
-          onPress={() => onChange(value + step)}
-        />
+    <Labelled error={error}>
+      <Row wrap spread>
+        <Column gap="none" style={styles.words}>
+          <Text kind="strong">{label}</Text>
+          <Text kind="small" tone="muted">
+            {hint}
+          </Text>
+        </Column>
+        <Row gap="xs">
+          <IconButton
+            outlined
+            label={`Fewer ${things}`}
+            icon="minus"
+            disabled={!count}
+            onPress={nudge(-step)}
+          />
+          <Input
+            aria-label={label}
+            inputMode="numeric"
+            placeholder="0"
+            value={value}
+            isWrong={Boolean(error)}
+            onChange={onChange}
+            style={styles.number}
+          />
+          <IconButton
+            outlined
+            label={`More ${things}`}
+            icon="plus"
+            disabled={Boolean(problem)}
+            onPress={nudge(step)}
+          />
+        </Row>
       </Row>
-    </Row>
+    </Labelled>
   );
 }
 

@@ -5,13 +5,14 @@ import { Icon } from "../Icon.js";
 import { Text } from "../Text.js";
 import { Labelled, inputLook } from "./Labelled.js";
 
-export function Input({ style, onChange, ...props }) {
+export function Input({ style, isWrong, onChange, ...props }) {
   const styles = useStyles(stylesFor);
   return (
     <TextInput
       placeholderTextColor={useTheme().color.muted}
       onChangeText={onChange}
-      style={[styles.input, style]}
+      aria-invalid={isWrong}
+      style={[styles.input, isWrong && styles.wrong, style]}
       {...props}
     />
   );
@@ -24,13 +25,8 @@ export function TextField({ label, hint, error, prefix, suffix, style, ...input 
       <View style={styles.holder}>
         <Input
           aria-label={label}
-          aria-invalid={Boolean(error)}
-          style={[
-            input.multiline && styles.tall,
-            prefix && styles.prefixed,
-            error && styles.wrong,
-            style,
-          ]}
+          isWrong={Boolean(error)}
+          style={[input.multiline && styles.tall, prefix && styles.prefixed, style]}
           {...input}
         />
         {prefix && (

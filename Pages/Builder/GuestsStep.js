@@ -6,7 +6,12 @@ import { Notice } from "../../Components/Notice.js";
 import { ScrollingBody } from "../../Components/Screen.js";
 import { Stepper } from "../../Components/form/Stepper.js";
 
-export function GuestsStep({ plan, review: { problems, warnings, chosenPackage }, onChange }) {
+export function GuestsStep({
+  plan,
+  review: { problems, warnings, chosenPackage },
+  counts,
+  onChange,
+}) {
   const isBelowChosenMinimum = chosenPackage && packageProblem(plan, chosenPackage);
   return (
     <ScrollingBody>
@@ -15,17 +20,15 @@ export function GuestsStep({ plan, review: { problems, warnings, chosenPackage }
           label="Adults"
           hint="A close guess is fine"
           step={5}
-          value={plan.adults}
-          onChange={(adults) => onChange({ adults })}
+          {...counts.field("adults", plan.adults, (adults) => onChange({ adults }))}
         />
         <Stepper
           label="Children"
           hint="Half price"
-          value={plan.children}
-          onChange={(children) => onChange({ children })}
+          {...counts.field("children", plan.children, (children) => onChange({ children }))}
         />
       </Card>
-      {guestCount(plan) > 0 && problems.adults && (
+      {guestCount(plan) > 0 && problems.adults && !counts.problems.adults && (
         <Notice tone="tomato" text={problems.adults}>
           {isBelowChosenMinimum && (
             <Button

@@ -8,6 +8,7 @@ import { useSteady } from "../../hooks/useSteady.js";
 import { StepDots } from "./StepDots.js";
 import { WizardFooter } from "./WizardFooter.js";
 import { STEPS, problemsByStep } from "./steps.js";
+import { useTypedCounts } from "./useTypedCounts.js";
 
 // A step that is about to be replaced isn't worth drawing again.
 const UntilLeft = memo(
@@ -21,7 +22,8 @@ const UntilLeft = memo(
 export function PlanWizard({ header, plan, review, onChange, onFinish, LastStep }) {
   const [direction, setDirection] = useState(0);
   const isCramped = useIsCramped();
-  const problems = problemsByStep(review.problems);
+  const counts = useTypedCounts();
+  const problems = problemsByStep({ ...review.problems, ...counts.problems });
   const isLast = plan.step === STEPS.length - 1;
   // The dots and the footer answer a tap at once, and the new step follows.
   const shownStep = useDeferredValue(plan.step);
@@ -40,6 +42,7 @@ export function PlanWizard({ header, plan, review, onChange, onFinish, LastStep 
           plan={plan}
           review={review}
           problems={problems}
+          hasTypo={Object.keys(counts.problems).length > 0}
           onGoTo={goTo}
           onContinue={isLast ? onFinish : () => goTo(plan.step + 1)}
           onFinish={onFinish}
@@ -54,6 +57,7 @@ export function PlanWizard({ header, plan, review, onChange, onFinish, LastStep 
             isLeaving={shownStep !== plan.step}
             plan={plan}
             review={review}
+            counts={counts}
             onChange={onChange}
           />
         </MotiView>

@@ -11,33 +11,35 @@ import { Stepper } from "../../Components/form/Stepper.js";
 import { TextField } from "../../Components/form/TextField.js";
 import { Toggle } from "../../Components/form/Toggle.js";
 
-export function ServiceStep({ plan, review: { priceList, problems, snapshot }, onChange }) {
+const HOURS = "serviceOptions.staffHours";
+
+export function ServiceStep({ plan, review: { priceList, problems, snapshot }, counts, onChange }) {
   const settings = priceList.data?.settings;
   const suggestion = suggestStaff(plan);
   const { staffHours, disposables } = snapshot.serviceOptions;
   const changeService = (changes) =>
     onChange({ serviceOptions: { ...plan.serviceOptions, ...changes } });
 
+  function takeSuggestion() {
+    counts.forget(HOURS);
+    changeService({ staffHours: null });
+  }
+
   return (
     <ScrollingBody>
       <Card>
-        <Labelled error={problems["serviceOptions.staffHours"]}>
+        <Labelled error={problems[HOURS]}>
           <Stepper
             label="Staff hours"
             hint={settings && `${formatPrice(settings.staffHourlyCents)} an hour`}
-            value={staffHours}
-            onChange={(hours) => changeService({ staffHours: hours })}
+            {...counts.field(HOURS, staffHours, (hours) => changeService({ staffHours: hours }))}
           />
           <Row wrap spread>
             <Text kind="small" tone="muted">
               We suggest {suggestion.staff} staff × {formatCount(suggestion.hours, "hour")}.
             </Text>
-            {staffHours !== suggestion.staffHours && (
-              <Button
-                kind="quiet"
-                label="Use that"
-                onPress={() => changeService({ staffHours: null })}
-              />
+            {(staffHours !== suggestion.staffHours || counts.problems[HOURS]) && (
+              <Button kind="quiet" label="Use that" onPress={takeSuggestion} />
             )}
           </Row>
         </Labelled>

@@ -15,8 +15,8 @@ function runningTotal(plan, { estimate, priceList, priceWith, problems }) {
   return cheapest && { label: "From", cents: priceWith(cheapest).totalCents };
 }
 
-export function WizardFooter({ plan, review, problems, onGoTo, onContinue, onFinish }) {
-  const total = runningTotal(plan, review);
+export function WizardFooter({ plan, review, problems, hasTypo, onGoTo, onContinue, onFinish }) {
+  const total = !hasTypo && runningTotal(plan, review);
   const isLast = plan.step === problems.length - 1;
   const firstAtFault = problems.findIndex(Boolean);
   // The dots can skip a step, so the last one answers for all of them.

@@ -15,7 +15,7 @@ import { TextField } from "../../Components/form/TextField.js";
 import { MenuOnItsWay } from "../../Components/plan/MenuOnItsWay.js";
 import { usePlace, usePriceList } from "../../hooks/useCatalog.js";
 import { useStartPlan } from "../../hooks/useStartPlan.js";
-import { readNumber } from "../../utils/typedNumbers.js";
+import { readCount } from "../../utils/typedNumbers.js";
 
 const FOOD_ONLY = { children: 0, serviceOptions: { staffHours: 0, disposables: false } };
 
@@ -80,7 +80,8 @@ export function QuickPrice() {
   const priceList = usePriceList();
   const [guestsText, setGuestsText] = useState("");
   const [zipText, setZipText] = useState("");
-  const guests = validate(guestsSchema, readNumber(guestsText) ?? 0);
+  const count = readCount(guestsText);
+  const guests = validate(guestsSchema, count.value ?? 0);
   const zip = validate(zipSchema, zipText);
   const isStillTypingZip = /^\d{0,4}$/.test(tidyZip(zipText));
   if (priceList.data?.packages.length === 0) return <MenuOnItsWay />;
@@ -95,7 +96,7 @@ export function QuickPrice() {
             inputMode="numeric"
             value={guestsText}
             onChange={setGuestsText}
-            error={guests.fields?.request}
+            error={count.problem ?? guests.fields?.request}
           />
           <TextField
             label="Event ZIP code"

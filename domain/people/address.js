@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { requiredLine, shape, tidyLine } from "../validation.js";
+import { requiredLine, shape, tidyLine, tidyPasted } from "../validation.js";
 
 export const HOME_STATE = "GA";
 
@@ -29,7 +29,10 @@ function tidyState(text) {
 }
 
 /** Drops spaces, and the last four digits of a ZIP+4. */
-export const tidyZip = (text) => text.replace(/\s/g, "").replace(/^(\d{5})[-–]?\d{4}$/, "$1");
+export const tidyZip = (text) =>
+  tidyPasted(text)
+    .replaceAll(" ", "")
+    .replace(/^(\d{5})[-–]?\d{4}$/, "$1");
 
 export const isZip = (text) => /^\d{5}$/.test(text);
 

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { requiredLine, shape, tidyLine } from "../validation.js";
+import { requiredLine, shape, tidyPasted } from "../validation.js";
 
 const EMAIL_MESSAGE = "Enter one email address, like name@example.com.";
 const PHONE_MESSAGE = "Enter a phone number with its area code.";
@@ -11,7 +11,7 @@ const EXTENSION = /,? ?(x|ext\.?|extension|#) ?\d{1,6}$/i;
 
 export const emailSchema = v.pipe(
   v.string(EMAIL_MESSAGE),
-  v.trim(),
+  v.transform(tidyPasted),
   v.maxLength(254, EMAIL_MESSAGE),
   v.regex(EMAIL, EMAIL_MESSAGE),
   v.toLowerCase(),
@@ -26,8 +26,7 @@ const isPhone = (text) =>
 
 export const phoneSchema = v.pipe(
   v.string(PHONE_MESSAGE),
-  // A number copied from a contacts app is wrapped in invisible direction marks.
-  v.transform((text) => tidyLine(text.replace(/\p{Cf}/gu, ""))),
+  v.transform(tidyPasted),
   v.maxLength(40, PHONE_MESSAGE),
   v.check(isPhone, PHONE_MESSAGE),
 );
