@@ -44,6 +44,7 @@ for (const [width, colorScheme] of LOOKS) {
       }) => {
         test.slow();
         await app.visitEveryScreen(server, role, async (name) => {
+          await page.waitForLoadState("networkidle");
           const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
           const serious = violations.filter(({ impact }) =>
             ["serious", "critical"].includes(impact),

@@ -69,7 +69,7 @@ export function drive(page) {
       const { screens, storage } = await prepareTour(server, role);
       await app.startWith(storage);
       for (const [name, address, text] of screens) {
-        await openScreen(page, address, text);
+        await openScreen(page, address, text, "load");
         await check(name);
       }
     },

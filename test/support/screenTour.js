@@ -146,8 +146,8 @@ export const asStorageState = (server, storage) => ({
 });
 
 /** Resolves once one of the tour's screens shows with all of its data. */
-export async function openScreen(page, address, text) {
-  await page.goto(address, { waitUntil: "networkidle" });
+export async function openScreen(page, address, text, waitUntil = "networkidle") {
+  await page.goto(address, { waitUntil });
   await seen(page, text).waitFor();
   await seen(page, /^Loading$/).waitFor({ state: "hidden" });
 }
