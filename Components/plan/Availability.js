@@ -12,7 +12,7 @@ export const Availability = memo(function Availability({ plan, onMove }) {
   const span = wallSpan(plan);
   const { planKey, inquiryId } = plan;
   // A plan's own booking doesn't count. The caterer has no key, and names it by an inquiry.
-  const { data, error } = useRemote(
+  const { data, error, refresh } = useRemote(
     inquiryId
       ? adminApi.availabilityQuery(inquiryId, span)
       : guestApi.availabilityQuery(span, planKey),
@@ -23,9 +23,11 @@ export const Availability = memo(function Availability({ plan, onMove }) {
       <Notice
         tone="muted"
         icon="cloud-off-outline"
-        title="Unknown offline"
-        text="We can't check the calendar right now. You can still ask for this time."
-      />
+        title={error.status ? "The calendar couldn't be checked" : "Unknown offline"}
+        text={`${error.status ? error.message : "We can't check the calendar right now."} You can still ask for this time.`}
+      >
+        <Button kind="outline" label="Try again" onPress={refresh} />
+      </Notice>
     );
   }
   if (!data) {

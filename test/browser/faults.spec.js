@@ -63,6 +63,29 @@ test.describe("with requests intercepted", () => {
     await app.sees(/Travel\s*To be confirmed/);
   });
 
+  test("a calendar check that the server fails says so, and can be tried again", async ({
+    app,
+    page,
+  }) => {
+    await page.route("**/api/availability**", (route) => route.fulfill({ status: 500 }));
+    await app.openDraft("edit");
+    await app.sees("The calendar couldn't be checked");
+    await page.unrouteAll();
+    await app.tap("Try again");
+    await app.sees(/^Available$/);
+  });
+
+  test("partners show offline though they were never opened", async ({ app, page }) => {
+    await page.goto("/");
+    await expect
+      .poll(() => page.evaluate(() => "fornovia:cache:partners" in localStorage))
+      .toBe(true);
+    await page.route("**/api/**", (route) => route.abort());
+    await page.goto("/partners");
+    await app.sees("Backlot Nine");
+    await app.sees("Last updated");
+  });
+
   test("a lost reply doesn't double the inquiry", async ({ app, page, server }) => {
     await page.route("**/api/inquiries**", (route) => route.fetch().then(() => route.abort()));
     await page.route("**/api/inquiries/follow", (route) => route.abort());
