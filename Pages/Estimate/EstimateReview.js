@@ -96,6 +96,9 @@ export function EstimateReview({
       <Grid least={400} gap="lg">
         <Column>
           {!problems[0] && <Availability plan={plan} onMove={onChange} />}
+          {Object.values(review.warnings).map((warning) => (
+            <Notice key={warning} tone="crust" text={warning} />
+          ))}
           {estimate && <EstimateCard estimate={estimate} />}
         </Column>
         <Column gap="lg">
