@@ -39,14 +39,14 @@ export function Button({ label, icon, kind = "primary", onPress, disabled, grow,
   );
 }
 
-export function IconButton({ label, icon, tone = "text", outlined, disabled, onPress }) {
+export function IconButton({ label, icon, tone = "text", outlined, disabled, ...touch }) {
   const styles = useStyles(stylesFor);
   return (
     <Touch
       aria-label={label}
-      onPress={onPress}
       disabled={disabled}
       style={[styles.round, outlined && styles.outline, disabled && styles.faded]}
+      {...touch}
     >
       <Icon name={icon} tone={tone} size={24} />
     </Touch>

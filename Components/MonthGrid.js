@@ -41,6 +41,7 @@ export function MonthGrid({ month, onMonth, chosen, onChoose, earliest = "", mar
   );
   const turner = (months, label, icon) => (
     <IconButton
+      repeats
       label={label}
       icon={icon}
       disabled={`${addMonths(month, months)}-31` < earliest}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RISE } from "../constants/motion.js";
 import { useStyles } from "../context/ThemeContext.js";
 import { useIsWide } from "../hooks/useIsWide.js";
+import { takeTap } from "../utils/doubleTaps";
 import { AfterPaint } from "./AfterPaint.js";
 import { IconButton } from "./Button.js";
 import { Column, Row } from "./Layout.js";
@@ -25,7 +26,7 @@ export function Sheet({ title, onClose, notice, footer, isSmall, children }) {
         <View
           style={styles.scrim}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onClose()}
+          onResponderRelease={(event) => takeTap(event) && onClose()}
         />
         <AfterPaint>
           <MotiView

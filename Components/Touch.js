@@ -1,5 +1,6 @@
 import { Platform, Pressable, StyleSheet } from "react-native";
 import { useStyles } from "../context/ThemeContext.js";
+import { takeTap } from "../utils/doubleTaps";
 
 // On the web, Pressable answers the space bar only for buttons.
 const pressOnSpace = (onPress) => (event) => {
@@ -8,14 +9,17 @@ const pressOnSpace = (onPress) => (event) => {
   onPress();
 };
 
-/** Anything that can be pressed: big enough for a thumb, and it shows the press. */
-export function Touch({ role = "button", style, onPress, disabled, ...props }) {
+/**
+ * Anything that can be pressed: big enough for a thumb, and it shows the press. A double tap
+ * counts once, unless it `repeats`.
+ */
+export function Touch({ role = "button", repeats, style, onPress, disabled, ...props }) {
   const styles = useStyles(stylesFor);
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => takeTap(event, { repeats }) && onPress()}
       {...(Platform.OS === "web" &&
         role !== "button" &&
         !disabled && { onKeyDown: pressOnSpace(onPress) })}

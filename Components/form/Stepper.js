@@ -25,6 +25,7 @@ export function Stepper({ label, hint, error, value, onChange, step = 1 }) {
         <Row gap="xs">
           <IconButton
             outlined
+            repeats
             label={`Fewer ${things}`}
             icon="minus"
             disabled={!count}
@@ -41,6 +42,7 @@ export function Stepper({ label, hint, error, value, onChange, step = 1 }) {
           />
           <IconButton
             outlined
+            repeats
             label={`More ${things}`}
             icon="plus"
             disabled={Boolean(problem)}
