@@ -41,13 +41,7 @@ export function BrandHeader({ title, subtitle, action, width, children }) {
 }
 
 /** The plain header of a wizard or detail screen. */
-export const BackHeader = memo(function BackHeader({
-  title,
-  action,
-  width,
-  backLabel = "Go back",
-  backIcon = "arrow-left",
-}) {
+export const BackHeader = memo(function BackHeader({ title, action, width, onBack }) {
   const styles = useStyles(stylesFor);
   const navigation = useNavigation();
   return (
@@ -55,7 +49,7 @@ export const BackHeader = memo(function BackHeader({
       <StatusBarFor />
       <Centered width={width}>
         <Row gap="xs" style={styles.plainLine}>
-          <IconButton label={backLabel} icon={backIcon} onPress={navigation.goBack} />
+          <IconButton label="Go back" icon="arrow-left" onPress={onBack ?? navigation.goBack} />
           <Text kind="heading" level={1} numberOfLines={2} grow>
             {title}
           </Text>

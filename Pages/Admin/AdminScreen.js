@@ -32,7 +32,7 @@ export function AdminScreen({ route, navigation }) {
           label="Admin sections"
           options={SECTIONS}
           value={section}
-          onChange={(chosen) => navigation.setParams({ section: chosen })}
+          onChange={(chosen) => navigation.replaceParams({ section: chosen })}
         />
       </FilterBar>
       <View />

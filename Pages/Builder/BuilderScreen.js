@@ -1,40 +1,74 @@
-import { useCallback } from "react";
+import { changedPlan, newPlan } from "@fornovia/domain/plans/plan.js";
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { memo, useState } from "react";
+import { IconButton } from "../../Components/Button.js";
 import { BackHeader } from "../../Components/Header.js";
 import { Text } from "../../Components/Text.js";
+import { MissingPlanScreen } from "../../Components/plan/NoPlans.js";
 import { useStores } from "../../context/AppContext.js";
 import { useSharedPreferences } from "../../hooks/useCelebrations.js";
 import { usePlanReview } from "../../hooks/usePlanReview.js";
-import { useSavedWhileShown } from "../../hooks/useSaved.js";
+import { useSaved, useSavedWhileShown } from "../../hooks/useSaved.js";
+import { NEW_PLAN } from "../../hooks/useStartPlan.js";
+import { useSteady } from "../../hooks/useSteady.js";
 import { selectSubmissions } from "../../stores/selectors.js";
 import { PlanWizard } from "./PlanWizard.js";
 
-const SAVED = (
-  <Text kind="caption" tone="muted">
-    Saved
-  </Text>
-);
-
-export function BuilderScreen({ plan, navigation }) {
-  const { plans } = useStores();
-  const review = usePlanReview(plan, useSharedPreferences(plan));
-  const isRevision = useSavedWhileShown((state) => selectSubmissions(state, plan.id).length > 0);
+const BuilderHeader = memo(function BuilderHeader({ planId, step, onChange }) {
+  const navigation = useNavigation();
+  const isRevision = useSavedWhileShown((state) => selectSubmissions(state, planId).length > 0);
   const isSaving = useSavedWhileShown((state) => !state.problem);
-  const change = useCallback((changes) => void plans.update(plan.id, changes), [plans, plan.id]);
+  const action = (
+    <>
+      {planId && isSaving && (
+        <Text kind="caption" tone="muted">
+          Saved
+        </Text>
+      )}
+      <IconButton label="Close the plan" icon="close" onPress={navigation.goBack} />
+    </>
+  );
+  return (
+    <BackHeader
+      title={isRevision ? "Revise your plan" : "Plan your event"}
+      action={action}
+      onBack={step > 0 ? () => onChange({ step: step - 1 }) : navigation.goBack}
+    />
+  );
+});
 
+function Builder({ plan, onChange, onFinish }) {
+  const review = usePlanReview(plan, useSharedPreferences(plan));
   return (
     <PlanWizard
-      header={
-        <BackHeader
-          title={isRevision ? "Revise your plan" : "Plan your event"}
-          backLabel="Close the plan"
-          backIcon="close"
-          action={isSaving && SAVED}
-        />
-      }
+      header={<BuilderHeader planId={plan.id} step={plan.step} onChange={onChange} />}
       plan={plan}
       review={review}
+      onChange={onChange}
+      onFinish={onFinish}
+    />
+  );
+}
+
+/** A new plan is saved with its first choice, so that one which is only looked at leaves no draft. */
+export function BuilderScreen({ navigation }) {
+  const { plans } = useStores();
+  const { planId } = useRoute().params;
+  const [blank, setBlank] = useState(() => newPlan({}));
+  const plan = useSaved((state) => (planId === NEW_PLAN ? blank : state.plans[planId]));
+
+  const change = useSteady((changes) => {
+    if (plan !== blank) plans.update(planId, changes);
+    else if ("step" in changes) setBlank(changedPlan(blank, changes));
+    else navigation.setParams({ planId: plans.create(changedPlan(blank, changes)) });
+  });
+
+  if (plan !== blank && !plan?.id) return <MissingPlanScreen />;
+  return (
+    <Builder
+      plan={plan}
       onChange={change}
-      onFinish={() => navigation.navigate("Estimate", { planId: plan.id })}
+      onFinish={() => navigation.navigate("Estimate", { planId })}
     />
   );
 }

@@ -3,6 +3,7 @@ import { memo, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Frame } from "../../Components/Screen.js";
 import { slideIn } from "../../constants/motion.js";
+import { useBackStep } from "../../hooks/useBackStep.js";
 import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { useSteady } from "../../hooks/useSteady.js";
 import { StepDots } from "./StepDots.js";
@@ -20,7 +21,8 @@ const UntilLeft = memo(
 
 /** The seven steps, over a plan that the caller keeps. `LastStep` may take the seventh's place. */
 export function PlanWizard({ header, plan, review, onChange, onFinish, LastStep }) {
-  const [direction, setDirection] = useState(0);
+  const [{ step, direction }, setMove] = useState({ step: plan.step, direction: 0 });
+  if (step !== plan.step) setMove({ step: plan.step, direction: Math.sign(plan.step - step) });
   const isCramped = useIsCramped();
   const counts = useTypedCounts();
   const problems = problemsByStep({ ...review.problems, ...counts.problems });
@@ -29,10 +31,8 @@ export function PlanWizard({ header, plan, review, onChange, onFinish, LastStep 
   const shownStep = useDeferredValue(plan.step);
   const Step = (shownStep === STEPS.length - 1 && LastStep) || STEPS[shownStep].Step;
 
-  const goTo = useSteady((step) => {
-    setDirection(Math.sign(step - plan.step));
-    onChange({ step });
-  });
+  const goTo = useSteady((wanted) => onChange({ step: wanted }));
+  useBackStep(plan.step > 0, () => goTo(plan.step - 1));
 
   return (
     <Frame

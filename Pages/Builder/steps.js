@@ -32,3 +32,12 @@ export const problemsByStep = (problems) =>
       .map((path) => problems[path])
       .at(0),
   );
+
+/** The first step that a refusal's `fields` point at, such as "plan.dishIds", or else the first of all. */
+export function stepAtFault(fields = {}) {
+  const problems = Object.entries(fields).map(([path, text]) => [
+    path.replace(/^plan\./, ""),
+    text,
+  ]);
+  return Math.max(0, problemsByStep(Object.fromEntries(problems)).findIndex(Boolean));
+}

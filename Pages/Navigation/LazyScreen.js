@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { AfterPaint } from "../../Components/AfterPaint.js";
 import { Screen } from "../../Components/Screen.js";
@@ -21,15 +22,23 @@ export function useLazyScreens() {
   return outcome;
 }
 
+/** A screen that starts out under another is built only when Back reaches it. */
+function OnceShown({ children }) {
+  const isShown = useIsFocused();
+  const [wasShown, setWasShown] = useState(isShown);
+  if (isShown && !wasShown) setWasShown(true);
+  return wasShown && <AfterPaint>{children}</AfterPaint>;
+}
+
 // React.lazy would hold each screen's first showing back, even once its code is here.
 export function LazyScreen(props) {
   const { screens: loaded, error } = useLazyScreens();
   if (error) throw error;
   const Loaded = loaded?.[props.route.name];
   return Loaded ? (
-    <AfterPaint>
+    <OnceShown>
       <Loaded {...props} />
-    </AfterPaint>
+    </OnceShown>
   ) : (
     <Screen>
       <Skeleton />

@@ -12,24 +12,10 @@ import { LazyScreen, useLazyScreens } from "./LazyScreen.js";
 import { Scene } from "./Scene.js";
 import { TabBar } from "./TabBar.js";
 import { STACK, TABS } from "./routes.js";
+import { useLinks } from "./useLinks";
 
 const Tab = createBottomTabNavigator();
 const Stack = createStackNavigator();
-
-const tabPaths = Object.fromEntries(Object.entries(TABS).map(([name, { path }]) => [name, path]));
-
-const LINKING = {
-  prefixes: ["fornovia://"],
-  config: {
-    initialRouteName: "Tabs",
-    screens: { Tabs: { screens: tabPaths }, ...STACK },
-  },
-};
-
-// A title goes into the browser's history, so it holds only the screen's name.
-const PAGE_TITLE = {
-  formatter: (_options, route) => `${route?.name.replace(/\B[A-Z]/g, " $&")} · Fornovia`,
-};
 
 const STACK_OPTIONS = {
   headerShown: false,
@@ -76,7 +62,7 @@ export function Navigator() {
   };
 
   return (
-    <NavigationContainer linking={LINKING} theme={theme} documentTitle={PAGE_TITLE}>
+    <NavigationContainer {...useLinks()} theme={theme}>
       <Stack.Navigator screenLayout={inScene} screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.keys(STACK).map((name) => (

@@ -31,7 +31,7 @@ export const SCREENS = {
   Plans: PlansScreen,
   Partners: PartnersScreen,
   More: MoreScreen,
-  Builder: withPlan(BuilderScreen),
+  Builder: BuilderScreen,
   Estimate: withPlan(EstimateScreen),
   Plan: withPlan(PlanScreen),
   Partner: PartnerScreen,

@@ -7,6 +7,7 @@ import { LongList } from "../../../Components/LongList.js";
 import { Awaiting, StaleNotice } from "../../../Components/Remote.js";
 import { SearchField } from "../../../Components/form/TextField.js";
 import { useStyles } from "../../../context/ThemeContext.js";
+import { useBackStep } from "../../../hooks/useBackStep.js";
 import { useInbox } from "../../../hooks/useInbox.js";
 import { useIsWide } from "../../../hooks/useIsWide.js";
 import { InquiryPane } from "../Inquiry/InquiryScreen.js";
@@ -43,6 +44,7 @@ export function Inbox() {
       isWide ? navigation.setParams({ inquiry: id }) : navigation.navigate("Inquiry", { id }),
     [isWide, navigation],
   );
+  useBackStep(Boolean(openId), open);
   const renderRow = useCallback(
     (item) => <InboxRow item={item} isOpen={item.id === openId} onOpen={open} />,
     [open, openId],

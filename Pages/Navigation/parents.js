@@ -1,0 +1,32 @@
+import { STACK } from "./routes.js";
+
+const MORE = { name: "More" };
+const INBOX = { name: "Admin" };
+const CALENDAR = { name: "Admin", params: { section: "calendar" } };
+const MANAGE = { name: "Admin", params: { section: "manage" } };
+
+const inquiry = (id) => ({ name: "Inquiry", params: { id } });
+
+const PARENTS = {
+  Builder: () => ({ name: "Plans" }),
+  Estimate: ({ planId }) => ({ name: "Builder", params: { planId } }),
+  Plan: () => ({ name: "Plans" }),
+  Partner: () => ({ name: "Partners" }),
+  CalendarImport: () => ({ name: "Celebrations" }),
+  Document: () => ({ name: "Account" }),
+
+  Inquiry: () => INBOX,
+  Proposal: ({ id }) => inquiry(id),
+  PrepSheet: ({ id }) => inquiry(id),
+  PhoneInquiry: ({ revises }) => (revises ? inquiry(revises) : INBOX),
+  CalendarFeed: () => CALENDAR,
+  TaxImport: () => ({ name: "Settings", params: { group: "tax" } }),
+  Record({ table, inquiry: inquiryId }) {
+    if (inquiryId) return inquiry(inquiryId);
+    return table === "windows" ? CALENDAR : { name: "Records", params: { table } };
+  },
+};
+
+/** Where Back leads from a screen that was opened by its address. Unlisted, it is Manage or More. */
+export const parentOf = ({ name, params = {} }) =>
+  PARENTS[name]?.(params) ?? (STACK[name].startsWith("admin") ? MANAGE : MORE);

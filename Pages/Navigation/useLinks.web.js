@@ -1,0 +1,91 @@
+// React Navigation's own linking forgets the browser's history at a reload. Back then reopens
+// screens that were closed since, and can't be held by a question or a step. So each entry of the
+// history here carries its own position and the app's screens.
+import { createNavigationContainerRef } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { pressBack } from "../../utils/backButton.web.js";
+import { addressOf, stateAt } from "./addresses.js";
+
+/** A navigator's state without what belongs to one run of the app. */
+const outline = ({ index, history, routes }) => ({
+  index,
+  history,
+  routes: routes.map(({ key, name, params, state }) =>
+    state ? { key, name, state: outline(state) } : { key, name, params },
+  ),
+});
+
+/** How often Back can be used: for each pushed screen, each earlier tab, and an inquiry's pane. */
+function depthOf({ index, routes: [{ state: tabs }] }) {
+  const hasPane = tabs.routes[tabs.index].params?.inquiry !== undefined;
+  return index + tabs.history.length - 1 + Number(hasPane);
+}
+
+/** An entry that the app didn't make, such as a link that was followed, starts a new count. */
+const currentEntry = () =>
+  history.state?.screens
+    ? history.state
+    : { position: 0, screens: stateAt(location.pathname + location.search) };
+
+// A title goes into the browser's history, so it holds only the screen's name.
+const titleOf = ({ name }) => `${name.replace(/\B[A-Z]/g, " $&")} · Fornovia`;
+
+function createBrowserHistory() {
+  const navigation = createNavigationContainerRef();
+  let entry = currentEntry();
+  let isTravelling = false;
+
+  function travel(steps) {
+    isTravelling = true;
+    history.go(steps);
+  }
+
+  function followApp() {
+    if (isTravelling) return;
+    const state = navigation.getRootState();
+    const depth = depthOf(state);
+    const steps = Math.max(depth - (entry.depth ?? depth), -entry.position);
+    if (steps < 0) return travel(steps);
+
+    const address = addressOf(state);
+    const isSamePlace = address === location.pathname + location.search;
+    entry = { position: entry.position + Math.sign(steps), depth, screens: outline(state) };
+    if (steps > 0) history.pushState(entry, "", address);
+    else history.replaceState(entry, "", isSamePlace ? location.href : address);
+    document.title = titleOf(navigation.getCurrentRoute());
+  }
+
+  function goBack() {
+    if (!pressBack()) navigation.goBack();
+    // Chrome would skip an entry that was pushed now, so the one that was left is used again.
+    if (depthOf(navigation.getRootState()) > entry.depth) travel(1);
+  }
+
+  function followBrowser() {
+    const left = entry;
+    entry = currentEntry();
+    if (isTravelling) isTravelling = false;
+    else if (entry.position === left.position - 1) goBack();
+    else navigation.resetRoot(entry.screens);
+    followApp();
+  }
+
+  return {
+    followBrowser,
+    ref: navigation,
+    initialState: entry.screens,
+    documentTitle: { enabled: false },
+    onReady: followApp,
+    onStateChange: followApp,
+  };
+}
+
+/** The props that keep a NavigationContainer and the browser's history in step. */
+export function useLinks() {
+  const [{ followBrowser, ...props }] = useState(createBrowserHistory);
+  useEffect(() => {
+    window.addEventListener("popstate", followBrowser);
+    return () => window.removeEventListener("popstate", followBrowser);
+  }, [followBrowser]);
+  return props;
+}
