@@ -8,6 +8,9 @@ const SPACE = 0x20;
 const COLON = 0x3a;
 const SEMICOLON = 0x3b;
 const LOWER_CASE_BIT = 0x20;
+const BYTES_AT_A_TIME = 16_384;
+
+const utf8 = new TextDecoder();
 
 const isBreak = (byte) => byte === LINE_FEED || byte === RETURN;
 const isBlank = (byte) => byte === SPACE || byte === TAB;
@@ -28,6 +31,12 @@ export function forEachProperty(bytes, names, visit) {
   const kept = new Uint8Array(bytes.length + 1);
   const keptNames = [];
 
+  /** Decoding many lines in one call is much quicker than a call for each. */
+  function visitKept(end) {
+    const lines = utf8.decode(kept.subarray(0, end)).split("\n");
+    keptNames.splice(0).forEach((name, at) => visit(name, lines[at].trim()));
+  }
+
   /** Keeps or drops the line just copied, and gives where the next one starts. */
   function endLine(lineStart, end) {
     let start = lineStart;
@@ -37,7 +46,9 @@ export function forEachProperty(bytes, names, visit) {
       if (!hasName(kept, start, end, name)) continue;
       keptNames.push(name);
       kept[end] = LINE_FEED;
-      return end + 1;
+      if (end < BYTES_AT_A_TIME) return end + 1;
+      visitKept(end);
+      return 0;
     }
     return lineStart;
   }
@@ -50,12 +61,5 @@ export function forEachProperty(bytes, names, visit) {
     else if (isBlank(bytes[at + 1])) at++;
     else if (!isBreak(bytes[at + 1])) lineStart = end = endLine(lineStart, end);
   }
-
-  const text = new TextDecoder().decode(kept.subarray(0, endLine(lineStart, end)));
-  let from = 0;
-  for (const name of keptNames) {
-    const to = text.indexOf("\n", from);
-    visit(name, text.slice(from, to).trim());
-    from = to + 1;
-  }
+  visitKept(endLine(lineStart, end));
 }
