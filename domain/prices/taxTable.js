@@ -92,7 +92,8 @@ export function createTaxTableReader({ stateOf }) {
 
   function addRow(rawCells, { hasBrokenQuotes }) {
     row += 1;
-    if (row > MAX_ROWS) {
+    // The headers don't count, nor does the empty row after the last line break.
+    if (row - (header?.row ?? 0) > MAX_ROWS + 1) {
       throw new TaxTableError("The file has more than the limit of 300,000 rows.");
     }
     const cells = rawCells.map(tidyLine);
@@ -101,7 +102,7 @@ export function createTaxTableReader({ stateOf }) {
       if (hasBrokenQuotes) throw new TaxTableError("A quotation mark isn't closed.");
       if (!header) {
         const columns = findColumns(cells);
-        header = columns && { columns, cells };
+        header = columns && { columns, cells, row };
       } else if (cells[header.columns.zip] !== header.cells[header.columns.zip]) {
         readRow(cells);
       }
