@@ -5,6 +5,7 @@ import Database from "better-sqlite3";
 function verdictOn(file) {
   const db = new Database(file, { fileMustExist: true });
   try {
+    db.pragma("cache_size = -2000");
     return db.pragma("integrity_check(1)", { simple: true });
   } catch ({ code, message }) {
     if (/^SQLITE_(CORRUPT|NOTADB)/.test(code)) return message;

@@ -46,6 +46,8 @@ export function openDatabase(dataDir) {
   db.pragma("foreign_keys = ON");
   // An erased customer must not linger in free pages.
   db.pragma("secure_delete = ON");
+  // 4 MB. The system caches the file too, so more here would add little but memory.
+  db.pragma("cache_size = -4000");
 
   migrate(db, applied);
   return db;

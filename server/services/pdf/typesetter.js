@@ -9,9 +9,11 @@ import { FACES, runsOf } from "./typefaces.js";
 export function createTypesetter(documentOptions, plainLook) {
   const fonts = {};
   const open = (file) => (fonts[file] ??= openSync(file));
-  const pdf = new PDFDocument(documentOptions);
+  // In Chinese each letter is a word, and the cache of their layouts can take 100 MB.
+  const newPaper = () => new PDFDocument({ ...documentOptions, fontLayoutCache: false });
+  const pdf = newPaper();
   // pdfkit measures one font at a time, so mixed text is measured by writing it here.
-  const scrap = new PDFDocument(documentOptions);
+  const scrap = newPaper();
 
   function writeOn(paper, text, look) {
     const { font, size, color, x, y = paper.y, ...options } = { ...plainLook, ...look };
