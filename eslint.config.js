@@ -36,7 +36,15 @@ const forbid = (group, message) => ({
 });
 
 export default defineConfig([
-  globalIgnores(["**/dist", "build", "android", "ios", "**/.expo", "test-results"]),
+  globalIgnores([
+    "**/dist",
+    "**/public/pdfjs",
+    "build",
+    "android",
+    "ios",
+    "**/.expo",
+    "test-results",
+  ]),
   expo,
   {
     languageOptions: { ecmaVersion: "latest" },
@@ -69,7 +77,7 @@ export default defineConfig([
     rules: forbid(["react", "react-native*", "expo*"], "The device is reached through an adapter."),
   },
   {
-    files: ["{server,dev,test,bench,scripts}/**", "*.config.{js,cjs}"],
+    files: ["{server,dev,test,bench,scripts}/**", "**/*.config.{js,cjs}"],
     languageOptions: { globals: globals.node },
     rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" },
   },

@@ -4,11 +4,13 @@ import { fileURLToPath } from "node:url";
 
 const EXPO = fileURLToPath(import.meta.resolve("expo/bin/cli"));
 const NO_INTERNET = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
+// .env holds a phone build's settings, and must not point the web app or a test at that server.
+const NO_PHONE_SETTINGS = { EXPO_NO_DOTENV: "1" };
 
 export const startExpo = (args, { env, ...options } = {}) =>
   spawn(process.execPath, [EXPO, ...args], {
     stdio: "inherit",
-    env: { ...process.env, ...NO_INTERNET, ...env },
+    env: { ...process.env, ...NO_INTERNET, ...NO_PHONE_SETTINGS, ...env },
     ...options,
   });
 

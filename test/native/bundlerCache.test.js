@@ -3,7 +3,7 @@ import { execFileSync } from "node:child_process";
 import { test } from "node:test";
 import { partialCheckout } from "../support/partialCheckout.js";
 
-const otherCheckout = partialCheckout("metro.config.cjs");
+const otherCheckout = partialCheckout("metro.config.cjs", "scripts");
 
 const cacheVersion = ({ cwd, env } = {}) =>
   execFileSync(process.execPath, ["--print", "require('./metro.config.cjs').cacheVersion"], {

@@ -14,8 +14,15 @@ export function foundIn(folder, texts) {
   return texts.filter((text) => files.some((bytes) => bytes.includes(text)));
 }
 
+export const PHONE_SETTINGS = {
+  API_URL: "https://events.example.test/api",
+  APPLE_TEAM_ID: "TEAMID0000",
+};
+
 export async function exportPhoneBundles(...flags) {
   const folder = "build/phones";
-  await runExpo(["export", "-p", "ios", "-p", "android", "--output-dir", folder, ...flags]);
+  await runExpo(["export", "-p", "ios", "-p", "android", "--output-dir", folder, ...flags], {
+    env: PHONE_SETTINGS,
+  });
   return folder;
 }

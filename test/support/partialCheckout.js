@@ -7,7 +7,7 @@ import { scratchFolder } from "./realServer.js";
 export function partialCheckout(...names) {
   const folder = scratchFolder();
   after(() => rmSync(folder, { recursive: true }));
-  for (const name of ["package.json", "app.config.js", ...names]) {
+  for (const name of ["package.json", "app.config.js", "plugins", ...names]) {
     cpSync(name, path.join(folder, name), { recursive: true });
   }
   symlinkSync(path.resolve("node_modules"), path.join(folder, "node_modules"));
