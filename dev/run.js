@@ -5,6 +5,7 @@ import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
 import { startExpo } from "../scripts/expo.js";
 import { DEV_DATA_DIR } from "./dataDir.js";
+import { expoCommand } from "./expoCommand.js";
 import { startFakeServer } from "./fakeServer.js";
 import { LOGINS } from "./logins.js";
 import { seedSample } from "./sample/seed.js";
@@ -47,17 +48,15 @@ const server = await startFakeServer(
 ).catch(({ message }) => fail(message));
 const apiUrl = `http://${options.lan ? host : "127.0.0.1"}:${server.port}/api`;
 
-const expo = startExpo(
-  ["start", "dev", "--port", options.port, options.lan ? "--lan" : "--localhost"],
-  {
-    stdio: ["ignore", "inherit", "inherit"],
-    env: { EXPO_PUBLIC_DEV_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },
-  },
-);
+const { args, env } = expoCommand({ ...options, host, apiUrl });
+const expo = startExpo(args, { env, stdio: ["ignore", "inherit", "inherit"] });
 for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => expo.kill());
 
+const forPhones = `
+  In Expo Go, open exp://${host}:${options.port}
+  On an iPhone, first sign in to Expo Go and to \`npx expo login\` with the same account.`;
 console.log(`
-  Fornovia is at ${appUrl}${options.lan ? `\n  In Expo Go, open exp://${host}:${options.port}` : ""}
+  Fornovia is at ${appUrl}${options.lan ? forPhones : ""}
   Its API is at ${apiUrl}
   Test logins: ${Object.values(LOGINS).join(" and ")}. Their codes show here and in the dev drawer.
 `);
