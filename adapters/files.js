@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
 } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
+import { device } from "./device.js";
 import { fileName } from "./fileName.js";
 
 const SHARED = "Shared";
@@ -17,6 +18,13 @@ function pickedFile({ canceled, assets }) {
   const file = new File(uri);
   const formPart = { uri, name: name ?? file.name, type: mimeType ?? "application/octet-stream" };
   return { name: formPart.name, size: file.size, readBytes: () => file.bytes(), formPart };
+}
+
+function writeCopy(name, content) {
+  const file = new File(Paths.cache, SHARED, name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  return file;
 }
 
 export const files = {
@@ -36,10 +44,13 @@ export const files = {
     ),
 
   async share({ title, extension, type, content }) {
-    const file = new File(Paths.cache, SHARED, fileName(title, extension));
-    file.create({ intermediates: true, overwrite: true });
-    file.write(content);
-    await shareAsync(file.uri, { mimeType: type });
+    await shareAsync(writeCopy(fileName(title, extension), content).uri, { mimeType: type });
+  },
+
+  /** A PDF as a file, which is how iOS's web view wants it. */
+  copyForViewing(bytes) {
+    const file = writeCopy(`${device.newId()}.pdf`, bytes);
+    return { uri: file.uri, remove: () => void (file.exists && file.delete()) };
   },
 
   clearCopies() {

@@ -1,71 +1,37 @@
 "use dom";
-// A browser draws this in the page. On a phone, Expo bundles it apart and shows it in a WebView,
-// because Android's can't show a PDF by itself.
+// A browser draws this in the page. For Android, whose WebView can't show a PDF by itself, Expo
+// bundles it apart.
 import { toByteArray } from "base64-js";
-import { getDocument } from "pdfjs-dist/legacy/build/pdf.min.mjs";
+import { IS_DOM } from "expo/dom";
+import { getDocument, version } from "pdfjs-dist/legacy/build/pdf.min.mjs";
 import { WorkerMessageHandler } from "pdfjs-dist/legacy/build/pdf.worker.min.mjs";
 import { useEffect, useRef, useState } from "react";
+import { flushSync } from "react-dom";
+import { PdfPage } from "./PdfPage.js";
+import { ZoomControls } from "./ZoomControls.js";
 
 // pdf.js then does its work on this thread, so there is no second file to serve.
 globalThis.pdfjsWorker = { WorkerMessageHandler };
 
-// Sharp enough to zoom into, without a canvas too large for a phone.
-const pixelsAcross = (canvas) => Math.min(canvas.clientWidth * devicePixelRatio * 2, 1640);
+// Where scripts/copyPdfFiles.js puts them.
+const FILES = new URL(`${process.env.EXPO_BASE_URL || "/"}pdfjs/${version}/`, location.href);
 
-/** Holds its picture only while it is near the screen, so a long document doesn't fill memory. */
-function Page({ page }) {
-  const canvasRef = useRef(null);
-  const [text, setText] = useState("");
-  const { width, height } = page.getViewport({ scale: 1 });
+const OPTIONS = {
+  cMapUrl: `${FILES}cmaps/`,
+  standardFontDataUrl: `${FILES}standard_fonts/`,
+  wasmUrl: `${FILES}wasm/`,
+  // The web app's content policy forbids WebAssembly, so there pdf.js takes its plain decoders.
+  useWasm: IS_DOM,
+  isEvalSupported: false,
+  verbosity: 0,
+};
 
-  useEffect(() => {
-    const canvas = canvasRef.current;
-    const viewport = page.getViewport({
-      scale: pixelsAcross(canvas) / Math.max(width, height / 3),
-    });
-    let work = Promise.resolve();
-
-    async function draw(isNear) {
-      Object.assign(canvas, {
-        width: isNear ? viewport.width : 1,
-        height: isNear ? viewport.height : 1,
-      });
-      if (!isNear) return;
-      await page.render({ canvas, viewport }).promise;
-      setText((await page.getTextContent()).items.map(({ str }) => str).join(" "));
-    }
-
-    const observer = new IntersectionObserver(
-      (entries) => (work = work.then(() => draw(entries.at(-1).isIntersecting))),
-    );
-    observer.observe(canvas);
-    return () => {
-      observer.disconnect();
-      // Closing the document cancels a drawing that is under way, which is no failure.
-      work.catch(() => null);
-    };
-  }, [page, width, height]);
-
-  return (
-    <canvas
-      ref={canvasRef}
-      role="img"
-      aria-label={`Page ${page.pageNumber}. ${text}`}
-      style={{ ...styles.page, aspectRatio: width / height }}
-    />
-  );
-}
-
-export default function PdfPages({ base64, onUnreadable }) {
+/** The document's pages, or null if it can't be read. */
+function usePages(base64) {
   const [pages, setPages] = useState([]);
 
   useEffect(() => {
-    const task = getDocument({
-      data: toByteArray(base64),
-      isEvalSupported: false,
-      useWasm: false,
-      verbosity: 0,
-    });
+    const task = getDocument({ ...OPTIONS, data: toByteArray(base64) });
     task.promise
       .then((pdf) =>
         Promise.all(Array.from({ length: pdf.numPages }, (_page, at) => pdf.getPage(at + 1))),
@@ -74,27 +40,46 @@ export default function PdfPages({ base64, onUnreadable }) {
     return () => void task.destroy();
   }, [base64]);
 
+  return pages;
+}
+
+export default function PdfPages({ base64, theme, bottomInset, onUnreadable }) {
+  const pages = usePages(base64);
+  const [zoom, setZoom] = useState(1);
+  const scrollerRef = useRef(null);
+
   useEffect(() => {
     if (!pages) onUnreadable();
   }, [pages, onUnreadable]);
 
+  // What is at the view's top left stays there, since that is where reading starts.
+  function zoomTo(next) {
+    const { scrollLeft, scrollTop } = scrollerRef.current;
+    flushSync(() => setZoom(next));
+    scrollerRef.current.scrollTo((scrollLeft * next) / zoom, (scrollTop * next) / zoom);
+  }
+
   return (
-    <div tabIndex={0} role="document" style={styles.scroller}>
-      {pages?.map((page) => (
-        <Page key={page.pageNumber} page={page} />
-      ))}
-    </div>
+    <>
+      <div ref={scrollerRef} tabIndex={0} role="document" style={styles.scroller}>
+        <div style={styles.pages(zoom, bottomInset)}>
+          {pages?.map((page) => (
+            <PdfPage key={page.pageNumber} page={page} zoom={zoom} />
+          ))}
+        </div>
+      </div>
+      {pages?.length > 0 && (
+        <ZoomControls zoom={zoom} onZoom={zoomTo} theme={theme} bottomInset={bottomInset} />
+      )}
+    </>
   );
 }
 
 const styles = {
-  scroller: { position: "absolute", inset: 0, overflow: "auto", padding: 12 },
-  page: {
-    display: "block",
-    width: "100%",
-    maxWidth: 820,
-    margin: "0 auto 12px",
-    background: "white",
-    boxShadow: "0 1px 6px rgba(0, 0, 0, 0.25)",
-  },
+  scroller: { position: "absolute", inset: 0, overflow: "auto" },
+  pages: (zoom, bottomInset) => ({
+    width: `calc(min(100% - 24px, 820px) * ${zoom})`,
+    margin: "0 auto",
+    padding: `12px 12px ${64 + bottomInset}px`,
+  }),
 };

@@ -1,16 +1,9 @@
-import { fromByteArray } from "base64-js";
-import { Suspense, lazy, useMemo, useState } from "react";
+import { memo, useState } from "react";
 import { EmptyState } from "../EmptyState.js";
-import { ErrorBoundary } from "../ErrorBoundary.js";
-import { ScrollingBody } from "../Screen.js";
-import { Skeleton } from "../Skeleton.js";
+import { PdfReader } from "./PdfReader";
 
-const PdfPages = lazy(() => import("./PdfPages.js"));
-
-const WEB_VIEW = { useExpoDOMWebView: false, style: { flex: 1 } };
-
-export function PdfView({ bytes }) {
-  const base64 = useMemo(() => fromByteArray(bytes), [bytes]);
+// On Android each render sends the whole document to its page again.
+export const PdfView = memo(function PdfView({ bytes }) {
   const [isUnreadable, setIsUnreadable] = useState(false);
   if (isUnreadable) {
     return (
@@ -21,17 +14,5 @@ export function PdfView({ bytes }) {
       />
     );
   }
-  return (
-    <ErrorBoundary>
-      <Suspense
-        fallback={
-          <ScrollingBody>
-            <Skeleton />
-          </ScrollingBody>
-        }
-      >
-        <PdfPages base64={base64} onUnreadable={async () => setIsUnreadable(true)} dom={WEB_VIEW} />
-      </Suspense>
-    </ErrorBoundary>
-  );
-}
+  return <PdfReader bytes={bytes} onUnreadable={async () => setIsUnreadable(true)} />;
+});

@@ -47,6 +47,10 @@ jest.mock("axios", () => {
   return axios;
 });
 
+// Outside a release, Expo asks the bundler for the page that Android shows PDFs in.
+jest.mock("react-native/Libraries/Core/Devtools/getDevServer", () => ({
+  default: () => ({ url: "http://localhost:8081/" }),
+}));
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 jest.mock("expo-constants", () => ({ expoConfig: require("../../app.config.js").default }));
 jest.mock("expo-crypto", () => ({ getRandomValues: require("node:crypto").randomFillSync }));

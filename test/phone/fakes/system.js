@@ -1,5 +1,6 @@
-// NetworkModule.kt, NetworkModule.swift, SecureStoreModule.swift, and React Native's own events.
-import { AppState, Linking, Platform } from "react-native";
+// NetworkModule.kt, NetworkModule.swift, SecureStoreModule.swift, both web views,
+// and React Native's own events.
+import { AppState, Linking, NativeModules, Platform } from "react-native";
 import { installModule, listen, phone } from "./phone.js";
 
 /** Android also tells of every change in a network's capabilities, such as its signal. */
@@ -23,6 +24,11 @@ installModule("ExpoSecureStore", {
     void phone.keychain.set(key, { value, ...options }),
   deleteValueWithKeyAsync: async (key) => void phone.keychain.delete(key),
 });
+
+installModule("ExpoDomWebViewModule", {
+  ViewPrototypes: { ExpoDomWebViewModule: { async injectJavaScript() {} } },
+});
+NativeModules.RNCWebViewModule = { shouldStartLoadWithLockIdentifier: jest.fn() };
 
 Object.defineProperty(Platform, "Version", { get: () => phone.systemVersion });
 AppState.addEventListener = (name, listener) => listen(`app ${name}`, listener);
