@@ -19,13 +19,13 @@ export const notFound = (what) => new ApiError(404, "not_found", `That ${what} w
 
 export const conflict = (code, message) => new ApiError(409, code, message);
 
-export function tooMany(what, retryAt) {
+/** `instead` is what the person can do without waiting. */
+export function tooMany(what, retryAt, { code = "too_many", instead } = {}) {
   const retryAfterSeconds = Math.max(1, Math.ceil((retryAt - Date.now()) / 1000));
   const minutes = Math.ceil(retryAfterSeconds / 60);
   const wait = minutes === 1 ? "a minute" : `${minutes} minutes`;
-  return new ApiError(429, "too_many", `Too many ${what}. Try again in ${wait}.`, {
-    retryAfterSeconds,
-  });
+  const advice = [`Try again in ${wait}`, instead].filter(Boolean).join(", or ");
+  return new ApiError(429, code, `Too many ${what}. ${advice}.`, { retryAfterSeconds });
 }
 
 export function mustExist(record, what) {

@@ -33,15 +33,22 @@ export function accountsRepository(db) {
   );
   const deleteAnyCode = db.prepare("DELETE FROM signInCodes WHERE email = ?");
 
-  const upsertTry = db.prepare(`
-    INSERT INTO signInTries VALUES (@email, 1, @expiresAt)
-    ON CONFLICT DO UPDATE SET
-      tries = iif(expiresAt > @now, tries + 1, 1),
-      expiresAt = iif(expiresAt > @now, expiresAt, @expiresAt)
-    RETURNING tries, expiresAt`);
+  const insertLink = db.prepare("INSERT INTO signInLinks VALUES (@secretHash, @email, @expiresAt)");
+  const selectAnyLink = db.prepare("SELECT 1 FROM signInLinks WHERE email = ? AND expiresAt > ?");
+  const deleteLink = db
+    .prepare("DELETE FROM signInLinks WHERE secretHash = ? AND expiresAt > ? RETURNING email")
+    .pluck();
+  const deleteLinks = db.prepare("DELETE FROM signInLinks WHERE email = ?");
+
+  const insertTry = db.prepare(
+    "INSERT OR IGNORE INTO signInTries VALUES (@email, @guessHash, @expiresAt)",
+  );
+  const selectTryExpiries = db
+    .prepare("SELECT expiresAt FROM signInTries WHERE email = ? AND expiresAt > ? ORDER BY 1")
+    .pluck();
   const deleteTries = db.prepare("DELETE FROM signInTries WHERE email = ?");
 
-  const deleteExpired = ["sessions", "signInCodes", "signInTries"].map((table) =>
+  const deleteExpired = ["sessions", "signInCodes", "signInLinks", "signInTries"].map((table) =>
     db.prepare(`DELETE FROM ${table} WHERE expiresAt <= ?`),
   );
 
@@ -50,7 +57,9 @@ export function accountsRepository(db) {
     find: (email) => selectUser.get(email),
     setRole: (email, role) => upsertUser.run(email, role),
     remove: (email) =>
-      [deleteUser, deleteAnyCode, deleteTries].forEach((statement) => statement.run(email)),
+      [deleteUser, deleteAnyCode, deleteLinks, deleteTries].forEach((statement) =>
+        statement.run(email),
+      ),
 
     liveSession: (tokenHash) => selectSession.get(tokenHash, Date.now()),
     startSession(session) {
@@ -69,7 +78,13 @@ export function accountsRepository(db) {
     saveCode: (code) => upsertCode.run(code),
     /** True for the one caller that removed it. */
     spendCode: (code) => deleteThatCode.run(code).changes === 1,
-    countTry: (email, expiresAt) => upsertTry.get({ email, expiresAt, now: Date.now() }),
+    countTry: (guess) => insertTry.run(guess),
+    tryExpiries: (email) => selectTryExpiries.all(email, Date.now()),
+
+    saveLink: (link) => insertLink.run(link),
+    hasLiveLink: (email) => Boolean(selectAnyLink.get(email, Date.now())),
+    /** Gives its address to the one caller that removed it. */
+    spendLink: (secretHash) => deleteLink.get(secretHash, Date.now()),
 
     removeExpired: () => deleteExpired.forEach((statement) => statement.run(Date.now())),
   };

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { secretInSignInLink } from "@fornovia/domain/people/signIn.js";
 import { LOGINS } from "../../dev/logins.js";
 import { startRealServer } from "../support/realServer.js";
 import { routesOfServer } from "../support/routes.js";
@@ -15,6 +16,7 @@ async function codeFor(email) {
   return server.latestCode(email.trim().toLowerCase());
 }
 const verify = (email, code) => api.post("/auth/verify", { email, code });
+const open = (url) => api.post("/auth/verify", { link: secretInSignInLink(url) });
 const WRONG = { status: 401, message: /wrong, used or expired/ };
 
 test("a mailed code signs in once, whatever the address's case", async () => {
@@ -31,7 +33,7 @@ test("a mailed code signs in once, whatever the address's case", async () => {
   assert.deepEqual(server.query("SELECT 1 FROM mail WHERE subject LIKE '%code%'"), []);
 });
 
-test("a code expires after ten minutes, and an unused token after two weeks", async () => {
+test("a code and a link expire after ten minutes, and an unused token after two weeks", async () => {
   const customer = await server.signIn("late@example.test");
   const code = await codeFor("late@example.test");
   const age = (table, ms) =>
@@ -40,8 +42,10 @@ test("a code expires after ten minutes, and an unused token after two weeks", as
       ms,
     );
   age("signInCodes", 10 * 60_000);
+  age("signInLinks", 10 * 60_000);
   age("sessions", 14 * 86_400_000);
   await assert.rejects(verify("late@example.test", code), WRONG);
+  await assert.rejects(open(await server.latestLink("late@example.test")), WRONG);
   await assert.rejects(customer.get("/me"), { status: 401 });
 });
 
@@ -61,12 +65,64 @@ test("a token in regular use lasts 30 days and no longer", async () => {
 test("five wrong tries spend the code, and a new code doesn't reset the count for an hour", async () => {
   const email = "guess@example.test";
   const first = await codeFor(email);
-  for (let tries = 0; tries < 5; tries++) await assert.rejects(verify(email, "x"), WRONG);
+  for (let tries = 0; tries < 5; tries++) await assert.rejects(verify(email, `x${tries}`), WRONG);
   await assert.rejects(verify(email, first), WRONG);
   const second = await codeFor(email);
   await assert.rejects(verify(email, second), { status: 429 });
   server.query("UPDATE signInTries SET expiresAt = expiresAt - 3600000");
   assert.equal((await verify(email, second)).email, email);
+});
+
+test("the same wrong code counts once, and guesses sent together count each", async () => {
+  const statusesOf = async (email, guesses) =>
+    (
+      await Promise.all(guesses.map((guess) => verify(email, guess).catch(({ status }) => status)))
+    ).sort();
+
+  const code = await codeFor("same@example.test");
+  assert.deepEqual(await statusesOf("same@example.test", [..."aaaabbcd"]), Array(8).fill(401));
+  assert.equal((await verify("same@example.test", code)).role, "customer");
+
+  await codeFor("rush@example.test");
+  await statusesOf("rush@example.test", [..."abcdefghijkl"]);
+  assert.equal(
+    server.query("SELECT 1 FROM signInTries WHERE email = 'rush@example.test'").length,
+    5,
+  );
+});
+
+test("a link signs in once, and its secret is neither stored nor logged", async () => {
+  await codeFor("link@example.test");
+  const url = await server.latestLink("link@example.test");
+  const [address, secret] = url.split("#");
+  assert.deepEqual([address, secret.length], [`${server.url}/account`, 43]);
+  assert.ok(!JSON.stringify(server.query("SELECT * FROM signInLinks")).includes(secret));
+  await assert.rejects(open(url.slice(0, -1)), WRONG);
+  await assert.rejects(api.post("/auth/verify", { link: [secret] }), { status: 400 });
+
+  const wrapped = `https://filter.test/?url=${encodeURIComponent(url)}&id=7`;
+  const { email, role, token } = await open(wrapped);
+  assert.deepEqual([email, role, token.length], ["link@example.test", "customer", 43]);
+  await assert.rejects(open(url), WRONG);
+  assert.ok(!server.log.includes(secret));
+});
+
+test("a stranger who uses up an address's tries and codes can't keep its owner out", async () => {
+  const email = "besieged@example.test";
+  await codeFor(email);
+  const ownLink = await server.latestLink(email);
+  for (const guess of "abcde") await assert.rejects(verify(email, guess), WRONG);
+  for (let codes = 1; codes < 5; codes++) await codeFor(email);
+
+  await assert.rejects(api.post("/auth/request-code", { email }), {
+    status: 429,
+  });
+  await assert.rejects(verify(email, await server.latestCode(email)), {
+    status: 429,
+    message: /use the link/,
+  });
+  assert.equal((await open(ownLink)).email, email);
+  assert.equal((await open(await server.latestLink(email))).email, email);
 });
 
 test("signing out ends one session, or all of them", async () => {

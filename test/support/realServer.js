@@ -91,6 +91,8 @@ export async function startRealServer({
         mail.findLast((message) => message.to === to && subject.test(message.subject)),
       ),
     latestCode: async (email) => (await server.mailTo(email, /sign-in code/)).subject.slice(0, 6),
+    latestLink: async (email) =>
+      (await server.mailTo(email, /sign-in code/)).text.match(/http\S+/)[0],
 
     async signIn(email = LOGINS.caterer) {
       await server.api.post("/auth/request-code", { email });

@@ -1,24 +1,11 @@
-import { randomBytes, randomInt, scrypt, timingSafeEqual } from "node:crypto";
-import { promisify } from "node:util";
-import { CODE_LENGTH, CODE_MINUTES } from "@fornovia/domain/people/signIn.js";
-import { ApiError, conflict, tooMany } from "../../errors.js";
+import { conflict } from "../../errors.js";
 import { ifThereIsRoom } from "../../fullDisk.js";
 import { hashSecret, newSecret } from "../secrets.js";
+import { createSignIn } from "./signIn.js";
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+const DAY_MS = 86_400_000;
 const LONGEST_SESSION_MS = 30 * DAY_MS;
 const LONGEST_IDLE_MS = 14 * DAY_MS;
-const TRIES_LAPSE_MS = 60 * MINUTE_MS;
-const MAX_TRIES = 5;
-
-// Six digits are quick to run through, so their hash is salted and slow.
-const hashCode = (code, salt) => promisify(scrypt)(code, salt, 32, { N: 2 ** 12, p: 4 });
-
-const wrongCode = () => {
-  const message = "That code is wrong, used or expired. Check it, or ask for a new one.";
-  return new ApiError(401, "wrong_code", message, { fields: { code: message } });
-};
 
 export function refuseLastCaterer(repo, email) {
   const caterers = repo.accounts.catererEmails();
@@ -27,53 +14,16 @@ export function refuseLastCaterer(repo, email) {
   }
 }
 
-export function createAccounts({ log, repo, mailer, notices }) {
-  async function sendCode(email) {
-    const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
-    const salt = randomBytes(16);
-    const codeHash = await hashCode(code, salt);
-    repo.accounts.saveCode({
-      email,
-      salt,
-      codeHash,
-      expiresAt: Date.now() + CODE_MINUTES * MINUTE_MS,
-    });
-    try {
-      await mailer.send({
-        to: email,
-        subject: `${code} is your ${repo.settings.read().businessName} sign-in code`,
-        text: `Your sign-in code is ${code}. It works once, for ${CODE_MINUTES} minutes.\n\nIf you didn't ask for it, you can ignore this mail.`,
-      });
-    } catch (error) {
-      log.warn({ error }, "A sign-in code wasn't sent");
-      throw new ApiError(
-        503,
-        "mail_failed",
-        "We couldn't send the code. Check the address, or try again in a few minutes.",
-      );
-    }
-  }
+export function createAccounts(services) {
+  const { repo, notices } = services;
 
-  async function verify({ email, code }) {
-    const saved = repo.accounts.liveCode(email);
-    if (!saved) throw wrongCode();
-    // Counted before the slow hash, so that guesses sent together can't outrun the count.
-    const { tries, expiresAt } = repo.accounts.countTry(email, Date.now() + TRIES_LAPSE_MS);
-    if (tries > MAX_TRIES) throw tooMany("wrong codes", expiresAt);
-
-    if (!timingSafeEqual(await hashCode(code, saved.salt), saved.codeHash)) {
-      if (tries === MAX_TRIES) repo.accounts.spendCode(saved);
-      throw wrongCode();
-    }
+  function startSession(email) {
     const token = newSecret();
-    repo.transaction(() => {
-      if (!repo.accounts.spendCode(saved)) throw wrongCode();
-      repo.accounts.startSession({
-        tokenHash: hashSecret(token),
-        email,
-        startedAt: Date.now(),
-        expiresAt: Date.now() + LONGEST_IDLE_MS,
-      });
+    repo.accounts.startSession({
+      tokenHash: hashSecret(token),
+      email,
+      startedAt: Date.now(),
+      expiresAt: Date.now() + LONGEST_IDLE_MS,
     });
     return { token, ...repo.accounts.find(email) };
   }
@@ -100,8 +50,7 @@ export function createAccounts({ log, repo, mailer, notices }) {
     });
 
   return {
-    sendCode,
-    verify,
+    ...createSignIn(services, startSession),
     remove,
     userOf,
     sessionsOf: (email, token) =>
