@@ -3,7 +3,9 @@ import { createCrashReports } from "./crashReports";
 import { device } from "./device.js";
 import { files } from "./files";
 import { createNotifier } from "./notifier";
-import { sessionVault } from "./sessionVault";
+import { openedLinks } from "./openedLinks";
+import { otherTabs } from "./otherTabs";
+import { sessionVault, signInVault } from "./sessionVault";
 import { storage } from "./storage.js";
 import { createWatchLink } from "./watchLink";
 
@@ -15,7 +17,10 @@ export const createAdapters = ({ apiUrl, sentryDsn }) => ({
   device,
   files,
   notifier: createNotifier(),
+  openedLinks,
+  otherTabs,
   sessionVault,
+  signInVault,
   storage,
   watchLink: createWatchLink(),
 });

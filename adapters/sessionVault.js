@@ -6,20 +6,23 @@ import {
   setItemAsync,
 } from "expo-secure-store";
 
-const SESSION = "fornovia.session";
-// iOS keeps secure values when the app is deleted. This ordinary one goes with the app.
-const SIGNED_IN_HERE = "fornovia.signedInHere";
-
-export const sessionVault = {
+// iOS keeps secure values when the app is deleted. The ordinary `mark` goes with the app.
+const vault = (key, mark) => ({
   async read() {
-    if (await AsyncStorage.getItem(SIGNED_IN_HERE)) return getItemAsync(SESSION);
-    await deleteItemAsync(SESSION);
+    if (await AsyncStorage.getItem(mark)) return getItemAsync(key);
+    await deleteItemAsync(key);
     return null;
   },
   async write(text) {
-    await setItemAsync(SESSION, text, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY });
-    await AsyncStorage.setItem(SIGNED_IN_HERE, "yes");
+    await setItemAsync(key, text, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY });
+    await AsyncStorage.setItem(mark, "yes");
   },
-  clear: () => deleteItemAsync(SESSION),
+  clear: () => deleteItemAsync(key),
+});
+
+export const sessionVault = {
+  ...vault("fornovia.session", "fornovia.signedInHere"),
   asksToRemember: false,
 };
+
+export const signInVault = vault("fornovia.signIn", "fornovia.signingInHere");

@@ -15,7 +15,7 @@ async function fetchDocument(http, id) {
 
 export const createAccountApi = (http) => ({
   requestCode: (email) => http.post("/auth/request-code", { email }),
-  verify: (email, code) => http.post("/auth/verify", { email, code }),
+  verify: (proof) => http.post("/auth/verify", proof),
   signOut: (token, everywhere) =>
     http.post("/auth/sign-out", { everywhere }, { headers: { Authorization: `Bearer ${token}` } }),
   me: () => http.get("/me"),

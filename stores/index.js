@@ -7,6 +7,7 @@ import { createPlansStore } from "./plans.js";
 import { createSavedStore } from "./saved.js";
 import { createSendingStore } from "./sending.js";
 import { createSessionStore } from "./session.js";
+import { createSignInStore } from "./signIn.js";
 
 export function createStores(services) {
   const { queryClient } = services;
@@ -17,6 +18,7 @@ export function createStores(services) {
   const catalog = createCatalogStore(services, saved);
   const celebrations = createCelebrationsStore(services, saved);
   const session = createSessionStore(services);
+  const signIn = createSignInStore(services, session);
 
   function catchUp(send) {
     send();
@@ -33,6 +35,8 @@ export function createStores(services) {
     const stops = [
       ...startMirrors(services, saved, celebrations.permission),
       saved.followOtherTabs(),
+      session.followOtherTabs(),
+      ...signIn.listen(),
       services.device.onReconnect(resume),
       services.device.onForeground(() => catchUp(sending.flush)),
       services.device.onForeground(celebrations.checkPermission),
@@ -49,9 +53,11 @@ export function createStores(services) {
     following,
     catalog,
     session,
+    signIn,
     celebrations,
-    personal: createPersonalStore(saved, session),
-    load: () => Promise.all([saved.load(), session.load(), celebrations.checkPermission()]),
+    personal: createPersonalStore(saved, session, signIn),
+    load: () =>
+      Promise.all([saved.load(), session.load(), signIn.load(), celebrations.checkPermission()]),
     run,
     resume,
   };

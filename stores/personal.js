@@ -7,7 +7,7 @@ const ERASABLE = {
 };
 
 /** The person's own details and choices, and erasing them. */
-export function createPersonalStore(saved, session) {
+export function createPersonalStore(saved, session, signIn) {
   const erase = (what) => Promise.all(ERASABLE[what].map(saved.dropAll));
 
   return {
@@ -23,7 +23,8 @@ export function createPersonalStore(saved, session) {
         saved.drop("options", "reminders"),
         saved.drop("cache", "places"),
         saved.eraseUnreadable(),
-        session.signOut(),
+        session.signOutEveryTab(),
+        signIn.reset(),
       ]),
   };
 }

@@ -7,30 +7,49 @@ export function createSessionStore({
   bindSession,
   crashReports,
   files,
+  otherTabs,
   queryClient,
   sessionVault,
 }) {
   const store = createStore(() => ({ user: null, hasExpired: false }));
   const currentUser = () => store.getState().user;
 
-  async function begin(user) {
+  async function keep(user) {
     store.setState({ user, hasExpired: false });
     // If it can't be kept, the session still lasts until the app closes.
     await sessionVault.write(JSON.stringify(user), user).catch(crashReports.report);
   }
 
-  async function forget({ hasExpired = false } = {}) {
+  async function forget({ hasExpired = false, everyTab } = {}) {
     store.setState({ user: null, hasExpired });
     for (const scope of ["me", "admin"]) queryClient.removeQueries({ queryKey: [scope] });
-    await sessionVault.clear();
+    await sessionVault.clear({ everyTab });
     files.clearCopies();
+  }
+
+  /** The device forgets at once, even when the server can't be told. */
+  async function end(options) {
+    const user = currentUser();
+    await forget(options);
+    if (user) unlessRefused(accountApi.signOut(user.token));
+  }
+
+  /** Signs out here, and in the tabs that share a `token` or an `email`, or in `everyTab`. */
+  function signOutTabs(which) {
+    otherTabs.tell("signedOut", which);
+    return end(which);
+  }
+
+  function hearSignOut({ token, email, everyTab }) {
+    const user = currentUser();
+    if (everyTab || (user && (user.token === token || user.email === email))) end();
   }
 
   async function refreshRole() {
     const user = currentUser();
     const latest = user && (await unlessRefused(accountApi.me()));
     if (!latest || user !== currentUser() || latest.role === user.role) return;
-    await begin({ ...user, role: latest.role });
+    await keep({ ...user, role: latest.role });
     queryClient.removeQueries({ queryKey: ["admin"] });
   }
 
@@ -52,24 +71,26 @@ export function createSessionStore({
         .then((text) => store.setState({ user: JSON.parse(text) }))
         .catch(crashReports.report),
 
-    signIn: async ({ email, code, remember }) =>
-      begin({ ...(await accountApi.verify(email, code)), remember }),
+    followOtherTabs: () => otherTabs.on("signedOut", hearSignOut),
 
-    /** The device forgets at once, even when the server can't be told. */
-    async signOut() {
-      const user = currentUser();
-      await forget();
-      if (user) unlessRefused(accountApi.signOut(user.token));
+    async begin(user) {
+      if (currentUser()) await signOutTabs({ token: currentUser().token });
+      await keep(user);
     },
 
+    signOut: () => signOutTabs({ token: currentUser()?.token }),
+    signOutEveryTab: () => signOutTabs({ everyTab: true }),
+
     async signOutEverywhere() {
-      await accountApi.signOut(currentUser().token, true);
-      await forget();
+      const { token, email } = currentUser();
+      await accountApi.signOut(token, true);
+      await signOutTabs({ email });
     },
 
     async deleteAccount() {
+      const { email } = currentUser();
       await accountApi.remove();
-      await forget();
+      await signOutTabs({ email });
     },
   };
 }

@@ -10,7 +10,9 @@ import { Text } from "../../Components/Text.js";
 import { useServices, useStores } from "../../context/AppContext.js";
 import { useToast } from "../../context/ToastContext.js";
 import { useRemote } from "../../hooks/useRemote.js";
+import { useSignInProgress } from "../../hooks/useSignInProgress.js";
 import { EventCard } from "./EventCard.js";
+import { SignInScreen } from "./SignInScreen.js";
 import { SignedInDevices } from "./SignedInDevices.js";
 
 const DELETE_ACCOUNT = {
@@ -24,6 +26,7 @@ export function AccountScreen({ user, navigation }) {
   const { session } = useStores();
   const events = useRemote(accountApi.eventsQuery());
   const documents = useRemote(accountApi.documentsQuery());
+  const { link } = useSignInProgress();
   const { dialog, ask } = useDialog();
   const toast = useToast();
 
@@ -32,6 +35,9 @@ export function AccountScreen({ user, navigation }) {
     await session.deleteAccount();
     toast("Your account is deleted.");
   }
+
+  // A link may be for another address than the one that is signed in.
+  if (link) return <SignInScreen navigation={navigation} />;
 
   return (
     <Screen
@@ -52,9 +58,9 @@ export function AccountScreen({ user, navigation }) {
       </Column>
 
       <Section title="Confirmed events">
-        {events.data?.map((event) => <EventCard key={event.id} event={event} />) ?? (
-          <Awaiting source={events} />
-        )}
+        {events.data?.map((event) => (
+          <EventCard key={event.id} event={event} isStale={Boolean(events.error)} />
+        )) ?? <Awaiting source={events} />}
         {events.data?.length === 0 && (
           <EmptyState
             icon="calendar-heart"

@@ -5,7 +5,7 @@ import { Badge } from "../../Components/Badge.js";
 import { Card, Row } from "../../Components/Layout.js";
 import { Text } from "../../Components/Text.js";
 
-export function EventCard({ event }) {
+export function EventCard({ event, isStale }) {
   const { title, date, startTime, venue, status } = event;
   // An event that the caterer linked by hand has a day but no times.
   const when = [
@@ -18,10 +18,14 @@ export function EventCard({ event }) {
     <Card gap="sm">
       <Row top spread>
         <Text kind="heading">{title}</Text>
-        <Badge status={status} label={LINKED_EVENT_STATUSES[status]} />
+        {isStale ? (
+          <Badge label="Couldn't check" />
+        ) : (
+          <Badge status={status} label={LINKED_EVENT_STATUSES[status]} />
+        )}
       </Row>
       <Text tone="muted">{when.join("\n")}</Text>
-      {status === "confirmed" && <AddToCalendar event={event} />}
+      {status === "confirmed" && !isStale && <AddToCalendar event={event} />}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { IconButton } from "../../Components/Button.js";
@@ -6,12 +6,25 @@ import { StatusBarFor } from "../../Components/Header.js";
 import { EmberGradient, OvenTruck } from "../../Components/Hero.js";
 import { Column, Row } from "../../Components/Layout.js";
 import { Text } from "../../Components/Text.js";
+import { useStores } from "../../context/AppContext.js";
 import { ThemeProvider, useStyles } from "../../context/ThemeContext.js";
-import { CodeForm, EmailForm } from "./SignInForms.js";
+import { useSignInProgress } from "../../hooks/useSignInProgress.js";
+import { CodeForm } from "./CodeForm.js";
+import { EmailForm } from "./EmailForm.js";
+import { LinkForm } from "./LinkForm.js";
+
+function stepOf({ link, sentAt }) {
+  if (link) return { title: "Finish signing in", Form: LinkForm };
+  if (sentAt) return { title: "Check your mail", Form: CodeForm };
+  return { title: "Sign in", Form: EmailForm };
+}
 
 export function SignInScreen({ navigation }) {
   const styles = useStyles(stylesFor);
-  const [{ email, hasCode }, setProgress] = useState({ email: undefined, hasCode: false });
+  const { signIn } = useStores();
+  const progress = useSignInProgress();
+  const { title, Form } = stepOf(progress);
+  useEffect(() => navigation.addListener("beforeRemove", signIn.dropLink), [navigation, signIn]);
   const leave = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate("Home"));
 
   return (
@@ -28,19 +41,9 @@ export function SignInScreen({ navigation }) {
             <ThemeProvider scheme="dark">
               <Column style={styles.card}>
                 <Text kind="title" level={1}>
-                  {hasCode ? "Check your mail" : "Sign in"}
+                  {title}
                 </Text>
-                {hasCode ? (
-                  <CodeForm
-                    email={email}
-                    onChangeEmail={() => setProgress({ email, hasCode: false })}
-                  />
-                ) : (
-                  <EmailForm
-                    email={email}
-                    onSent={(sentTo) => setProgress({ email: sentTo, hasCode: true })}
-                  />
-                )}
+                <Form key={progress.link} {...progress} />
               </Column>
             </ThemeProvider>
           </ScrollView>

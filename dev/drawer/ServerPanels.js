@@ -34,7 +34,7 @@ export function ServerPanel({ onDone }) {
     const code = mail
       .find(({ to, subject }) => to === email && subject.endsWith("code"))
       .subject.split(" ")[0];
-    await session.signIn({ email, code });
+    await session.begin(await accountApi.verify({ email, code }));
     onDone();
   }
 

@@ -1,7 +1,14 @@
 import { LOGINS } from "../../dev/logins.js";
 import { deviceDump, somePlan } from "../support/deviceDump.js";
 import { pdfText } from "../support/pdfText.js";
+import { drive } from "./driver.js";
 import { expect, test } from "./fixtures.js";
+
+async function openTab(context, address) {
+  const tab = drive(await context.newPage());
+  await tab.page.goto(address);
+  return tab;
+}
 
 test("a customer signs in by mail, and sees only their own event and document", async ({
   app,
@@ -36,7 +43,7 @@ test("a customer signs in by mail, and sees only their own event and document", 
   await app.sees("Your account is deleted");
 });
 
-test("a wrong code says so, a new one can be pasted, and a 401 signs out only the account", async ({
+test("the code step outlasts a reload, a wrong code says so, a new one can be pasted, and a 401 signs out only the account", async ({
   app,
   page,
   server,
@@ -47,6 +54,7 @@ test("a wrong code says so, a new one can be pasted, and a 401 signs out only th
   await app.fill({ Email: LOGINS.customer });
   await app.tap("Send me a code");
   await app.tap("Keep me signed in", "switch");
+  await page.reload();
   const wrongCode = (await server.latestCode(LOGINS.customer)).replace(/\d/, (digit) => 9 - digit);
   await app.fill({ "Six-digit code": wrongCode });
   await app.sees("wrong, used or expired");
@@ -65,4 +73,93 @@ test("a wrong code says so, a new one can be pasted, and a 401 signs out only th
   await app.sees("You were signed out");
   await page.goto("/plans");
   await app.sees("Maria's wedding");
+});
+
+test("the mailed link gets the caterer in whatever a stranger does, with a tap and only once", async ({
+  app,
+  context,
+  server,
+}) => {
+  const email = LOGINS.caterer;
+  await server.api.post("/auth/request-code", { email });
+  for (const code of "abcde") {
+    await server.api.call("POST", "/auth/verify", { email, code });
+  }
+  await app.page.goto("/admin");
+  await app.signIn(server, email);
+  await app.sees("use the link in the mail");
+
+  const link = await server.latestLink(email);
+  const tab = await openTab(context, link);
+  await tab.sees("Finish signing in");
+  expect(
+    await tab.page.evaluate(() => location.href + JSON.stringify(history.state)),
+  ).not.toContain(link.split("#")[1]);
+  await tab.page.reload();
+  await tab.sees("Finish signing in");
+  expect(server.query("SELECT 1 FROM sessions")).toEqual([]);
+  await tab.control("Sign in").dblclick();
+  await tab.sees("Open Admin");
+  await app.sees("Phone inquiry");
+
+  await tab.close();
+  await tab.page.goto(link);
+  await tab.tap("Sign in");
+  await tab.sees("That link is wrong, used or expired");
+  await tab.tap("Go to your account");
+  await tab.sees("Open Admin");
+
+  await context.setOffline(true);
+  await tab.tap("Sign out");
+  await app.sees("Send me a code");
+});
+
+test("Erase everything signs out every tab, even one that is on another page", async ({
+  app,
+  context,
+  server,
+}) => {
+  const [awake, away] = [await openTab(context, "/account"), await openTab(context, "/account")];
+  await away.signIn(server, "away@example.test");
+  await away.sees("No confirmed events yet");
+  await away.close();
+  await awake.fill({ Email: LOGINS.customer });
+  await awake.tap("Send me a code");
+  await awake.fill({ "Six-digit code": await server.latestLink(LOGINS.customer) });
+  await awake.sees("Add to my calendar");
+
+  await app.page.goto("/privacy");
+  await app.tap("Erase everything");
+  await app.tap("Erase");
+  await awake.sees("Send me a code");
+  await away.page.goBack();
+  await away.sees("Send me a code");
+});
+
+test("a booking that couldn't be refreshed isn't shown as confirmed", async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.startWith({
+    "fornovia.session": JSON.stringify((await server.signIn(LOGINS.customer)).user),
+  });
+  await page.goto("/more");
+  await app.tap(/^Account/);
+  await app.sees(/^Confirmed$/);
+  await app.tap("Go back");
+
+  const admin = await server.signIn();
+  const { inquiryId } = (await admin.get("/admin/events")).find(
+    ({ customerEmail }) => customerEmail === LOGINS.customer,
+  );
+  await admin.post(`/admin/inquiries/${inquiryId}/cancel`, {});
+  await page.route("**/api/me/*", (route) => route.abort());
+  await app.tap(/^Account/);
+  await app.sees("Couldn't check");
+  await app.doesNotSee(/^Confirmed$/);
+
+  await page.unrouteAll();
+  await page.reload();
+  await app.sees("Cancelled");
 });

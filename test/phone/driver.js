@@ -61,12 +61,17 @@ export async function tap(...texts) {
   }
 }
 
-export async function signIn(email) {
+/** Gives the mail's `{code, link}`. */
+export async function askForCode(email) {
   await tap("More", "Account");
   await fill("Email", email);
   await tap("Send me a code");
   await sees("Check your mail");
   serverProcess.send(email);
-  const [code] = await act(() => once(serverProcess, "message"));
+  return (await act(() => once(serverProcess, "message")))[0];
+}
+
+export async function signIn(email) {
+  const { code } = await askForCode(email);
   await fill("Six-digit code", code);
 }

@@ -1,9 +1,12 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
+import { otherTabs } from "../../adapters/otherTabs.js";
 import { createRecordingNotifier } from "../../dev/standIns/recordingNotifier.js";
 import { createRecordingWatch } from "../../dev/standIns/recordingWatch.js";
 import { createServices } from "../../services/index.js";
 import { createStores } from "../../stores/index.js";
+
+const EMPTY_VAULT = { read: async () => null, write: async () => {}, clear: async () => {} };
 
 export const memoryStorage = (disk) => ({
   keys: async () => Object.keys(disk),
@@ -33,7 +36,10 @@ export function fakeDevice(
       onReconnect: on("reconnect"),
       onForeground: on("foreground"),
     },
-    sessionVault: { read: async () => null, write: async () => {}, clear: async () => {} },
+    sessionVault: EMPTY_VAULT,
+    signInVault: EMPTY_VAULT,
+    openedLinks: { take: () => () => {} },
+    otherTabs,
     files: { clearCopies() {} },
     crashReports: { setEnabled() {}, report: (error) => events.emit("error", error) },
     notifier: createRecordingNotifier(),

@@ -1,0 +1,40 @@
+import { emailOnlySchema } from "@fornovia/domain/people/signIn.js";
+import { StyleSheet } from "react-native";
+import { Button } from "../../Components/Button.js";
+import { Notice } from "../../Components/Notice.js";
+import { Text } from "../../Components/Text.js";
+import { FormFields, FormProblem } from "../../Components/form/FormFields.js";
+import { useStores } from "../../context/AppContext.js";
+import { useForm } from "../../hooks/useForm.js";
+import { useSaved } from "../../hooks/useSaved.js";
+import { useSession } from "../../hooks/useSession.js";
+
+export function EmailForm({ email }) {
+  const { signIn } = useStores();
+  const { hasExpired } = useSession();
+  const rememberedEmail = useSaved((state) => state.contacts.own?.email);
+  const form = useForm({
+    fields: [
+      { name: "email", label: "Email", kind: "email", autoComplete: "email", style: styles.tall },
+    ],
+    initial: { email: email ?? rememberedEmail },
+    schema: emailOnlySchema,
+    save: (values) => signIn.requestCode(values.email),
+  });
+
+  return (
+    <>
+      {hasExpired && (
+        <Notice tone="crust" text="You were signed out. Your plans are still on this device." />
+      )}
+      <Text tone="muted">
+        See your confirmed events and documents. We mail you a code, so there is no password.
+      </Text>
+      <FormFields form={form} />
+      <FormProblem form={form} />
+      <Button kind="paper" label="Send me a code" onPress={form.submit} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ tall: { minHeight: 56 } });

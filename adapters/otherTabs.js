@@ -1,0 +1,2 @@
+// A phone runs only one copy of the app.
+export const otherTabs = { tell() {}, on: () => () => {} };
