@@ -1,6 +1,6 @@
 // NetworkModule.kt, NetworkModule.swift, SecureStoreModule.swift, both web views,
 // and React Native's own events.
-import { AppState, Linking, NativeModules, Platform } from "react-native";
+import { AppState, DeviceEventEmitter, Linking, NativeModules, Platform } from "react-native";
 import { installModule, listen, phone } from "./phone.js";
 
 /** Android also tells of every change in a network's capabilities, such as its signal. */
@@ -33,8 +33,11 @@ NativeModules.RNCWebViewModule = { shouldStartLoadWithLockIdentifier: jest.fn() 
 Object.defineProperty(Platform, "Version", { get: () => phone.systemVersion });
 AppState.addEventListener = (name, listener) => listen(`app ${name}`, listener);
 Linking.addEventListener = listen;
+beforeEach(() => void Linking.getInitialURL.mockResolvedValue(null));
 
 export const leaveAndReturn = () =>
   ["inactive", "background", "active"].forEach((state) => phone.events.emit("app change", state));
+
+export const pressBack = () => DeviceEventEmitter.emit("hardwareBackPress");
 
 export const tapLink = (url) => phone.events.emit("url", { url });

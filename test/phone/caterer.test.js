@@ -1,0 +1,45 @@
+import { Linking } from "react-native";
+import { LOGINS } from "../../dev/logins.js";
+import { happens, launch, quit, sees, server, signIn, tap } from "./driver.js";
+import { tapLink } from "./fakes/system.js";
+import { WHOLE_PDF, shownPdf } from "./shownPdf.js";
+
+beforeEach(async () => {
+  await launch();
+  await signIn(LOGINS.caterer);
+  await tap("Open Admin");
+});
+
+test("the caterer previews and sends a proposal, then books it", async () => {
+  await tap("By month", "Marcus Holloway", "Proposal", "Preview");
+  expect((await shownPdf()).content).toMatch(WHOLE_PDF);
+  await tap("Send proposal", "Confirm", "Confirm booking", "Prep sheet");
+  await sees("Pizzas");
+});
+
+test("a link in our mail opens its screen, whether or not the app was running", async () => {
+  quit();
+  Linking.getInitialURL.mockResolvedValue(`${server.url}/admin/inquiries/holloway`);
+  await launch(/holloway@example\.test/);
+  await happens(() => tapLink(`${server.url}/account#secret`));
+  await sees("Delete account");
+  await happens(() => tapLink(`${server.url}/admin/erase`));
+  await sees("Find their records");
+});
+
+test("each Admin screen opens", async () => {
+  const visits = [
+    [["Phone inquiry"], "Event and date"],
+    [["Calendar", "Reserve a time"], "Start date"],
+    [["Show in your own calendar"], "Copy address"],
+    [["Manage", "Erase a customer"], "Find their records"],
+    [["Base"], "Try an address"],
+    [["Sales tax", "Import a tax table"], "Choose a file"],
+    [["Go back", "Dishes and their photos", "Diavola"], "Change photo"],
+  ];
+  for (const [taps, text] of visits) {
+    await tap(...taps);
+    await sees(text);
+    await tap("Go back");
+  }
+});
