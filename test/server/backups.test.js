@@ -56,6 +56,14 @@ describe("backups", { concurrency: 3 }, () => {
 
     const together = await Promise.all([backUp(server), backUp(server)]);
     assert.deepEqual(backups(), together.map((folder) => path.basename(folder)).sort());
+
+    // As after a kill between making a backup and retiring the oldest.
+    fs.cpSync(together[0], together[0].replace(/\d{4}(?=-\d\d-\d\dT)/, "2000"), {
+      recursive: true,
+    });
+    await server.start();
+    await server.signal("SIGTERM");
+    assert.equal(backups().length, 2);
   });
 
   test("an unchanged upload is stored once, and a damaged copy of it isn't shared", async (t) => {

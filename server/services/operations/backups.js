@@ -44,8 +44,7 @@ export function createBackups(services) {
     let outcome = {};
     try {
       await withBackupsLocked(config, async () => {
-        if (!isWanted()) return;
-        outcome = await makeBackup(services);
+        if (isWanted()) outcome = await makeBackup(services);
         await retireOldBackups(config);
       });
       if (outcome.folder) log.info(outcome, "Backed up");
