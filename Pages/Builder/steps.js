@@ -1,3 +1,4 @@
+import { FACTS } from "@fornovia/domain/plans/facts.js";
 import { EventStep } from "./EventStep.js";
 import { FoodStep } from "./FoodStep.js";
 import { GuestsStep } from "./GuestsStep.js";
@@ -7,37 +8,20 @@ import { SharingStep } from "./SharingStep.js";
 import { VenueStep } from "./VenueStep.js";
 
 export const STEPS = [
-  {
-    name: "Event and date",
-    Step: EventStep,
-    fields: ["eventType", "date", "startTime", "endTime", "title"],
-  },
-  { name: "Venue", Step: VenueStep, fields: ["venueName", "address", "indoor"] },
-  { name: "Guests", Step: GuestsStep, fields: ["adults", "children"] },
-  { name: "Package and dishes", Step: FoodStep, fields: ["packageId", "dishIds"] },
-  { name: "Cooking setup", Step: SetupStep, fields: ["setup"] },
-  {
-    name: "Service and payment",
-    Step: ServiceStep,
-    fields: ["serviceOptions", "paymentPref", "notes"],
-  },
-  { name: "Preferences to share", Step: SharingStep, fields: ["sharedPreferences"] },
+  { name: "Event and date", Step: EventStep },
+  { name: "Venue", Step: VenueStep },
+  { name: "Guests", Step: GuestsStep },
+  { name: "Package and dishes", Step: FoodStep },
+  { name: "Cooking setup", Step: SetupStep },
+  { name: "Service and payment", Step: ServiceStep },
+  { name: "Allergies and preferences", Step: SharingStep },
 ];
+
+const stepOf = (path) => FACTS[path.replace(/^plan\./, "").split(".")[0]]?.step;
 
 /** The first thing that is wrong on each step, or undefined. */
 export const problemsByStep = (problems) =>
-  STEPS.map(({ fields }) =>
-    fields
-      .flatMap((field) => Object.keys(problems).filter((path) => path.split(".")[0] === field))
-      .map((path) => problems[path])
-      .at(0),
-  );
+  STEPS.map((_step, at) => Object.entries(problems).find(([path]) => stepOf(path) === at)?.[1]);
 
 /** The first step that a refusal's `fields` point at, such as "plan.dishIds", or else the first of all. */
-export function stepAtFault(fields = {}) {
-  const problems = Object.entries(fields).map(([path, text]) => [
-    path.replace(/^plan\./, ""),
-    text,
-  ]);
-  return Math.max(0, problemsByStep(Object.fromEntries(problems)).findIndex(Boolean));
-}
+export const stepAtFault = (fields = {}) => Math.max(0, problemsByStep(fields).findIndex(Boolean));

@@ -1,36 +1,28 @@
 // A plan is what the guest edits, exactly as typed. Its details are the tidy form that is
-// checked, priced and sent.
+// checked, priced and sent, and its snapshot adds the names of what was chosen.
 import { EVENT_TYPES } from "../labels.js";
 import { MAX_NAME_LENGTH } from "../limits.js";
 import { blankAddress, tidyAddress } from "../people/address.js";
+import { pick } from "../pick.js";
 import { durationMinutes } from "../time/eventTime.js";
 import { tidyLine, tidyLines } from "../validation.js";
+import { mapFacts } from "./facts.js";
 
 const GUESTS_PER_STAFF = 35;
 const SMALLEST_CREW = 2;
 const PREPARATION_HOURS = 1;
 
 export const newPlan = ({ id, planKey, now }, choices) => ({
-  title: "",
-  eventType: null,
-  date: "",
-  startTime: "17:00",
-  endTime: "21:00",
-  venueName: "",
-  address: blankAddress(),
+  ...mapFacts(({ blank }) => blank),
   venuePending: false,
-  indoor: false,
-  adults: 0,
-  children: 0,
-  packageId: null,
-  dishIds: [],
-  setup: null,
-  // Null hours follow the suggestion.
-  serviceOptions: { staffHours: null, disposables: false },
-  paymentPref: "card",
-  notes: "",
+  // Saved preferences that are ticked. `sharedPreferences` has those that came with a sent version.
   sharedPrefIds: [],
+  // Of chosen dishes and add-ons by id, to say which one has left the menu.
+  names: {},
   step: 0,
+  // A plan that was sent has these two. See unsentEdits.js.
+  base: null,
+  contact: null,
   ...choices,
   id,
   planKey,
@@ -38,7 +30,14 @@ export const newPlan = ({ id, planKey, now }, choices) => ({
   updatedAt: now,
 });
 
-export const duplicatePlan = (plan, identity) => newPlan(identity, { ...plan, date: "", step: 0 });
+const factsOf = (plan) => mapFacts((_fact, name) => plan[name]);
+
+export const duplicatePlan = (plan, identity) =>
+  newPlan(identity, {
+    ...factsOf(plan),
+    ...pick(plan, ["venuePending", "sharedPrefIds", "names"]),
+    date: "",
+  });
 
 /** `changes` is the new fields, or a function that gives them from the plan. */
 export const changedPlan = (plan, changes) => ({
@@ -47,6 +46,15 @@ export const changedPlan = (plan, changes) => ({
 });
 
 export const guestCount = ({ adults, children }) => adults + children;
+
+export const packageOf = ({ packageId }, packages) => packages.find(({ id }) => id === packageId);
+
+export function addOnsOf(plan, addOns) {
+  const quantities = new Map(plan.addOns.map(({ id, qty }) => [id, qty]));
+  return addOns
+    .filter(({ id }) => quantities.has(id))
+    .map((addOn) => ({ ...addOn, qty: quantities.get(addOn.id) }));
+}
 
 export function suggestStaff(plan) {
   const staff = Math.max(SMALLEST_CREW, Math.ceil(guestCount(plan) / GUESTS_PER_STAFF));
@@ -61,24 +69,14 @@ export function suggestTitle({ eventType, venueName, venuePending }) {
 }
 
 export const planDetails = (plan) => ({
+  ...factsOf(plan),
   title: tidyLine(plan.title) || suggestTitle(plan),
-  eventType: plan.eventType,
-  date: plan.date,
-  startTime: plan.startTime,
-  endTime: plan.endTime,
   venueName: plan.venuePending ? "" : tidyLine(plan.venueName),
   address: plan.venuePending || !plan.address ? null : tidyAddress(plan.address),
-  indoor: plan.indoor,
-  adults: plan.adults,
-  children: plan.children,
-  packageId: plan.packageId,
-  dishIds: plan.dishIds,
-  setup: plan.setup,
   serviceOptions: {
+    ...plan.serviceOptions,
     staffHours: plan.serviceOptions.staffHours ?? suggestStaff(plan).staffHours,
-    disposables: plan.serviceOptions.disposables,
   },
-  paymentPref: plan.paymentPref,
   notes: tidyLines(plan.notes),
 });
 
@@ -98,10 +96,23 @@ export function choicesFrom(sent) {
   };
 }
 
-const fingerprint = (plan) =>
-  JSON.stringify({ ...planDetails(plan), dishIds: [...plan.dishIds].sort() });
-
-export const sameDetails = (one, other) => fingerprint(one) === fingerprint(other);
+/** Adds what was chosen as it is now, so that later menu changes can't alter it. */
+export function snapshotPlan(details, { packages, menu, addOns }) {
+  const chosen = packageOf(details, packages);
+  const dishIds = new Set(details.dishIds);
+  return {
+    ...details,
+    packageName: chosen?.name ?? "",
+    pricePerGuestCents: chosen?.pricePerGuestCents ?? null,
+    staffIncluded: chosen?.staffIncluded ?? false,
+    dishes: menu
+      .filter(({ id }) => dishIds.has(id))
+      .map((dish) => pick(dish, ["id", "name", "category"])),
+    chosenAddOns: addOnsOf(details, addOns).map((addOn) =>
+      pick(addOn, ["id", "name", "per", "qty"]),
+    ),
+  };
+}
 
 export const venueChoices = (partner) => ({
   venueName: partner.name,

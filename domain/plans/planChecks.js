@@ -1,87 +1,28 @@
-import * as v from "valibot";
-import { formatCount, formatNumber } from "../format.js";
-import { EVENT_TYPES, PAYMENT_PREFS, SETUPS, SHARED_KINDS } from "../labels.js";
-import {
-  MAX_GUESTS,
-  MAX_PREFERENCE_LENGTH,
-  MAX_SHARED_PREFERENCES,
-  MAX_STAFF_HOURS,
-} from "../limits.js";
-import { addressSchema } from "../people/address.js";
+import { formatCount } from "../format.js";
+import { MAX_GUESTS } from "../limits.js";
 import { isDay } from "../time/calendarDay.js";
+import { toWallTime } from "../time/easternTime.js";
 import {
   LONGEST_EVENT_MINUTES,
   SHORTEST_EVENT_MINUTES,
   durationMinutes,
-  isClockTime,
   isSkippedByClockChange,
 } from "../time/eventTime.js";
-import {
-  day,
-  integerBetween,
-  oneOf,
-  optionalLine,
-  paragraphs,
-  requiredLine,
-  shape,
-  textThat,
-  validate,
-} from "../validation.js";
-import { guestCount } from "./plan.js";
-
-const TOO_MANY_GUESTS = `We can cater for up to ${formatCount(MAX_GUESTS, "guest")}.`;
-const WHOLE_GUESTS = "Enter a whole number of guests.";
-
-export const guestsSchema = v.pipe(
-  integerBetween(0, Infinity, WHOLE_GUESTS),
-  v.maxValue(MAX_GUESTS, TOO_MANY_GUESTS),
-);
-
-const sharedPreference = shape({
-  kind: oneOf(SHARED_KINDS, "Choose a kind of preference."),
-  text: requiredLine("Enter the preference.", MAX_PREFERENCE_LENGTH),
-});
+import { shape, validate } from "../validation.js";
+import { TOO_MANY_GUESTS, mapFacts } from "./facts.js";
+import { guestCount, packageOf } from "./plan.js";
 
 /** What each of a plan's details must be on its own. `checkPlan` adds the rules between them. */
-export const planSchema = shape({
-  eventType: oneOf(EVENT_TYPES, "Choose the kind of event."),
-  date: day("Choose a date."),
-  startTime: textThat(isClockTime, "Choose a start time."),
-  endTime: textThat(isClockTime, "Choose an end time."),
-  title: optionalLine(),
-  venueName: optionalLine(),
-  address: v.nullable(addressSchema),
-  indoor: v.boolean("Choose indoors or outdoors."),
-  adults: guestsSchema,
-  children: guestsSchema,
-  packageId: v.string("Choose a package."),
-  dishIds: v.array(v.string("Choose dishes from the menu."), "Choose dishes from the menu."),
-  setup: oneOf(SETUPS, "Choose a cooking setup."),
-  serviceOptions: shape({
-    staffHours: integerBetween(
-      0,
-      MAX_STAFF_HOURS,
-      `Enter whole staff hours, up to ${formatNumber(MAX_STAFF_HOURS)}.`,
-    ),
-    disposables: v.boolean("Say whether you need plates and utensils."),
-  }),
-  paymentPref: oneOf(PAYMENT_PREFS, "Choose how you would like to pay."),
-  notes: v.nullish(paragraphs(), ""),
-  sharedPreferences: v.nullish(
-    v.pipe(
-      v.array(sharedPreference, "List the preferences to share."),
-      v.maxLength(MAX_SHARED_PREFERENCES, `Share up to ${MAX_SHARED_PREFERENCES} preferences.`),
-    ),
-    () => [],
-  ),
-});
-
-export const packageOf = ({ packageId }, packages) => packages.find(({ id }) => id === packageId);
+export const planSchema = shape(mapFacts(({ schema }) => schema));
 
 /** Why these guests can't have the package, if they can't. */
-export function packageProblem(plan, { name, minGuests }) {
-  if (guestCount(plan) >= minGuests) return null;
-  return `${name} has a minimum of ${formatCount(minGuests, "guest")}.`;
+export function packageProblem(plan, { name, minGuests, maxGuests }) {
+  const guests = guestCount(plan);
+  if (guests < minGuests) return `${name} has a minimum of ${formatCount(minGuests, "guest")}.`;
+  if (guests > (maxGuests ?? Infinity)) {
+    return `${name} is for up to ${formatCount(maxGuests, "guest")}.`;
+  }
+  return null;
 }
 
 /** Why the setup can't be used at this venue, if it can't. */
@@ -96,18 +37,32 @@ export function strandedDishIds({ dishIds }, menuPackage, menu) {
   return dishIds.filter((id) => !menuPackage.includedCategories.includes(categories.get(id)));
 }
 
-function guestsProblem(plan, { packages }) {
+export function retiredAddOnIds(plan, addOns) {
+  const offered = new Set(addOns.map(({ id }) => id));
+  return plan.addOns.map(({ id }) => id).filter((id) => !offered.has(id));
+}
+
+/** Why no package suits a party of this size, if none does. */
+export function partyProblem(plan, packages) {
+  if (packages.length === 0 || packages.some((one) => !packageProblem(plan, one))) return null;
+  const lowest = Math.min(...packages.map(({ minGuests }) => minGuests));
+  return guestCount(plan) < lowest
+    ? `Our packages have a minimum of ${formatCount(lowest, "guest")}.`
+    : `None of our packages is for ${formatCount(guestCount(plan), "guest")}.`;
+}
+
+function guestsProblem(plan, { packages, waivesMinimum }) {
   const count = guestCount(plan);
   if (count > MAX_GUESTS) return TOO_MANY_GUESTS;
   if (count === 0) return "Enter how many guests are coming.";
-  const chosen = packageOf(plan, packages);
-  if (chosen) return packageProblem(plan, chosen);
-  if (packages.length === 0) return null;
-  const lowest = Math.min(...packages.map(({ minGuests }) => minGuests));
-  return count < lowest && `Our packages have a minimum of ${formatCount(lowest, "guest")}.`;
+  const offered = waivesMinimum ? packages.map((one) => ({ ...one, minGuests: 0 })) : packages;
+  const chosen = packageOf(plan, offered);
+  return chosen ? packageProblem(plan, chosen) : partyProblem(plan, offered);
 }
 
-function dishesProblem(plan, { packages, menu }) {
+const hasRepeats = (ids) => new Set(ids).size < ids.length;
+
+function dishesProblem(plan, { packages, menu, nameOf }) {
   const chosen = packageOf(plan, packages);
   if (!chosen) return null;
   const [strandedId] = strandedDishIds(plan, chosen, menu);
@@ -115,12 +70,20 @@ function dishesProblem(plan, { packages, menu }) {
     const dish = menu.find(({ id }) => id === strandedId);
     return dish
       ? `${dish.name} isn't part of ${chosen.name}.`
-      : "A dish you chose is no longer on the menu.";
+      : `${nameOf?.(strandedId) ?? "A dish you chose"} is no longer on the menu.`;
   }
-  if (new Set(plan.dishIds).size < plan.dishIds.length) return "Choose each dish once.";
+  if (hasRepeats(plan.dishIds)) return "Choose each dish once.";
   const extra = plan.dishIds.length - chosen.maxDishes;
   const allowed = formatCount(chosen.maxDishes, "dish", "dishes");
   return extra > 0 && `${chosen.name} includes up to ${allowed}. Remove ${extra}.`;
+}
+
+function addOnsProblem(plan, { addOns, nameOf }) {
+  const [retiredId] = retiredAddOnIds(plan, addOns);
+  if (retiredId !== undefined) {
+    return `${nameOf?.(retiredId) ?? "An add-on you chose"} is no longer offered.`;
+  }
+  return hasRepeats(plan.addOns.map(({ id }) => id)) && "Choose each add-on once.";
 }
 
 function durationProblem(plan) {
@@ -129,28 +92,43 @@ function durationProblem(plan) {
   return !fits && "Choose an end time 1 to 8 hours after the start.";
 }
 
+// A final count may come once the booked event has begun.
+const isBookedTime = (plan, booked) =>
+  plan.date === booked?.date && plan.startTime === booked.startTime;
+
+function startProblem(plan, { clock, bookedPlan }) {
+  const { date, startTime } = plan;
+  if (isDay(date) && isSkippedByClockChange(date, startTime)) {
+    return "The clocks skip that hour on this date. Choose another start time.";
+  }
+  const hasPassed = date === clock.date && startTime < clock.time;
+  return (
+    hasPassed && !isBookedTime(plan, bookedPlan) && "That time has passed. Choose a later one."
+  );
+}
+
 const RULES = {
-  date: ({ date }, { today }) => date < today && "Choose today or a later date.",
-  startTime: ({ date, startTime }) =>
-    isDay(date) &&
-    isSkippedByClockChange(date, startTime) &&
-    "The clocks skip that hour on this date. Choose another start time.",
+  date: (plan, { clock, bookedPlan }) =>
+    plan.date < clock.date && !isBookedTime(plan, bookedPlan) && "Choose today or a later date.",
+  startTime: startProblem,
   endTime: durationProblem,
   adults: guestsProblem,
   packageId: (plan, { packages }) =>
     !packageOf(plan, packages) && "That package is no longer offered. Choose another.",
   dishIds: dishesProblem,
+  addOns: addOnsProblem,
   setup: (plan) => setupProblem(plan, plan.setup),
 };
 
 /**
  * Everything that stops a plan's details from being sent, as a message for each field.
- * `context` is `{today, packages, menu}`.
+ * `context` is a price list with `now`. It may have `waivesMinimum`, and `nameOf(id)`.
  */
 export function checkPlan(details, context) {
   const problems = validate(planSchema, details).fields ?? {};
+  const clock = toWallTime(context.now);
   for (const [field, rule] of Object.entries(RULES)) {
-    const problem = problems[field] ?? rule(details, context);
+    const problem = problems[field] ?? rule(details, { ...context, clock });
     if (problem) problems[field] = problem;
   }
   return problems;

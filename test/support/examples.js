@@ -29,9 +29,11 @@ export const someDetails = (changes) => ({
   packageId: "festa",
   dishIds: ["margherita", "caesar"],
   setup: "gas",
+  addOns: [],
   serviceOptions: { staffHours: 10, disposables: false },
   paymentPref: "card",
   notes: "",
+  sharedPreferences: [],
   ...changes,
 });
 
@@ -44,11 +46,26 @@ export const someInquiry = (planChanges, changes) => ({
   ...changes,
 });
 
-/** Sends an inquiry, and gives its reply with a way to revise it and to read its history. */
+let clients = 0;
+
+/** The header of a proxy in front of a client that the server's rate limits haven't met. */
+export function fromNewClient() {
+  clients += 1;
+  return {
+    "X-Forwarded-For": `127.${100 + (clients >> 16)}.${(clients >> 8) & 255}.${clients & 255}`,
+  };
+}
+
+export const needing = (...texts) => ({
+  sharedPreferences: texts.map((text) => ({ kind: "dietary", text })),
+});
+
+/** Sends an inquiry, and gives its reply with what else the holder of its key can do. */
 export async function sendInquiry({ api }, planChanges, changes) {
   const request = someInquiry(planChanges, changes);
   const { planKey } = request;
-  const reply = await api.post("/inquiries", request);
+  const key = { "X-Plan-Key": planKey };
+  const reply = await api.post("/inquiries", request, fromNewClient());
   return {
     ...reply,
     request,
@@ -59,7 +76,18 @@ export async function sendInquiry({ api }, planChanges, changes) {
         { ...planChanges, ...revised },
         { planKey, revisionOf: reply.id, ...more },
       ),
+    key,
+    deal: async () => (await api.get(`/inquiries/${reply.id}`, key)).deal,
+    act: (action, body) =>
+      api.post(`/inquiries/${reply.id}/${action}`, { requestId: randomUUID(), ...body }, key),
     history: async () =>
       (await api.post("/inquiries/follow", { planKeys: [planKey] })).histories[0],
   };
+}
+
+/** The caterer takes a revision of `inquiry` by phone. */
+export async function changeByPhone(admin, inquiry, planChanges, changes) {
+  const request = someInquiry(planChanges, { revisionOf: inquiry.id, ...changes });
+  const reply = await admin.post("/admin/inquiries", request);
+  return { ...reply, path: `/admin/inquiries/${reply.id}` };
 }
