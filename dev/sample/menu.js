@@ -1,3 +1,6 @@
+import { packageSchema } from "@fornovia/domain/catalog/records.js";
+import { validate } from "@fornovia/domain/validation.js";
+
 const [VEGETARIAN, VEGAN, NO_GLUTEN, NO_DAIRY, NUTS, SPICY] = [
   "vegetarian",
   "vegan",
@@ -112,4 +115,4 @@ export const PACKAGES = [
     maxDishes: 14,
     includedCategories: Object.keys(DISHES),
   },
-].map((menuPackage) => ({ ...menuPackage, active: true }));
+].map((menuPackage) => ({ ...menuPackage, ...validate(packageSchema, menuPackage).value }));

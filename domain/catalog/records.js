@@ -1,6 +1,7 @@
 // What the caterer may enter, for the forms and the server alike.
 import * as v from "valibot";
 import {
+  ADD_ON_UNITS,
   DOCUMENT_KINDS,
   LINKED_EVENT_STATUSES,
   MENU_CATEGORIES,
@@ -16,6 +17,7 @@ import {
   day,
   flag,
   integerBetween,
+  numberBetween,
   oneOf,
   optionalLine,
   paragraphs,
@@ -25,7 +27,7 @@ import {
   textThat,
 } from "../validation.js";
 
-const setOf = (item, message) =>
+export const setOf = (item, message) =>
   v.pipe(
     v.array(item, message),
     v.transform((items) => [...new Set(items)]),
@@ -47,11 +49,27 @@ export const menuItemSchema = shape({
   active: flag(true),
 });
 
-export const packageSchema = shape({
+export const addOnSchema = shape({
+  ...v.omit(menuItemSchema, ["category"]).entries,
+  unitCents: cents,
+  per: oneOf(ADD_ON_UNITS, "Choose how it is counted."),
+});
+
+const packageFields = shape({
   name,
   description,
   pricePerGuestCents: cents,
   minGuests: integerBetween(0, MAX_GUESTS, "Enter a minimum of up to 1,000 guests."),
+  maxGuests: v.nullish(
+    integerBetween(1, MAX_GUESTS, "Enter from 1 to 1,000 guests, or leave it empty."),
+    null,
+  ),
+  baseCents: v.nullish(cents, 0),
+  includedGuests: v.nullish(integerBetween(0, MAX_GUESTS, "Enter up to 1,000 guests."), 0),
+  includedHours: v.nullish(numberBetween(0, 8, "Enter up to 8 hours, or leave it empty."), null),
+  extraHourCents: v.nullish(cents, 0),
+  extraHourCentsPerGuest: v.nullish(cents, 0),
+  staffIncluded: flag(false),
   maxDishes: integerBetween(1, 100, "Enter from 1 to 100 dishes."),
   includedCategories: v.pipe(
     setOf(
@@ -62,6 +80,21 @@ export const packageSchema = shape({
   ),
   active: flag(true),
 });
+
+export const packageSchema = v.pipe(
+  packageFields,
+  ruleFor(
+    "maxGuests",
+    ({ minGuests, maxGuests }) => maxGuests === null || maxGuests >= minGuests,
+    "No party could order this: the most guests is below the fewest.",
+  ),
+  ruleFor(
+    "includedHours",
+    (given) =>
+      given.includedHours !== null || given.extraHourCents + given.extraHourCentsPerGuest === 0,
+    "Say how many hours are included, or no hour would ever be extra.",
+  ),
+);
 
 export const partnerSchema = shape({
   name,
@@ -101,6 +134,7 @@ export const linkedEventSchema = shape({
   date: day("Choose a date."),
   venue: v.nullish(optionalLine(400), ""),
   status: v.optional(oneOf(LINKED_EVENT_STATUSES, "Choose a status."), "confirmed"),
+  inquiryId: v.nullish(v.string("Name the inquiry by its id.")),
 });
 
 export const documentSchema = shape({

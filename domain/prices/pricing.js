@@ -1,61 +1,23 @@
-import { guestCount } from "../plans/plan.js";
+// A price list is `{menu, packages, addOns, priceRules, settings}`, and a deal's adds its `terms`.
+import { pick } from "../pick.js";
+import { addOnsOf, packageOf } from "../plans/plan.js";
+import { listedLines } from "./lines.js";
+import { timesQuantity } from "./money.js";
+import { makeQuote } from "./quote.js";
+import { rulesFor } from "./rules.js";
+import { isSameZip, linesOnTerms } from "./terms.js";
 
-// Quantities and rates are scaled to whole numbers first, so no float ever decides a cent.
-const QUANTITY_SCALE = 100;
-const RATE_SCALE = 1_000_000;
-
-function timesHalfUp(cents, factor, scale) {
-  const product = BigInt(Math.abs(cents)) * BigInt(Math.round(factor * scale));
-  const rounded = (product + BigInt(scale / 2)) / BigInt(scale);
-  return Number(cents < 0 ? -rounded : rounded);
-}
-
-/** `qty` may have two decimals. A negative `unitCents` is a discount. */
-export const priceLine = ({ label, qty, unitCents }) => ({
-  label,
-  qty,
-  unitCents,
-  totalCents: timesHalfUp(unitCents, qty, QUANTITY_SCALE),
-});
-
-export const applyRate = (cents, rate) => timesHalfUp(cents, rate, RATE_SCALE);
-
-export const sumLines = (lines) => lines.reduce((sum, line) => sum + line.totalCents, 0);
+const SERVICE_RATES = ["staffHourlyCents", "disposablesCentsPerGuest", "taxTravel"];
+const ADD_ON_PRICES = ["id", "name", "unitCents", "per", "dietaryTags"];
+const PACKAGE_PRICES = [
+  ...["id", "name", "pricePerGuestCents", "baseCents", "includedGuests", "staffIncluded"],
+  ...["includedHours", "extraHourCents", "extraHourCentsPerGuest"],
+  ...["minGuests", "maxGuests", "maxDishes", "includedCategories"],
+];
 
 export function travelFee(distanceMiles, { freeMiles, centsPerMile, minTravelCents }) {
   if (distanceMiles === null || distanceMiles <= freeMiles) return 0;
-  return Math.max(
-    minTravelCents,
-    timesHalfUp(centsPerMile, distanceMiles - freeMiles, QUANTITY_SCALE),
-  );
-}
-
-export function totalUp({ lines, travelCents, taxRate }, { taxTravel }) {
-  const subtotal = sumLines(lines);
-  const taxCents = applyRate(subtotal + (taxTravel ? travelCents : 0), taxRate);
-  return { taxCents, totalCents: subtotal + travelCents + taxCents };
-}
-
-// Half of an odd price isn't whole cents, so those children count as halves of a guest instead.
-const childrenLine = (children, priceCents) =>
-  priceCents % 2 === 0
-    ? { label: "Children, half price", qty: children, unitCents: priceCents / 2 }
-    : { label: `Children, ${children} at half price`, qty: children / 2, unitCents: priceCents };
-
-function planLines(details, { name, pricePerGuestCents }, settings) {
-  const { staffHours, disposables } = details.serviceOptions;
-  return [
-    { label: `${name}, adults`, qty: details.adults, unitCents: pricePerGuestCents },
-    childrenLine(details.children, pricePerGuestCents),
-    { label: "Staff hours", qty: staffHours, unitCents: settings.staffHourlyCents },
-    {
-      label: "Plates and utensils",
-      qty: disposables ? guestCount(details) : 0,
-      unitCents: settings.disposablesCentsPerGuest,
-    },
-  ]
-    .filter(({ qty }) => qty > 0)
-    .map(priceLine);
+  return Math.max(minTravelCents, timesQuantity(centsPerMile, distanceMiles - freeMiles));
 }
 
 /** What is known of an address that is missing, unchecked or not in the tax table. */
@@ -67,22 +29,36 @@ export const unknownPlace = ({ stateBaseRate }) => ({
   outsideArea: false,
 });
 
-/** `place` is the address check's answer, or null when there is none. */
-export function estimatePlan(details, { menuPackage, settings, place, now }) {
-  const { distanceMiles, taxRate, taxJurisdiction, taxEstimated, outsideArea } =
-    place ?? unknownPlace(settings);
-  const lines = planLines(details, menuPackage, settings);
-  const travelCents = travelFee(distanceMiles, settings);
+export function travelAndTaxFor(address, place, { settings, terms }) {
+  if (terms && isSameZip(address, terms.plan.address)) return terms.quote;
+  const known = place ?? unknownPlace(settings);
   return {
-    lines,
-    travelCents,
-    distanceMiles,
-    taxRate,
-    taxJurisdiction,
-    ...totalUp({ lines, travelCents, taxRate }, settings),
-    computedAt: now,
-    partial: distanceMiles === null,
-    taxEstimated,
-    outsideArea,
+    ...known,
+    travelCents: travelFee(known.distanceMiles, settings),
+    partial: known.distanceMiles === null,
   };
+}
+
+/** The prices behind a quote, which it keeps so that a revision can be priced on them. */
+function pricesFor(plan, priceList) {
+  const agreed = priceList.terms?.quote.prices;
+  return {
+    ...pick(agreed ?? priceList.settings, SERVICE_RATES),
+    package: pick(packageOf(plan, priceList.packages), PACKAGE_PRICES),
+    addOns: addOnsOf(plan, priceList.addOns).map((addOn) => pick(addOn, ADD_ON_PRICES)),
+    rules: rulesFor(plan, priceList),
+    waived: agreed?.waived ?? [],
+  };
+}
+
+/** `place` is the address check's answer, or null when there is none. */
+export function estimatePlan(plan, { priceList, place, now }) {
+  const prices = pricesFor(plan, priceList);
+  const listed = listedLines(plan, prices);
+  return makeQuote(plan, {
+    lines: priceList.terms ? linesOnTerms(listed, priceList.terms) : listed,
+    prices,
+    travelAndTax: travelAndTaxFor(plan.address, place, priceList),
+    now,
+  });
 }

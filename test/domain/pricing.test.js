@@ -3,12 +3,14 @@ import { test } from "node:test";
 import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
 import { pizzasNeeded } from "@fornovia/domain/deals/prepSheet.js";
 import { formatMoney } from "@fornovia/domain/format.js";
-import { estimateRows } from "@fornovia/domain/plans/summaries.js";
 import { roadMiles } from "@fornovia/domain/prices/distance.js";
-import { applyRate, estimatePlan, sumLines, travelFee } from "@fornovia/domain/prices/pricing.js";
+import { applyRate, sumLines } from "@fornovia/domain/prices/money.js";
+import { estimatePlan, travelFee } from "@fornovia/domain/prices/pricing.js";
 import { checkProposal, draftProposal, priceProposal } from "@fornovia/domain/prices/proposal.js";
+import { quoteRows } from "@fornovia/domain/prices/quoteRows.js";
 import { someDetails } from "../support/examples.js";
 import { between, holds } from "../support/properties.js";
+import { somePackage, somePriceList } from "../support/samplePrices.js";
 
 const TODAY = "2027-01-07";
 const PLACE = {
@@ -21,14 +23,16 @@ const PLACE = {
 
 const price = (changes, { pricePerGuestCents = 2800, place = PLACE, ...settings } = {}) =>
   estimatePlan(someDetails(changes), {
-    menuPackage: { name: "Festa", pricePerGuestCents },
-    settings: { ...DEFAULT_SETTINGS, ...settings },
+    priceList: somePriceList({
+      packages: [somePackage({ pricePerGuestCents })],
+      settings: { ...DEFAULT_SETTINGS, ...settings },
+    }),
     place,
   });
 
 test("an estimate itemizes food, staff, disposables, travel and tax", () => {
   const estimate = price({ children: 9, serviceOptions: { staffHours: 10, disposables: true } });
-  assert.deepEqual(estimateRows(estimate).map(Object.values), [
+  assert.deepEqual(quoteRows(estimate).map(Object.values), [
     ["Festa, adults", "60 × $28.00", "$1,680.00"],
     ["Children, half price", "9 × $14.00", "$126.00"],
     ["Staff hours", "10 × $40.00", "$400.00"],
@@ -65,7 +69,7 @@ test("without a checked address the total is partial, at the state rate", () => 
     [estimate.partial, estimate.taxEstimated, estimate.totalCents],
     [true, true, 216_320],
   );
-  assert.equal(estimateRows(estimate).at(-2).amount, "To be confirmed");
+  assert.equal(quoteRows(estimate).at(-2).amount, "To be confirmed");
 });
 
 test("the printed rows add up to the total, and follow the formula to the cent", () => {
@@ -86,7 +90,7 @@ test("the printed rows add up to the total, and follow the formula to the cent",
       const subtotal = Math.ceil(((2 * adults + children) * pricePerGuestCents) / 2) + 40_000;
       assert.equal(sumLines(estimate.lines), subtotal);
       assert.equal(estimate.taxCents, Math.floor((subtotal * rate + 50_000) / 100_000));
-      const printed = estimateRows(estimate).map(({ amount }) => Number(amount.replace(/\D/g, "")));
+      const printed = quoteRows(estimate).map(({ amount }) => Number(amount.replace(/\D/g, "")));
       assert.equal(
         printed.reduce((sum, cents) => sum + cents),
         estimate.totalCents,
@@ -100,20 +104,27 @@ test("an untouched proposal costs what its estimate does", () => {
     price({ children: 3 }, { pricePerGuestCents: 2205 }),
     price({}, { place: null }),
   ]) {
-    const { value } = checkProposal(draftProposal(estimate, DEFAULT_SETTINGS, TODAY), TODAY);
-    assert.deepEqual(priceProposal(value, estimate, DEFAULT_SETTINGS), estimate);
+    const inquiry = { plan: someDetails(), estimate };
+    const { value } = checkProposal(
+      draftProposal(inquiry, DEFAULT_SETTINGS, TODAY),
+      inquiry,
+      TODAY,
+    );
+    assert.deepEqual(priceProposal(value, inquiry), estimate);
   }
 });
 
 test("a discount lowers the tax, and can't take the total below zero", () => {
-  const draft = draftProposal(price(), DEFAULT_SETTINGS, TODAY);
+  const inquiry = { plan: someDetails(), estimate: price() };
+  const draft = draftProposal(inquiry, DEFAULT_SETTINGS, TODAY);
   const less = (cents) =>
     checkProposal(
       { ...draft, lines: [...draft.lines, { label: "Off", qty: 1, unitCents: -cents }] },
+      inquiry,
       TODAY,
     );
-  assert.equal(priceProposal(less(8000).value, price(), DEFAULT_SETTINGS).totalCents, 226_000);
-  assert.equal(priceProposal(less(208_000).value, price(), DEFAULT_SETTINGS).totalCents, 10_000);
+  assert.equal(priceProposal(less(8000).value, inquiry).totalCents, 226_000);
+  assert.equal(priceProposal(less(208_000).value, inquiry).totalCents, 10_000);
   assert.match(less(208_001).fields.lines, /discount can't be more/);
 });
 
