@@ -1,8 +1,8 @@
 import { addDays, daysBetween, twoDigits } from "./calendarDay.js";
 import { easternDay, overlaps, toInstant, toWallTime } from "./easternTime.js";
-import { eventSpan } from "./eventTime.js";
 
 const MINUTE_MS = 60_000;
+const DRIVING_MPH = 50;
 const EARLIEST_START_HOUR = 10;
 const LATEST_START_HOUR = 21;
 const OTHER_DAYS_OFFERED = 3;
@@ -21,10 +21,13 @@ export function isBusy(span, windows, concurrentEvents) {
 const later = (instant, minutes) =>
   new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
 
-/** The time that a booking blocks: the event with its set-up and pack-down. */
-export function bookingSpan(event, { setupMinutes, packDownMinutes }) {
-  const { start, end } = eventSpan(event);
-  return { start: later(start, -setupMinutes), end: later(end, packDownMinutes) };
+/** One way, rounded down to a quarter of an hour. An unknown distance takes no time. */
+export const driveMinutes = (distanceMiles) => Math.floor((4 * distanceMiles) / DRIVING_MPH) * 15;
+
+/** The time that an event takes from the caterer: with set-up, pack-down and the drive each way. */
+export function reservedSpan({ start, end }, distanceMiles, { setupMinutes, packDownMinutes }) {
+  const drive = driveMinutes(distanceMiles);
+  return { start: later(start, -setupMinutes - drive), end: later(end, packDownMinutes + drive) };
 }
 
 function* otherHours(span) {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
-import { bookingSpan, freeAlternatives, isBusy } from "@fornovia/domain/time/availability.js";
+import { freeAlternatives, isBusy, reservedSpan } from "@fornovia/domain/time/availability.js";
 import { overlaps } from "@fornovia/domain/time/easternTime.js";
 import { eventSpan, eventTimesOf } from "@fornovia/domain/time/eventTime.js";
 import * as fc from "fast-check";
@@ -74,8 +74,9 @@ test("suggestions keep the hour on the wall across a clock change", () => {
 });
 
 test("a booking blocks its set-up and pack-down too", () => {
-  const span = bookingSpan(
-    { date: "2027-06-12", startTime: "17:00", endTime: "00:00" },
+  const span = reservedSpan(
+    eventSpan({ date: "2027-06-12", startTime: "17:00", endTime: "00:00" }),
+    null,
     DEFAULT_SETTINGS,
   );
   assert.deepEqual(span, { start: "2027-06-12T19:30:00.000Z", end: "2027-06-13T04:30:00.000Z" });
