@@ -1,3 +1,5 @@
+import { currentInquiry } from "./deal.js";
+
 export const PLAN_STATUSES = {
   draft: "Draft",
   pending: "Pending",
@@ -5,50 +7,28 @@ export const PLAN_STATUSES = {
   submitted: "Submitted",
   revised: "Revised",
   proposal_sent: "Proposal sent",
+  accepted: "Accepted",
   confirmed: "Confirmed",
   declined: "Declined",
+  cancelled: "Cancelled",
+  withdrawn: "Withdrawn",
+  closed: "Closed",
+  gone: "No longer on file",
 };
 
-export const isSent = ({ outboxState }) => outboxState === "sent";
-
-/** Oldest first: what the server holds in the order it arrived, then what waits on the device. */
-export function inSendingOrder(submissions) {
-  const arrival = (submission) =>
-    isSent(submission) ? Date.parse(submission.sentAt) : Number.MAX_VALUE;
-  return [...submissions].sort(
-    (one, other) =>
-      arrival(one) - arrival(other) ||
-      one.position - other.position ||
-      (one.id < other.id ? -1 : 1),
-  );
-}
-
-export function submissionStatus({ outboxState, kind, status }) {
-  if (outboxState === "pending") return "pending";
-  if (outboxState === "failed") return "not_sent";
+function dealStatus(deal) {
+  if (deal.closedReason === "declined" && !deal.wasRefused) return "closed";
+  if (deal.closedReason) return deal.closedReason;
+  if (deal.stage === "accepted") return "accepted";
+  const { status, revisionOf } = currentInquiry(deal);
   if (status in PLAN_STATUSES) return status;
-  return kind === "revision" ? "revised" : "submitted";
+  return revisionOf ? "revised" : "submitted";
 }
 
-const isAnswered = ({ status }) => status === "confirmed" || status === "declined";
-
-/** The inquiry that a plan's status speaks of: the latest, or the booking once that is answered. */
-export function currentInquiry(inquiries) {
-  const latest = inquiries.at(-1);
-  const booking = inquiries.find(({ booked }) => booked);
-  return booking && isAnswered(latest) ? booking : latest;
-}
-
-/** What a plan's chip says, given its submissions in sending order. */
-export function planStanding(submissions) {
-  const current = currentInquiry(submissions);
-  const status = current ? submissionStatus(current) : "draft";
-  const booking = submissions.find(({ booked }) => booked);
-  return {
-    status,
-    label: PLAN_STATUSES[status],
-    current,
-    booking,
-    bookingStands: Boolean(booking) && booking !== current,
-  };
+/** What a plan's chip says, from its view of the deal and the version in its outbox, if any. */
+export function planStatus({ deal, isGone, send }) {
+  if (send?.state === "pending") return "pending";
+  if (isGone) return "gone";
+  if (send) return "not_sent";
+  return deal ? dealStatus(deal) : "draft";
 }

@@ -1,8 +1,11 @@
 import { formatTime } from "../format.js";
 import { guestCount } from "../plans/plan.js";
-import { dishRows, planRows, sharedTexts } from "../plans/summaries.js";
-import { bookingSpan } from "../time/availability.js";
+import { dishRows, planRows } from "../plans/summaries.js";
+import { reservedSpan } from "../time/availability.js";
 import { toWallTime } from "../time/easternTime.js";
+import { eventSpan } from "../time/eventTime.js";
+import { bookedInquiry, contactOf } from "./deal.js";
+import { describeNeed } from "./dietaryNeeds.js";
 
 const hundredths = (number) => Math.round(number * 100);
 
@@ -15,9 +18,11 @@ export function pizzasNeeded(
   return Math.ceil((eaten * hundredths(100 + sparePizzaRate * 100)) / 1_000_000);
 }
 
-/** What the crew needs on the day of a booked inquiry. */
-export function prepSheet({ plan, contact }, settings) {
-  const arrival = toWallTime(bookingSpan(plan, settings).start);
+/** What the crew needs on the day of a deal's booking. */
+export function prepSheet(deal, settings) {
+  const { plan } = bookedInquiry(deal);
+  const contact = contactOf(deal);
+  const arrival = toWallTime(reservedSpan(eventSpan(plan), 0, settings).start);
   return {
     title: plan.title,
     date: plan.date,
@@ -30,7 +35,7 @@ export function prepSheet({ plan, contact }, settings) {
       { label: "Guests", value: String(guestCount(plan)) },
       { label: "Pizzas", value: String(pizzasNeeded(plan, settings)) },
     ],
-    dietaryNeeds: sharedTexts(plan, "dietary"),
+    dietaryNeeds: deal.dietaryNeeds.map(describeNeed),
     details: [
       { label: "Contact", value: `${contact.name}, ${contact.phone}` },
       ...planRows(plan, { without: ["Date", "Dishes", "Payment"] }),
