@@ -1,6 +1,11 @@
 import { hash } from "node:crypto";
+import { readFileSync } from "node:fs";
 
 export const RELEASES = "test/formats/releases";
+
+/** What a release's `server` answered, or what its `device` stored. */
+export const savedBy = (release, name) =>
+  JSON.parse(readFileSync(`${RELEASES}/${release}/${name}.json`));
 
 const LISTS = [
   "menu",
