@@ -3,7 +3,7 @@ const FIRST_IN_LINE = `(
 
 // Mail with a problem of its own, and the mail that waits behind it.
 const inTroubleWhere = (condition) => `
-  SELECT mail.id, mail.recipient, subject, state, stuck.problem, createdAt, deals.currentInquiryId AS inquiryId
+  SELECT mail.id, mail.recipient, subject, state, stuck.problem, createdAt, inquiryId
   FROM (
     SELECT id, problem FROM mail WHERE problem IS NOT NULL
     UNION ALL
@@ -12,13 +12,16 @@ const inTroubleWhere = (condition) => `
     WHERE mail.problem IS NOT NULL AND mail.rowid = ${FIRST_IN_LINE}
       AND behind.state = 'queued' AND behind.problem IS NULL
   ) AS stuck
-  JOIN mail USING (id) LEFT JOIN deals ON deals.id = mail.dealId
+  JOIN mail USING (id) LEFT JOIN inbox USING (dealId)
   WHERE ${condition} ORDER BY createdAt DESC, mail.rowid DESC LIMIT 100`;
 
 export function mailRepository(db) {
   const insert = db.prepare(`
-    INSERT INTO mail (id, dealId, documentId, attachmentName, audience, recipient, replyTo, subject, body, createdAt)
-    VALUES (@id, @dealId, @documentId, @attachmentName, @audience, @recipient, @replyTo, @subject, @body, @createdAt)`);
+    INSERT INTO mail (id, dealId, documentId, attachmentName, audience, recipient, replyTo, subject, body, opensDeal, createdAt)
+    VALUES (@id, @dealId, @documentId, @attachmentName, @audience, @recipient, @replyTo, @subject, @body, @opensDeal, @createdAt)`);
+  const selectLatestToGuest = db.prepare(
+    "SELECT * FROM mail WHERE dealId = ? AND audience = 'customer' ORDER BY rowid DESC LIMIT 1",
+  );
   // Fewest attempts first, so that an outage isn't probed with the same mail each time.
   const selectNext = db.prepare(`
     SELECT * FROM mail
@@ -42,7 +45,15 @@ export function mailRepository(db) {
   const removeUnsent = db.prepare("DELETE FROM mail WHERE id = ? AND state != 'sent'");
 
   return {
-    add: (mail) => insert.run({ dealId: null, documentId: null, attachmentName: null, ...mail }),
+    add: (mail) =>
+      insert.run({
+        dealId: null,
+        documentId: null,
+        attachmentName: null,
+        ...mail,
+        opensDeal: Number(mail.opensDeal ?? 0),
+      }),
+    latestToGuest: (dealId) => selectLatestToGuest.get(dealId),
     /** The soonest due of each recipient's oldest mail, leaving out `busyRecipients`. */
     next: (busyRecipients) => selectNext.get(JSON.stringify(busyRecipients)),
     inTrouble: () => selectInTrouble.all(),
