@@ -1,54 +1,56 @@
-import { rowCodec } from "./table.js";
-
-const COLUMNS = `
-  inquiries.id, deals.status, deals.email, deals.latestSequence, inquiries.revisionOf,
-  inquiries.createdAt, contact ->> 'name' AS name, plan ->> 'title' AS title,
-  plan ->> 'date' AS date, (plan ->> 'adults') + (plan ->> 'children') AS guests,
-  coalesce(
-    (SELECT totalCents FROM proposals
-     WHERE dealId = deals.id AND inquiryId = inquiries.id ORDER BY version DESC LIMIT 1),
-    estimate ->> 'totalCents') AS totalCents,
-  EXISTS (SELECT 1 FROM bookings WHERE dealId = deals.id) AS hasBooking,
-  EXISTS (SELECT 1 FROM mail WHERE dealId = deals.id AND problem IS NOT NULL) AS hasMailProblem`;
-
-const CURRENT = "deals JOIN inquiries ON inquiries.id = deals.currentInquiryId";
+const ITEMS = `
+  SELECT item, latestSequence,
+    EXISTS (SELECT 1 FROM mail WHERE dealId = inbox.dealId AND problem IS NOT NULL) AS hasMailProblem
+  FROM inbox`;
 
 const HAS_EVERY_WORD = `
   NOT EXISTS (SELECT 1 FROM json_each(@words) WHERE instr(searchText, value) = 0)`;
 
-/** The summaries and counts behind the inbox and the overview. */
+const fromRow = ({ item, latestSequence, hasMailProblem }) => ({
+  ...JSON.parse(item),
+  latestSequence,
+  hasMailProblem: Boolean(hasMailProblem),
+});
+
+/** Each deal's line in the inbox, and the counts behind the overview. */
 export function inboxRepository(db) {
-  const { fromRow } = rowCodec({ flags: ["hasBooking", "hasMailProblem"] });
+  const upsert = db.prepare(`
+    INSERT OR REPLACE INTO inbox VALUES (@dealId, @inquiryId,
+      (SELECT max(sequence) FROM inquiries WHERE dealId = @dealId),
+      @stage, @status, @searchText, @item)`);
+  const selectMissing = db
+    .prepare("SELECT id FROM deals WHERE id NOT IN (SELECT dealId FROM inbox)")
+    .pluck();
   const page = (condition) =>
     db.prepare(`
-      SELECT ${COLUMNS} FROM ${CURRENT}
-      WHERE ${condition} AND latestSequence < @before AND ${HAS_EVERY_WORD}
+      ${ITEMS} WHERE ${condition} AND latestSequence < @before AND ${HAS_EVERY_WORD}
       ORDER BY latestSequence DESC LIMIT @limit`);
   const pageOfAll = page("true");
-  const pageOfStatus = page("deals.status = @status");
-  const selectOldest = db.prepare(`
-    SELECT ${COLUMNS} FROM ${CURRENT} WHERE deals.status = ? ORDER BY latestSequence LIMIT ?`);
+  const pageOfStatus = page("status = @status");
+  const selectOldest = db.prepare(`${ITEMS} WHERE status = ? ORDER BY latestSequence LIMIT ?`);
   const selectUpcoming = db.prepare(`
-    SELECT ${COLUMNS} FROM bookings
-    JOIN deals ON deals.id = bookings.dealId JOIN inquiries ON inquiries.id = bookings.inquiryId
-    WHERE bookings.date >= ? ORDER BY bookings.date LIMIT ?`);
+    ${ITEMS} JOIN bookings USING (dealId) WHERE bookings.date >= ? ORDER BY bookings.date LIMIT ?`);
+
   function totals(sql) {
     const statement = db.prepare(sql).raw();
     return (...values) => Object.fromEntries(statement.all(...values));
   }
 
   return {
+    save: (line) => upsert.run({ ...line, item: JSON.stringify(line.item) }),
+    missingDealIds: () => selectMissing.all(),
     page: ({ words, ...filter }) =>
       (filter.status ? pageOfStatus : pageOfAll)
         .all({ ...filter, words: JSON.stringify(words) })
         .map(fromRow),
     oldest: (status, limit) => selectOldest.all(status, limit).map(fromRow),
     upcoming: (today, limit) => selectUpcoming.all(today, limit).map(fromRow),
-    dealsByStatus: totals("SELECT status, count(*) FROM deals GROUP BY status"),
+    dealsByStatus: totals("SELECT status, count(*) FROM inbox GROUP BY status"),
     dealsByMonth: totals(`
-      SELECT firstMonth, count(*) FROM deals WHERE firstMonth >= ? GROUP BY firstMonth`),
+      SELECT firstMonth, count(*) FROM deals
+      WHERE firstMonth >= ? AND closedReason IS NOT 'junk' GROUP BY firstMonth`),
     bookedCentsByMonth: totals(`
-      SELECT substr(date, 1, 7) AS month, sum(valueCents) FROM bookings
+      SELECT substr(date, 1, 7) AS month, sum(quote ->> 'totalCents') FROM bookings
       WHERE date BETWEEN ? AND ? || '-31' GROUP BY month`),
   };
 }

@@ -1,17 +1,16 @@
 import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
-import { planChanges } from "@fornovia/domain/plans/planChanges.js";
-import { searchWords } from "@fornovia/domain/search.js";
-import { bookingSpan } from "@fornovia/domain/time/availability.js";
+
 import { addMonths, monthOf } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
+import { searchWordsOf } from "./search.js";
 
 const PAGE_SIZE = 30;
 const OVERVIEW_ROWS = 5;
 const CHART_MONTHS = 12;
 const CHART_MONTHS_BACK = 5;
 
-/** What the caterer reads: the inbox, one inquiry in full, and the overview. */
-export function createInbox({ repo, calendar, settings }) {
+/** What the caterer reads: the inbox and the overview. */
+export function createInbox({ repo, settings }) {
   function counts() {
     const found = repo.inbox.dealsByStatus();
     return Object.fromEntries(
@@ -21,48 +20,12 @@ export function createInbox({ repo, calendar, settings }) {
 
   function page({ status, q, cursor }) {
     const before = Number(cursor || Number.MAX_SAFE_INTEGER);
-    const rows = repo.inbox.page({ status, words: searchWords(q), before, limit: PAGE_SIZE + 1 });
+    const rows = repo.inbox.page({ status, words: searchWordsOf(q), before, limit: PAGE_SIZE + 1 });
     const items = rows.slice(0, PAGE_SIZE);
     return {
       items,
       nextCursor: rows.length > PAGE_SIZE ? String(items.at(-1).latestSequence) : null,
       counts: counts(),
-    };
-  }
-
-  function detail({ sequence, dealId, ...inquiry }) {
-    const plan = repo.deals.find(dealId);
-    const versions = repo.inquiries.ofDeal(dealId);
-    const parent = versions.find(({ id }) => id === inquiry.revisionOf);
-    const booking = repo.bookings.ofDeal(dealId);
-    const { start, end } = inquiry.booked
-      ? repo.windows.find(booking.windowId)
-      : bookingSpan(inquiry.plan, repo.settings.read());
-    return {
-      ...inquiry,
-      email: plan.email,
-      hasOtherEmail:
-        Boolean(parent) && ![plan.email, versions[0].contact.email].includes(inquiry.contact.email),
-      notes: plan.notes,
-      currentInquiryId: plan.currentInquiryId,
-      bookedInquiryId: booking?.inquiryId ?? null,
-      eventId: repo.events.ofDeal(dealId)?.id ?? null,
-      window: { start, end },
-      clashes: calendar.clashes({ start, end }, dealId),
-      changes: parent ? planChanges(parent.plan, inquiry.plan) : [],
-      versions: versions.map(({ id, revisionOf, source, status, booked, createdAt, estimate }) => ({
-        id,
-        revisionOf,
-        source,
-        status,
-        booked,
-        createdAt,
-        totalCents: estimate.totalCents,
-      })),
-      statusChanges: repo.inquiries.statusChanges(inquiry.id),
-      proposals: repo.proposals.ofDeal(dealId),
-      documents: repo.documents.ofDeal(dealId),
-      mailProblems: repo.mail.inTroubleOfDeal(dealId),
     };
   }
 
@@ -90,5 +53,5 @@ export function createInbox({ repo, calendar, settings }) {
     };
   }
 
-  return { page, detail, overview };
+  return { page, overview };
 }
