@@ -1,36 +1,3 @@
-import { recordTable } from "./table.js";
-
-export function eventsRepository(db) {
-  const table = recordTable(db, "linkedEvents", {
-    select:
-      "SELECT linkedEvents.*, bookings.inquiryId FROM linkedEvents LEFT JOIN bookings USING (dealId)",
-    order: "linkedEvents.date DESC",
-  });
-  const ofDeal = table.where("linkedEvents.dealId = ?");
-  return {
-    ...table,
-    ofCustomer: table.where("customerEmail = ?"),
-    ofDeal: (dealId) => ofDeal(dealId)[0],
-  };
-}
-
-export function documentsRepository(db) {
-  const table = recordTable(db, "documents", {
-    select: "SELECT *, '/api/documents/' || id || '/file' AS fileUrl FROM documents",
-    order: "rowid DESC",
-  });
-  const link = db.prepare(
-    "UPDATE documents SET linkedEventId = ? WHERE dealId = ? AND linkedEventId IS NULL",
-  );
-  return {
-    ...table,
-    ofCustomer: table.where("customerEmail = ?"),
-    ofDeal: table.where("dealId = ?"),
-    ofEvent: table.where("linkedEventId = ?"),
-    linkToEvent: (dealId, eventId) => link.run(eventId, dealId),
-  };
-}
-
 const runEach = (db, sources) => {
   const statements = sources.map((source) => db.prepare(source));
   return (values) => statements.forEach((statement) => statement.run(values));
@@ -40,40 +7,48 @@ const READDRESS_MAIL = `
   UPDATE mail SET recipient = @email, state = 'queued', attempts = 0, dueAt = 0, problem = NULL
   WHERE audience = 'customer' AND state != 'sent' AND`;
 
+const THEIR_MAIL = "FROM mail WHERE iif(audience = 'customer', recipient, replyTo) = @email";
+
 /** Changes that reach across all of one customer's tables. */
 export function customersRepository(db) {
-  const selectDealIds = db
+  const selectDealIds = db.prepare("SELECT id FROM deals WHERE email = ?").pluck();
+  const selectMentions = db
     .prepare(
-      `
-      SELECT id FROM deals WHERE email = @email
-      UNION SELECT dealId FROM inquiries JOIN deals ON deals.id = dealId
-      WHERE contact ->> 'email' = @email AND NOT emailCorrected`,
+      `SELECT id FROM deals WHERE email != @email AND (
+        requestedEmail = @email OR instr(correctedEmails, json_quote(@email))
+        OR id IN (SELECT dealId FROM inquiries WHERE contact ->> 'email' = @email))`,
     )
     .pluck();
+  const countMail = db.prepare(`SELECT count(*) ${THEIR_MAIL}`).pluck();
 
   return {
-    dealIds: (email) => selectDealIds.all({ email }),
+    dealIds: (email) => selectDealIds.all(email),
+    /** Other people's deals in which this address appears. */
+    mentioningDealIds: (email) => selectMentions.all({ email }),
+    mailCount: (email) => countMail.get({ email }),
     readdressDeal: runEach(db, [
-      "UPDATE deals SET email = @email, emailCorrected = 1 WHERE id = @dealId",
       "UPDATE linkedEvents SET customerEmail = @email WHERE dealId = @dealId",
       "UPDATE documents SET customerEmail = @email WHERE dealId = @dealId",
-      `${READDRESS_MAIL} dealId = @dealId`,
+    ]),
+    readdressDealMail: runEach(db, [`${READDRESS_MAIL} dealId = @dealId`]),
+    dropUnsentDealMail: runEach(db, [
+      "DELETE FROM mail WHERE dealId = @dealId AND audience = 'customer' AND state != 'sent'",
     ]),
     readdressDocument: runEach(db, [
       "UPDATE documents SET customerEmail = @email WHERE id = @documentId",
       `${READDRESS_MAIL} documentId = @documentId`,
     ]),
-    // A booked time stays blocked, but no longer says for whom.
+    eraseMentions: runEach(db, ["DELETE FROM mail WHERE dealId = @dealId AND instr(body, @email)"]),
+    // A past booking's time stays in the calendar, but no longer says for whom.
     eraseDeal: runEach(db, [
-      "UPDATE windows SET note = '' WHERE id = (SELECT windowId FROM bookings WHERE dealId = @dealId)",
+      "DELETE FROM windows WHERE dealId = @dealId AND heldUntil IS NOT NULL",
+      "UPDATE windows SET note = '' WHERE dealId = @dealId",
       "DELETE FROM deals WHERE id = @dealId",
     ]),
     eraseLinked: runEach(db, [
       "DELETE FROM documents WHERE customerEmail = @email",
       "DELETE FROM linkedEvents WHERE customerEmail = @email",
-      "DELETE FROM mail WHERE iif(audience = 'customer', recipient, replyTo) = @email",
+      `DELETE ${THEIR_MAIL}`,
     ]),
-    /** Erased rows stay readable in the write-ahead log until it is emptied. */
-    emptyLog: () => db.pragma("wal_checkpoint(TRUNCATE)"),
   };
 }

@@ -1,4 +1,4 @@
-import { formatCount } from "@fornovia/domain/format.js";
+import { formatDay } from "@fornovia/domain/format.js";
 import { emailOnlySchema } from "@fornovia/domain/people/signIn.js";
 import { useDialog } from "../../../Components/Dialog.js";
 import { Text } from "../../../Components/Text.js";
@@ -10,7 +10,22 @@ import { useForm } from "../../../hooks/useForm.js";
 import { Refusal, refuseField } from "../../../utils/refusal.js";
 
 const FIELDS = [{ name: "email", label: "Customer's email", kind: "email" }];
-const NOUNS = { plans: "plan", events: "event", documents: "document", accounts: "account" };
+
+const describeDeal = ({ name, title, date }) => `${name}: ${title}, ${formatDay(date)}`;
+
+/** One line for each thing that would go. */
+const listOf = ({ named, accounts, mails }) =>
+  [
+    ...named.deals.map(describeDeal),
+    ...named.events.map((title) => `The event “${title}”`),
+    ...named.documents.map((title) => `The document “${title}”`),
+    ...named.mentions.map(
+      ({ name, title }) =>
+        `Only the contact details of ${name} in “${title}”, which stays with its documents`,
+    ),
+    accounts > 0 && "Their account",
+    mails > 0 && "Their mail",
+  ].filter(Boolean);
 
 export function EraseCustomerScreen({ navigation }) {
   const { adminApi } = useServices();
@@ -18,14 +33,13 @@ export function EraseCustomerScreen({ navigation }) {
   const { dialog, ask } = useDialog();
 
   async function erase(customer) {
-    const counts = await adminApi.countCustomer(customer);
-    const found = Object.keys(NOUNS)
-      .filter((kind) => counts[kind] > 0)
-      .map((kind) => formatCount(counts[kind], NOUNS[kind]));
+    const records = await adminApi.countCustomer(customer);
+    const found = listOf(records);
+    if (records.obstacle) throw refuseField("email", records.obstacle);
     if (found.length === 0) throw refuseField("email", "You have nothing under that address.");
     const question = {
       title: `Erase ${customer.email}?`,
-      text: `This erases ${found.join(", ")}, with their inquiries and mail. It can't be undone.`,
+      text: ["This can't be undone. It erases:", ...found].join("\n• "),
       yes: "Erase",
     };
     if (!(await ask(question))) throw new Refusal("Nothing was erased.");

@@ -1,44 +1,67 @@
-import { documentFile } from "../files/uploads.js";
+import { bookedInquiry, contactOf, shownInquiry } from "@fornovia/domain/deals/deal.js";
+import { formatDay } from "@fornovia/domain/format.js";
+import { eventSpan } from "@fornovia/domain/time/eventTime.js";
+import { conflict } from "../../errors.js";
 
-export function createCustomers({ repo, inquiries, mailQueue, uploads }) {
-  /** Moves a plan's event, documents and unsent mail to the right address. */
-  const correctEmail = (dealId, email) =>
-    repo.transaction(() => {
-      repo.customers.readdressDeal({ dealId, email });
-      inquiries.settle(dealId);
-      mailQueue.wake();
-    });
+function nameDeal(deal, name = contactOf(deal).name) {
+  const { id, plan } = shownInquiry(deal);
+  return { inquiryId: id, name, title: plan.title, date: plan.date };
+}
 
-  function recordsOf(email) {
-    const dealIds = repo.customers.dealIds(email);
-    const documents = [
-      ...repo.documents.ofCustomer(email),
-      ...dealIds.flatMap((id) => repo.documents.ofDeal(id)),
-    ];
-    return { dealIds, documentIds: [...new Set(documents.map(({ id }) => id))] };
-  }
+/** Why these deals can't be erased yet, if they can't. */
+function obstacleIn(deals) {
+  const now = new Date().toISOString();
+  const { plan } =
+    deals.map(bookedInquiry).find((one) => one && eventSpan(one.plan).end > now) ?? {};
+  return plan
+    ? `“${plan.title}” is booked for ${formatDay(plan.date)}. Cancel it, or move it to another address, first.`
+    : null;
+}
 
-  function count(email) {
-    const { dealIds, documentIds } = recordsOf(email);
+/** Finds and erases all that is kept about one address. */
+export function createCustomers({ repo, deals, erasure }) {
+  /** What erasing would take, by count and by name. */
+  function find(email) {
+    const own = repo.customers.dealIds(email).map(repo.deals.find);
+    const [events, documents] = [repo.events.ofCustomer(email), repo.documents.ofCustomer(email)];
+    const nameIn = ({ inquiries }) =>
+      inquiries.findLast(({ contact }) => contact.email === email)?.contact.name ?? email;
+    const mentions = repo.customers
+      .mentioningDealIds(email)
+      .map(repo.deals.find)
+      .map((deal) => nameDeal(deal, nameIn(deal)));
     return {
       email,
-      plans: dealIds.length,
-      events: repo.events.ofCustomer(email).length,
-      documents: documentIds.length,
+      plans: own.length,
+      events: events.length,
+      documents: documents.length,
       accounts: Number(repo.accounts.find(email)?.role === "customer"),
+      contacts: mentions.length,
+      mails: repo.customers.mailCount(email),
+      obstacle: obstacleIn(own),
+      named: {
+        deals: own.map((deal) => nameDeal(deal)),
+        mentions,
+        events: events.map(({ title }) => title),
+        documents: documents.map(({ title }) => title),
+      },
     };
   }
 
   function erase(email) {
-    const { dealIds, documentIds } = recordsOf(email);
+    const { obstacle } = find(email);
+    if (obstacle) throw conflict("booked", obstacle);
     repo.transaction(() => {
-      for (const dealId of dealIds) repo.customers.eraseDeal({ dealId });
+      for (const dealId of repo.customers.mentioningDealIds(email)) {
+        deals.apply(dealId, { type: "blankContact", email });
+        repo.customers.eraseMentions({ dealId, email });
+      }
+      repo.customers.dealIds(email).forEach(deals.erase);
       repo.customers.eraseLinked({ email });
       if (!repo.accounts.catererEmails().includes(email)) repo.accounts.remove(email);
     });
-    for (const id of documentIds) uploads.remove(documentFile(id));
-    repo.customers.emptyLog();
+    erasure.finish();
   }
 
-  return { correctEmail, count, erase };
+  return { count: find, erase };
 }
