@@ -97,9 +97,10 @@ test("every refusal has the one error shape, with no trace or SQL", QUICKLY, asy
 
 test("one client may send a whole party's inquiries, and past that can still retry", async () => {
   const first = someInquiry();
+  const revision = (count) => someInquiry({}, { planKey: String(count % 20).padEnd(32, "-key") });
   assert.equal(
     await countUntilRefused((count) =>
-      api.call("POST", "/inquiries", count ? someInquiry() : first, from(1)),
+      api.call("POST", "/inquiries", count ? revision(count) : first, from(1)),
     ),
     200,
   );
