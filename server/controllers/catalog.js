@@ -11,5 +11,7 @@ export function catalogController({ repo }) {
   return Router()
     .get("/menu", sendActive(repo.menu))
     .get("/packages", sendActive(repo.packages))
+    .get("/add-ons", sendActive(repo.addOns))
+    .get("/price-rules", sendActive(repo.priceRules))
     .get("/partners", sendActive(repo.partners));
 }

@@ -8,6 +8,7 @@ import { mustExist, parse, refuseConflicts } from "../errors.js";
  */
 export function recordRoutes(repo, name, { schema, ...custom }) {
   const table = repo[name];
+  const path = `/admin/${name.replace(/[A-Z]/g, "-$&").toLowerCase()}`;
   const {
     list = () => table.list(),
     save = table.save,
@@ -24,15 +25,15 @@ export function recordRoutes(repo, name, { schema, ...custom }) {
     custom.create ?? ((request, response) => response.status(201).json(saveChecked(request.body)));
 
   return Router()
-    .get(`/admin/${name}`, (request, response) => response.json(list(request)))
-    .post(`/admin/${name}`, create)
-    .get(`/admin/${name}/:id`, (request, response) => response.json(existing(request)))
-    .patch(`/admin/${name}/:id`, (request, response) => {
+    .get(path, (request, response) => response.json(list(request)))
+    .post(path, create)
+    .get(`${path}/:id`, (request, response) => response.json(existing(request)))
+    .patch(`${path}/:id`, (request, response) => {
       const before = existing(request);
       refuseConflicts(request.body, before);
       response.json(saveChecked(request.body, before));
     })
-    .delete(`/admin/${name}/:id`, (request, response) => {
+    .delete(`${path}/:id`, (request, response) => {
       remove(existing(request));
       response.sendStatus(204);
     });

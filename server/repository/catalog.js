@@ -1,22 +1,32 @@
 import { recordTable } from "./table.js";
 
-function catalogTable(db, name, options) {
-  const table = recordTable(db, name, { flags: ["active", "indoor"], ...options });
+const COLUMN_KINDS = {
+  flags: ["active", "indoor", "staffIncluded", "yearly"],
+  json: [
+    ...["dietaryTags", "includedCategories", "setupsAllowed", "address"],
+    ...["weekdays", "packageIds", "setups"],
+  ],
+};
+
+function catalogTable(db, name, order) {
+  const table = recordTable(db, name, { ...COLUMN_KINDS, order });
   const selectAny = db.prepare(`SELECT 1 FROM ${name} WHERE active LIMIT 1`);
   return { ...table, listActive: table.where("active"), hasActive: () => Boolean(selectAny.get()) };
 }
 
 export function catalogRepositories(db) {
-  const menu = catalogTable(db, "menuItems", { json: ["dietaryTags"] });
+  const priced = {
+    menu: catalogTable(db, "menuItems"),
+    packages: catalogTable(db, "packages", "pricePerGuestCents, baseCents, rowid"),
+    addOns: catalogTable(db, "addOns"),
+    priceRules: catalogTable(db, "priceRules"),
+  };
+
   return {
-    menu: { ...menu, withPhoto: menu.where("photoUrl = ?") },
-    packages: catalogTable(db, "packages", {
-      json: ["includedCategories"],
-      order: "pricePerGuestCents, rowid",
-    }),
-    partners: catalogTable(db, "partners", {
-      json: ["setupsAllowed", "address"],
-      order: "name COLLATE NOCASE",
-    }),
+    ...priced,
+    partners: catalogTable(db, "partners", "name COLLATE NOCASE"),
+    /** All that a new plan can choose from and is priced by. */
+    offered: () =>
+      Object.fromEntries(Object.entries(priced).map(([name, table]) => [name, table.listActive()])),
   };
 }

@@ -3,10 +3,16 @@ import { rowCodec } from "./table.js";
 
 const column = (db, query) => db.prepare(query).pluck().all();
 
+const TABLES_WITH_PHOTOS = `
+  SELECT tables.name FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
+  WHERE tables.type = 'table' AND columns.name = 'photoUrl'`;
+
 // These two also read the backups of earlier releases.
 export const uploadsReferredTo = (db) => ({
   documentIds: column(db, "SELECT id FROM documents"),
-  photoUrls: column(db, "SELECT photoUrl FROM menuItems WHERE photoUrl LIKE '/%'"),
+  photoUrls: column(db, TABLES_WITH_PHOTOS).flatMap((table) =>
+    column(db, `SELECT photoUrl FROM ${table} WHERE photoUrl LIKE '/%'`),
+  ),
 });
 export const proposalDocumentIds = (db) => column(db, "SELECT documentId FROM proposals");
 
