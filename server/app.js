@@ -3,11 +3,13 @@ import { accountController } from "./controllers/account.js";
 import { adminCalendarController } from "./controllers/adminCalendar.js";
 import { adminCatalogController } from "./controllers/adminCatalog.js";
 import { adminCustomersController } from "./controllers/adminCustomers.js";
+import { adminDealsController } from "./controllers/adminDeals.js";
 import { adminInquiriesController } from "./controllers/adminInquiries.js";
 import { adminOperationsController } from "./controllers/adminOperations.js";
 import { adminSettingsController } from "./controllers/adminSettings.js";
 import { catalogController } from "./controllers/catalog.js";
 import { guestController } from "./controllers/guest.js";
+import { guestDealsController } from "./controllers/guestDeals.js";
 import { webAppController } from "./controllers/webApp.js";
 import { requireCaterer } from "./middleware/authentication.js";
 import { compressLongReplies } from "./middleware/compressLongReplies.js";
@@ -29,8 +31,10 @@ export function createApp(services) {
     readJson,
     catalogController(services),
     guestController(services),
+    guestDealsController(services),
     accountController(services),
     adminInquiriesController(services),
+    adminDealsController(services),
     adminCalendarController(services),
     adminCatalogController(services),
     adminCustomersController(services),

@@ -3,6 +3,7 @@ import { newPlan, planDetails, venueChoices } from "@fornovia/domain/plans/plan.
 import { addDays, weekdayOf } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay, toInstant } from "@fornovia/domain/time/easternTime.js";
 import { LOGINS } from "../logins.js";
+import { ADD_ONS, PRICE_RULES } from "./extras.js";
 import { PARTNERS } from "./partners.js";
 
 const DISHES = {
@@ -69,7 +70,9 @@ const WINDOWS = [
   ["Oven relining", 4, "00:00", 4, "00:00", true],
 ];
 
-export async function seedActivity({ repo, bookings, calendar, inquiries, proposals }) {
+export async function seedActivity({ repo, calendar, deals, inquiries, proposals }) {
+  ADD_ONS.forEach(repo.addOns.save);
+  PRICE_RULES.forEach(repo.priceRules.save);
   const today = easternDay(Date.now());
   const saturdayIn = (weeks) => addDays(today, 6 - weekdayOf(today) + 7 * weeks);
 
@@ -78,10 +81,11 @@ export async function seedActivity({ repo, bookings, calendar, inquiries, propos
     return inquiries.receive({ ...request, submissionId: `sample-${id}` }, { id, planKey, now })
       .inquiry;
   }
+  const apply = ({ id, dealId }, command) => deals.apply(dealId, { inquiryId: id, ...command });
   const keyOf = (id) => id.padEnd(32, "-sample");
 
   function revise(id, changes, planKey, daysAgo) {
-    const { contact, plan } = repo.inquiries.find(id);
+    const { contact, plan } = repo.deals.findInquiry(id);
     return receive(
       `${id}-revision`,
       { revisionOf: id, contact, plan: { ...plan, ...changes } },
@@ -127,18 +131,19 @@ export async function seedActivity({ repo, bookings, calendar, inquiries, propos
       });
     }
     if (!["new", "proposal_sent"].includes(status)) {
-      bookings.setStatus(inquiry, { status, message: "" });
+      apply(inquiry, { type: "setStatus", status, message: "" });
     }
   }
 
   revise("desai", { adults: 90 }, keyOf("desai"), 1);
-  bookings.confirm(revise("reyes", { adults: 52 }, null, 3), {
+  apply(revise("reyes", { adults: 52 }, null, 3), {
+    type: "confirm",
     message: "Final head count noted.",
   });
-  repo.deals.setNotes(
-    repo.inquiries.find("holloway").dealId,
-    "Wants a tasting first. Call on Tuesday.",
-  );
+  apply(repo.deals.findInquiry("holloway"), {
+    type: "saveNotes",
+    notes: "Wants a tasting first. Call on Tuesday.",
+  });
 
   for (const [note, weeks, startTime, days, endTime, closure] of WINDOWS) {
     const date = saturdayIn(weeks);
@@ -150,5 +155,13 @@ export async function seedActivity({ repo, bookings, calendar, inquiries, propos
       end: toInstant(`${addDays(date, days)}T${endTime}`),
     });
   }
+  repo.events.save({
+    id: "tasting",
+    customerEmail: "abernathy@example.test",
+    title: "Tasting for two",
+    date: addDays(saturdayIn(3), -3),
+    venue: "Our kitchen",
+    status: "confirmed",
+  });
   calendar.replaceFeed();
 }

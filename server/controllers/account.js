@@ -3,8 +3,7 @@ import { Router } from "express";
 import { mustExist, parse } from "../errors.js";
 import { requireUser, tokenOf } from "../middleware/authentication.js";
 import { limitRate } from "../middleware/rateLimits.js";
-import { documentFile } from "../services/files/uploads.js";
-import { sendUpload } from "./http.js";
+import { sendDocument } from "./http.js";
 
 // In ten minutes.
 const CODES_PER_CLIENT = 150;
@@ -74,11 +73,9 @@ export function accountController(services) {
     response.json(withoutAdminIds(readableDocument(request))),
   );
 
-  router.get("/documents/:id/file", signedIn, (request, response) => {
-    const document = readableDocument(request);
-    response.attachment(`${document.title.replace(/[/\\]/g, " ")}.pdf`);
-    return sendUpload(response, uploads, documentFile(document.id));
-  });
+  router.get("/documents/:id/file", signedIn, (request, response) =>
+    sendDocument(response, uploads, readableDocument(request)),
+  );
 
   return router;
 }

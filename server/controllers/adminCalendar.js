@@ -3,14 +3,12 @@ import { Router } from "express";
 import { spanInQuery } from "./http.js";
 import { recordRoutes } from "./recordRoutes.js";
 
-export function adminCalendarController({ repo, calendar }) {
+export function adminCalendarController({ repo, calendar, reservations }) {
   const list = (request) =>
     request.query.start ? repo.windows.overlapping(spanInQuery(request)) : repo.windows.list();
 
   return Router()
-    .use(
-      recordRoutes(repo, "windows", { schema: windowSchema, list, remove: calendar.removeWindow }),
-    )
+    .use(recordRoutes(repo, "windows", { schema: windowSchema, list, ...reservations }))
     .get("/admin/calendar-feed", (_request, response) => response.json({ url: calendar.feedUrl() }))
     .post("/admin/calendar-feed", (_request, response) => {
       calendar.replaceFeed();

@@ -11,7 +11,7 @@ export function adminCustomersController({ repo, customers, documents, linkedEve
     readUpload(MAX_DOCUMENT_BYTES),
     ({ body, file }, response) => {
       const dealId =
-        typeof body.inquiryId === "string" ? repo.inquiries.find(body.inquiryId)?.dealId : null;
+        typeof body.inquiryId === "string" ? repo.deals.findInquiry(body.inquiryId)?.dealId : null;
       response
         .status(201)
         .json(documents.add(parse(documentSchema, body), file.buffer, { dealId }));

@@ -1,32 +1,23 @@
 import { publicSettings } from "@fornovia/domain/catalog/settings.js";
-import { planKeySchema } from "@fornovia/domain/deals/inquiry.js";
-import { MAX_FOLLOWED_PLANS } from "@fornovia/domain/limits.js";
+
 import { stateSchema, zipSchema } from "@fornovia/domain/people/address.js";
 import { shape } from "@fornovia/domain/validation.js";
 import { Router } from "express";
 import * as v from "valibot";
-import { mustExist, parse } from "../errors.js";
+import { parse } from "../errors.js";
 import { limitRate } from "../middleware/rateLimits.js";
-import { sendReceipt, sendUpload, spanInQuery } from "./http.js";
+import { availabilityFor } from "./availability.js";
+import { planKeyOf, sendUpload } from "./http.js";
 
 // For each client in ten minutes. A whole wedding party may share one client address.
 const ADDRESS_CHECKS = 1500;
-const INQUIRIES = 200;
 
 const addressCheckSchema = shape({
   address: shape({ zip: zipSchema, state: v.optional(stateSchema) }),
 });
-const keyedSchema = shape({ planKey: planKeySchema });
-const followSchema = shape({
-  planKeys: v.pipe(
-    v.array(planKeySchema, "List the plan keys."),
-    v.maxLength(MAX_FOLLOWED_PLANS, `Ask about up to ${MAX_FOLLOWED_PLANS} plans at a time.`),
-  ),
-});
 
-const planKeyOf = (request) => request.get("X-Plan-Key") ?? "";
-
-export function guestController({ repo, calendar, inquiries, live, places, uploads }) {
+export function guestController(services) {
+  const { repo, calendar, keys, places, uploads } = services;
   const router = Router();
 
   router.get("/health", (_request, response) => {
@@ -47,9 +38,8 @@ export function guestController({ repo, calendar, inquiries, live, places, uploa
   });
 
   router.get("/availability", (request, response) => {
-    response.json(
-      calendar.availability(spanInQuery(request), inquiries.planWithKey(planKeyOf(request))?.id),
-    );
+    const dealId = keys.find(planKeyOf(request))?.dealId;
+    response.json(availabilityFor(services, request, { dealId }));
   });
 
   router.post(
@@ -59,29 +49,6 @@ export function guestController({ repo, calendar, inquiries, live, places, uploa
       response.json(places.check(parse(addressCheckSchema, request.body).address));
     },
   );
-
-  const limitNewInquiries = limitRate("inquiries", INQUIRIES, {
-    skip: ({ body }) => Boolean(inquiries.findRepeat(body)),
-  });
-  router.post("/inquiries", limitNewInquiries, live.announceWrites, (request, response) => {
-    sendReceipt(response, inquiries.receive(request.body, parse(keyedSchema, request.body)));
-  });
-
-  router.post("/inquiries/follow", (request, response) => {
-    response.json({
-      histories: parse(followSchema, request.body).planKeys.map(inquiries.historyFor),
-    });
-  });
-
-  router.get("/inquiries/:id", (request, response) => {
-    const history = inquiries.historyFor(planKeyOf(request));
-    response.json(
-      mustExist(
-        history.find(({ id }) => id === request.params.id),
-        "inquiry",
-      ),
-    );
-  });
 
   router.get("/calendar/:secret.ics", (request, response) => {
     response.type("text/calendar").send(calendar.feedText(request.params.secret));

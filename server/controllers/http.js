@@ -1,6 +1,12 @@
 import { promisify } from "node:util";
 import { spanSchema } from "@fornovia/domain/catalog/records.js";
-import { notFound, parse } from "../errors.js";
+import { mustExist, notFound, parse } from "../errors.js";
+import { documentFile } from "../services/files/uploads.js";
+
+export const planKeyOf = (request) => request.get("X-Plan-Key") ?? "";
+
+export const inquiryIn = (repo, request) =>
+  mustExist(repo.deals.findInquiry(request.params.id), "inquiry");
 
 export function spanInQuery({ query }) {
   // A bare "+" before an offset arrives as a space.
@@ -24,4 +30,9 @@ export async function sendUpload(response, uploads, name) {
   } catch {
     throw notFound("file");
   }
+}
+
+export function sendDocument(response, uploads, { id, title }) {
+  response.attachment(`${title.replace(/[/\\]/g, " ")}.pdf`);
+  return sendUpload(response, uploads, documentFile(id));
 }

@@ -24,11 +24,16 @@ export const rowCodec = ({ json = [], flags = [] }) => ({
     ),
 });
 
-/** The statements that every table keyed by `id` needs. `select` may join in more columns. */
+/** The statements that every table keyed by `id` needs. `select` may join in more columns, for `finish` to use. */
 export function recordTable(
   db,
   name,
-  { select = `SELECT * FROM ${name}`, order = "rowid", ...columnKinds },
+  {
+    select = `SELECT * FROM ${name}`,
+    order = "rowid",
+    finish = (record) => record,
+    ...columnKinds
+  },
 ) {
   const { toRow, fromRow } = rowCodec(columnKinds);
   const columns = db.pragma(`table_info(${name})`).map((column) => column.name);
@@ -41,7 +46,11 @@ export function recordTable(
   /** Prepares a query, and returns the function that runs it. */
   function where(condition) {
     const statement = db.prepare(`${select} WHERE ${condition} ORDER BY ${order}`);
-    return (...values) => statement.all(...values).map(fromRow);
+    return (...values) =>
+      statement
+        .all(...values)
+        .map(fromRow)
+        .map(finish);
   }
   const withId = where(`${name}.id = ?`);
 

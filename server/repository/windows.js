@@ -1,10 +1,13 @@
 import { recordTable } from "./table.js";
 
+export const NOT_LAPSED = "(heldUntil IS NULL OR heldUntil > now())";
+
 export function windowsRepository(db) {
   const table = recordTable(db, "windows", {
     select: `
-      SELECT windows.*, bookings.dealId, bookings.inquiryId
-      FROM windows LEFT JOIN bookings ON bookings.windowId = windows.id`,
+      SELECT windows.*, coalesce(bookings.inquiryId, inbox.inquiryId) AS inquiryId
+      FROM (SELECT * FROM windows WHERE ${NOT_LAPSED}) AS windows
+      LEFT JOIN bookings USING (dealId) LEFT JOIN inbox USING (dealId)`,
     flags: ["closure"],
     order: "start",
   });

@@ -1,11 +1,16 @@
 import { createLive } from "../socket/live.js";
-import { createBookings } from "./deals/bookings.js";
+import { createDealEvents } from "./deals/dealEvents.js";
+import { createDeals } from "./deals/deals.js";
 import { createInbox } from "./deals/inbox.js";
 import { createInquiries } from "./deals/inquiries.js";
+import { createKeys } from "./deals/keys.js";
 import { createLinkedEvents } from "./deals/linkedEvents.js";
+import { createMessages } from "./deals/messages.js";
 import { createProposals } from "./deals/proposals.js";
+import { createReservations } from "./deals/reservations.js";
 import { createDocuments } from "./files/documents.js";
 import { createUploads } from "./files/uploads.js";
+import { createDealMail } from "./mail/dealMail.js";
 import { createMailQueue } from "./mail/mailQueue.js";
 import { createMailer } from "./mail/mailer.js";
 import { createNotices } from "./mail/notices.js";
@@ -20,6 +25,7 @@ import { createCalendar } from "./time/calendar.js";
 // In order: each is handed those above it.
 const FACTORIES = {
   live: createLive,
+  keys: createKeys,
   uploads: createUploads,
   erasure: createErasure,
   backups: createBackups,
@@ -30,8 +36,12 @@ const FACTORIES = {
   places: createPlaces,
   settings: createSettings,
   calendar: createCalendar,
+  dealMail: createDealMail,
+  dealEvents: createDealEvents,
+  deals: createDeals,
   inquiries: createInquiries,
-  bookings: createBookings,
+  messages: createMessages,
+  reservations: createReservations,
   proposals: createProposals,
   documents: createDocuments,
   customers: createCustomers,

@@ -1,4 +1,4 @@
-import { planKeySchema } from "@fornovia/domain/deals/inquiry.js";
+import { planKeySchema } from "@fornovia/domain/deals/requests.js";
 import { MAX_JSON_BYTES } from "@fornovia/domain/limits.js";
 import { Server } from "socket.io";
 import * as v from "valibot";
@@ -7,7 +7,7 @@ import { hashSecret } from "../services/secrets.js";
 const SIGNED_IN = "signed-in";
 const followedKeys = v.fallback(v.pipe(v.array(planKeySchema), v.maxLength(1000)), []);
 
-/** Tells devices that something changed. Events carry no data: each device asks over HTTP. */
+/** Tells devices that something changed. An event only names the deal: each device asks over HTTP. */
 export function createLive({ repo }) {
   const io = new Server({ serveClient: false, maxHttpBufferSize: MAX_JSON_BYTES });
 
@@ -41,7 +41,11 @@ export function createLive({ repo }) {
     attach: (httpServer) => io.attach(httpServer),
     close: () => io.close(),
     tellCaterers,
-    tellGuest: ({ keyHash }) => keyHash && io.to(keyHash).emit("plan:changed"),
+    tellGuests(dealId) {
+      const rooms = repo.keys.hashesOf(dealId);
+      // With no rooms named, it would go to every socket.
+      if (rooms.length > 0) io.to(rooms).emit("plan:changed", { dealId });
+    },
     /** Middleware that tells the caterers once a request has changed something. */
     announceWrites(request, response, next) {
       if (request.method !== "GET") {

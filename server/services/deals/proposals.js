@@ -1,47 +1,43 @@
 import { randomUUID } from "node:crypto";
-import { requestIdSchema } from "@fornovia/domain/deals/inquiry.js";
+import { contactOf, findInquiry } from "@fornovia/domain/deals/deal.js";
+import { requestIdSchema } from "@fornovia/domain/deals/requests.js";
 import { checkProposal, draftProposal, priceProposal } from "@fornovia/domain/prices/proposal.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
-import { badInput, conflict, parse } from "../../errors.js";
+import { badInput, parse } from "../../errors.js";
 import { documentFile } from "../files/uploads.js";
 import { renderProposal } from "../pdf/proposalPdf.js";
 
-export function createProposals({ repo, inquiries, notices, uploads }) {
-  const nextVersion = (dealId) => repo.proposals.ofDeal(dealId).length + 1;
-
+export function createProposals({ repo, deals, uploads }) {
   /** `changes` are laid over the estimate as it stands. Nothing is saved. */
-  async function compose(inquiry, changes) {
+  async function compose({ id, dealId }, changes) {
+    const deal = repo.deals.find(dealId);
+    const inquiry = findInquiry(deal, id);
     const settings = repo.settings.read();
-    const today = easternDay(Date.now());
+    const now = new Date().toISOString();
+    const today = easternDay(now);
     const { value: draft, fields } = checkProposal(
-      { ...draftProposal(inquiry.estimate, settings, today), ...changes },
+      { ...draftProposal(inquiry, settings, today), ...changes },
+      inquiry,
       today,
     );
     if (fields) throw badInput(fields);
 
-    const figures = priceProposal(draft, inquiry.estimate, settings);
-    const version = nextVersion(inquiry.dealId);
-    const customer = { ...inquiry.contact, email: repo.deals.find(inquiry.dealId).email };
+    const quote = priceProposal(draft, inquiry, now);
+    const version = deal.proposals.length + 1;
     const pdf = await renderProposal({
       plan: inquiry.plan,
-      customer,
+      customer: contactOf(deal),
       draft,
-      figures,
+      figures: quote,
       version,
       settings,
       today,
     });
-    return { draft, figures, version, pdf };
+    const { note, validUntil } = draft;
+    return { pdf, inquiryId: id, version, draft, note, validUntil, quote, createdAt: now };
   }
 
-  function record({ id: inquiryId, dealId, plan }, proposal, figures) {
-    // Another request may have got in while the PDF was being drawn.
-    if (nextVersion(dealId) !== proposal.version) {
-      throw conflict(
-        "newer_proposal",
-        "Another proposal was sent just now. Look at it before you send this one.",
-      );
-    }
+  function file({ dealId, plan }, proposal, latestInquiryId) {
     repo.documents.save({
       id: proposal.documentId,
       dealId,
@@ -51,33 +47,22 @@ export function createProposals({ repo, inquiries, notices, uploads }) {
       kind: "proposal",
       createdAt: proposal.createdAt,
     });
-    repo.proposals.save({ ...proposal, dealId, inquiryId });
-    repo.bookings.setValue(dealId, proposal.totalCents);
-    if (repo.inquiries.find(inquiryId).status !== "confirmed") {
-      repo.inquiries.setStatus(inquiryId, "proposal_sent", proposal.draft.note);
-    }
-    notices.proposalSent({ dealId, plan }, proposal, figures);
-    inquiries.settle(dealId);
+    deals.apply(dealId, { type: "propose", proposal, latestInquiryId });
   }
 
-  /** A repeat of a `proposalId` sends nothing more. */
-  async function send(inquiry, { proposalId = randomUUID(), ...changes }) {
+  /** A repeat of a `proposalId` sends nothing more, even while the first is still being drawn. */
+  async function send(inquiry, { proposalId = randomUUID(), latestInquiryId, ...changes }) {
     const id = parse(requestIdSchema, proposalId);
-    if (!repo.proposals.find(id)) {
-      const { draft, figures, version, pdf } = await compose(inquiry, changes);
-      const documentId = randomUUID();
-      const proposal = {
-        id,
-        documentId,
-        version,
-        draft,
-        totalCents: figures.totalCents,
-        createdAt: new Date().toISOString(),
-      };
-      uploads.store(documentFile(documentId), pdf, () => record(inquiry, proposal, figures));
-    }
-    const proposal = repo.proposals.find(id);
-    return { ...proposal, fileUrl: repo.documents.find(proposal.documentId)?.fileUrl };
+    const find = () => repo.deals.find(inquiry.dealId).proposals.find((sent) => sent.id === id);
+    if (find()) return find();
+
+    const { pdf, ...composed } = await compose(inquiry, changes);
+    if (find()) return find();
+    const proposal = { ...composed, id, documentId: randomUUID() };
+    await uploads.store(documentFile(proposal.documentId), pdf, () =>
+      file(inquiry, proposal, latestInquiryId),
+    );
+    return find();
   }
 
   return { send, preview: async (inquiry, changes) => (await compose(inquiry, changes)).pdf };

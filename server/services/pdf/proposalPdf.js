@@ -1,6 +1,6 @@
 import { formatLongDay, formatMoney } from "@fornovia/domain/format.js";
-import { dishRows, estimateRows, planRows } from "@fornovia/domain/plans/summaries.js";
-import { proposalTotalLabel } from "@fornovia/domain/prices/proposal.js";
+import { dishRows, planRows } from "@fornovia/domain/plans/summaries.js";
+import { quoteRows } from "@fornovia/domain/prices/quoteRows.js";
 import { INK, MARGIN, WIDTH, renderPdf } from "./stationery.js";
 
 const LABEL = { width: 220 };
@@ -26,12 +26,12 @@ function drawPriceRow({ pdf, write, heightOf, makeRoom }, { label, detail, amoun
 
 function drawPrice(pen, figures) {
   const { pdf, write } = pen;
-  const rows = estimateRows(figures);
+  const rows = quoteRows(figures);
   // The last row keeps the total company, so that it never stands alone on a page.
   for (const row of rows) drawPriceRow(pen, row, row === rows.at(-1) ? TOTAL_HEIGHT + 10 : 0);
   const top = pdf.y + 10;
   pdf.roundedRect(MARGIN, top, WIDTH, TOTAL_HEIGHT, 10).fill(INK.tomato);
-  write(proposalTotalLabel(figures), { ...TOTAL, size: 13, y: top + 13 });
+  write(figures.partial ? "Total before travel" : "Total", { ...TOTAL, size: 13, y: top + 13 });
   write(formatMoney(figures.totalCents), { ...TOTAL, size: 20, align: "right", y: top + 8 });
   pdf.y = top + TOTAL_HEIGHT + 4;
 }

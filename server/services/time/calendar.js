@@ -1,21 +1,16 @@
+import { contactOf, shownInquiry } from "@fornovia/domain/deals/deal.js";
 import { formatGuests, formatTimeRange } from "@fornovia/domain/format.js";
-import { describeVenue } from "@fornovia/domain/plans/summaries.js";
-import { freeAlternatives, isBusy } from "@fornovia/domain/time/availability.js";
+import { describeVenue } from "@fornovia/domain/plans/facts.js";
+import { freeAlternatives, isBusy, reservedSpan } from "@fornovia/domain/time/availability.js";
 import { calendarText } from "@fornovia/domain/time/calendarText.js";
 import { windowTitle } from "@fornovia/domain/time/windows.js";
-import { conflict, mustExist } from "../../errors.js";
+import { mustExist } from "../../errors.js";
 import { hashSecret, newSecret } from "../secrets.js";
 
 const FEED_HISTORY_MS = 366 * 86_400_000;
 
-export const partOfBooking = (what) =>
-  conflict(
-    "booked",
-    `This ${what} belongs to a booking. Cancel the booking, or confirm a revision to move it.`,
-  );
-
 export function createCalendar({ config, repo }) {
-  /** The windows that make a span busy, or none. A plan never clashes with its own booking. */
+  /** The windows that make a span busy, or none. A deal never clashes with its own time. */
   function clashes(span, dealId) {
     const windows = repo.windows
       .overlapping(span)
@@ -25,24 +20,24 @@ export function createCalendar({ config, repo }) {
       : [];
   }
 
-  function availability(span, dealId) {
-    const isFree = (candidate) => clashes(candidate, dealId).length === 0;
-    if (isFree(span)) return { available: true, alternatives: [] };
-    return {
-      available: false,
-      alternatives: freeAlternatives(span, { isFree, now: new Date().toISOString() }),
-    };
+  /** Any other time that it offers could be booked, with its set-up, pack-down and drive. */
+  function availability(span, { dealId, distanceMiles, asReserved }) {
+    const now = new Date().toISOString();
+    const settings = repo.settings.read();
+    const canBeBooked = (event) =>
+      clashes(reservedSpan(event, distanceMiles, settings), dealId).length === 0;
+    if (span.start < now) return { available: false, hasPassed: true, alternatives: [] };
+    const available = asReserved ? canBeBooked(span) : clashes(span, dealId).length === 0;
+    const alternatives = available ? [] : freeAlternatives(span, { isFree: canBeBooked, now });
+    return { available, alternatives };
   }
 
-  function removeWindow(window) {
-    if (window.inquiryId) throw partOfBooking("time");
-    repo.windows.remove(window.id);
-  }
-
-  function feedEvent({ id, start, end, note, closure, inquiryId }) {
-    const event = { id, span: { start, end }, title: windowTitle({ note, closure }) };
-    if (!inquiryId) return event;
-    const { plan, contact } = repo.inquiries.find(inquiryId);
+  function feedEvent(window) {
+    const { id, start, end, dealId, inquiryId } = window;
+    const event = { id, span: { start, end }, title: windowTitle(window) };
+    if (!dealId) return event;
+    const deal = repo.deals.find(dealId);
+    const [{ plan }, contact] = [shownInquiry(deal), contactOf(deal)];
     const description = [
       `Service ${formatTimeRange(plan)} Eastern`,
       formatGuests(plan),
@@ -67,5 +62,5 @@ export function createCalendar({ config, repo }) {
 
   const replaceFeed = () => repo.windows.setFeedSecret(newSecret());
 
-  return { clashes, availability, removeWindow, feedText, feedUrl, replaceFeed };
+  return { clashes, availability, feedText, feedUrl, replaceFeed };
 }
