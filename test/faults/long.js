@@ -1,5 +1,6 @@
 // `npm run faults`: the long runs of what faults.test.js does briefly.
 import { startRealServer } from "../support/realServer.js";
+import { playDealHistories } from "./dealHistories.js";
 import { killBackups, killRestores } from "./killedBackups.js";
 import { killErasures } from "./killedErasures.js";
 import { playHistories } from "./outboxHistories.js";
@@ -11,6 +12,7 @@ for (const [run, times, env] of [
   [killRestores, 60, { BACKUPS_KEPT: "0" }],
   [killErasures, 40, { BACKUPS_KEPT: "0" }],
   [playHistories, 1000],
+  [playDealHistories, 10_000],
 ]) {
   const server = await startRealServer({ env });
   console.log(

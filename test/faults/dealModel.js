@@ -1,0 +1,161 @@
+// A deal as its two sides would keep it on paper. It shares no code with the server.
+
+const TAX_PER_THOUSAND = 89;
+const STAFF_HOURS = 10;
+
+const halfUp = (numerator, denominator) =>
+  Math.floor((2 * numerator + denominator) / (2 * denominator));
+
+export const PLAIN_TERMS = { flatCents: 0, perGuestCents: 0, percentOff: 0, travelCents: 0 };
+
+export function totalOf({ adults, children }, terms) {
+  const { packageCents, staffCents, flatCents, perGuestCents, percentOff, travelCents } = terms;
+  const lines =
+    adults * packageCents +
+    halfUp(children * packageCents, 2) +
+    STAFF_HOURS * staffCents +
+    flatCents +
+    (adults + children) * perGuestCents;
+  const taxed = lines - halfUp(lines * percentOff, 100);
+  return taxed + halfUp(taxed * TAX_PER_THOUSAND, 1000) + travelCents;
+}
+
+/** Each method gives the code of the refusal that it expects, or applies the change. */
+export class DealModel {
+  versions = [];
+  proposals = [];
+  /** The proposal that revisions are priced on. */
+  offer = null;
+  booking = null;
+  closedReason = null;
+  isHeld = false;
+  hadBooking = false;
+  needs = new Set();
+  messages = [];
+  correctedAway = new Set();
+
+  constructor(email) {
+    this.email = email;
+  }
+
+  get latest() {
+    return this.versions.at(-1);
+  }
+
+  get stage() {
+    if (this.booking) return "booked";
+    return this.closedReason ? "closed" : this.latest.stage;
+  }
+
+  get price() {
+    const proposal = this.proposalFor(this.latest);
+    const [basis, version, terms] = this.booking
+      ? ["booking", this.booking.version, this.booking.terms]
+      : [proposal ? "proposal" : "estimate", this.latest, (proposal ?? this.latest).terms];
+    return { basis, totalCents: totalOf(version, terms), partial: false };
+  }
+
+  get hasWaitingChange() {
+    return Boolean(this.booking) && !["booked", "closed"].includes(this.latest.stage);
+  }
+
+  proposalFor(version) {
+    return this.proposals.findLast((proposal) => proposal.version === version);
+  }
+
+  isReplaced(version) {
+    return (
+      version !== this.booking?.version && (version !== this.latest || version.stage === "booked")
+    );
+  }
+
+  revise(version, { todaysPrices, byGuest }) {
+    const staysJunk = byGuest && this.closedReason === "junk";
+    const terms = (this.offer ?? this.booking)?.terms ?? { ...PLAIN_TERMS, ...todaysPrices };
+    this.versions.push(Object.assign(version, { terms, stage: staysJunk ? "closed" : "new" }));
+    if (!staysJunk) this.closedReason = null;
+    if (version.need) this.needs.add(version.need);
+    const isAtStake = this.proposals.length > 0 || this.hadBooking;
+    if (byGuest && !isAtStake && !this.correctedAway.has(version.email)) this.email = version.email;
+  }
+
+  propose(proposal) {
+    if (this.isReplaced(proposal.version)) return "superseded";
+    this.proposals.push(proposal);
+    [this.offer, this.closedReason] = [proposal, null];
+    if (proposal.version !== this.booking?.version) proposal.version.stage = "proposed";
+  }
+
+  accept(proposal) {
+    if (proposal === this.booking?.proposal) return;
+    if (proposal !== this.proposals.at(-1) || this.isReplaced(proposal.version)) {
+      return "superseded";
+    }
+    if (proposal !== this.offer) return "closed";
+    if (proposal.version !== this.booking?.version) proposal.version.stage = "accepted";
+  }
+
+  confirm(version) {
+    const proposal = this.proposalFor(version);
+    const isBooked = version === this.booking?.version;
+    if (isBooked && proposal === this.booking.proposal) return;
+    if (!isBooked && this.latest.stage !== "booked") this.latest.stage = "closed";
+    version.stage = "booked";
+    this.booking = { version, proposal, terms: (proposal ?? version).terms };
+    [this.offer, this.closedReason, this.isHeld, this.hadBooking] = [null, null, false, true];
+  }
+
+  #close(reason) {
+    this.latest.stage = "closed";
+    [this.offer, this.booking, this.closedReason, this.isHeld] = [null, null, reason, false];
+  }
+
+  #turnDown(reason) {
+    if (!this.booking) return this.#close(reason);
+    this.latest.stage = "closed";
+    if (this.offer?.version !== this.booking.version) this.offer = null;
+  }
+
+  decline(version) {
+    if (version === this.booking?.version) return "booked";
+    if (this.isReplaced(version)) return "superseded";
+    if (version.stage !== "closed") this.#turnDown("declined");
+  }
+
+  withdraw() {
+    if (this.closedReason) return "closed";
+    if (this.booking && !this.hasWaitingChange) return "booked";
+    this.#turnDown("withdrawn");
+  }
+
+  cancel() {
+    if (this.booking) this.#close("cancelled");
+    else if (this.closedReason !== "cancelled") return "not_booked";
+  }
+
+  closeSilently(reason) {
+    if (this.booking) return "booked";
+    this.#close(reason);
+  }
+
+  hold() {
+    if (this.booking || this.closedReason) return this.stage;
+    this.isHeld = true;
+  }
+
+  write(text, { byGuest }) {
+    this.messages.push(text);
+    if (!byGuest && this.latest.stage === "new") this.latest.stage = "reviewing";
+  }
+
+  correct(email) {
+    this.correctedAway.add(this.email).delete(email);
+    this.email = email;
+  }
+
+  erase(email) {
+    if (email !== this.email) this.correctedAway.delete(email);
+    else if (this.booking) return "booked";
+    else this.isErased = true;
+  }
+}

@@ -1,0 +1,110 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { addDays } from "@fornovia/domain/time/calendarDay.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
+import { CONTACT, DAY, fromNewClient, needing, someInquiry } from "../support/examples.js";
+
+/** Whatever a guest or the caterer may do next. Each move tells both the model and the server. */
+export function dealMoves({ api, admin, model, random, planKey, emails, todaysPrices }) {
+  const whole = (least, most) => Math.floor(random(least, most + 1));
+  const someVersion = () => (random() < 0.75 ? model.latest : random.pick(model.versions));
+  const pathOf = ({ id } = someVersion()) => `/admin/inquiries/${id}`;
+
+  async function expecting(refusal, client, ...request) {
+    const { body } = await client.call(...request);
+    assert.equal(body.error?.code, refusal, body.error?.message);
+    return body;
+  }
+  const asCaterer = (refusal, ...request) => expecting(refusal, admin, ...request);
+  const asGuest = (refusal, action, body) =>
+    expecting(
+      refusal,
+      api,
+      "POST",
+      `/inquiries/${someVersion().id}/${action}`,
+      { requestId: randomUUID(), ...body },
+      { "X-Plan-Key": planKey },
+    );
+
+  async function send(byGuest) {
+    const version = {
+      adults: whole(40, 200),
+      children: whole(1, 9),
+      date:
+        random() < 0.8 && model.latest
+          ? model.latest.date
+          : addDays(easternDay(Date.now()), whole(20, 120)),
+      email: random() < 0.8 ? model.email : random.pick(emails),
+      need: random() < 0.3 && `Allergy ${model.versions.length}`,
+    };
+    const { email, need, ...plan } = version;
+    const request = someInquiry(
+      { ...plan, ...(need && needing(need)) },
+      { planKey, revisionOf: model.latest?.id, contact: { ...CONTACT, email } },
+    );
+    model.revise(version, { todaysPrices, byGuest });
+    const reply = byGuest
+      ? await api.post("/inquiries", request, fromNewClient())
+      : await admin.post("/admin/inquiries", request);
+    version.id = reply.id;
+  }
+
+  async function propose() {
+    const version = someVersion();
+    const terms = {
+      packageCents: random.pick([version.terms.packageCents, whole(1500, 5000)]),
+      staffCents: random.pick([version.terms.staffCents, whole(2000, 6000)]),
+      flatCents: whole(-20_000, 50_000),
+      perGuestCents: whole(0, 500),
+      percentOff: whole(0, 20),
+      travelCents: whole(0, 9000),
+    };
+    const proposal = { id: randomUUID(), version, terms };
+    const { packageCents: unitCents } = terms;
+    const [adults, children, staff] = (await admin.get(pathOf(version))).estimate.lines;
+    const lines = [
+      { ...adults, unitCents },
+      { ...children, qty: version.children / 2, unitCents },
+      { ...staff, unitCents: terms.staffCents },
+      { label: "Cart", qty: 1, unitCents: terms.flatCents },
+      { label: "Cannoli", unitCents: terms.perGuestCents, perGuest: true },
+      { label: "Friends", rate: -terms.percentOff / 100 },
+    ];
+    const draft = { proposalId: proposal.id, lines, travelCents: terms.travelCents };
+    await asCaterer(model.propose(proposal), "POST", `${pathOf(version)}/proposal`, draft);
+  }
+
+  return {
+    revise: () => send(true),
+    reviseByPhone: () => send(false),
+    propose,
+    accept(proposal = random() < 0.7 ? model.proposals.at(-1) : random.pick(model.proposals)) {
+      return proposal && asGuest(model.accept(proposal), "accept", { proposalId: proposal.id });
+    },
+    confirm: (version = someVersion()) =>
+      asCaterer(model.confirm(version), "POST", `${pathOf(version)}/confirm`),
+    decline: (version = someVersion()) =>
+      asCaterer(model.decline(version), "PATCH", pathOf(version), { status: "declined" }),
+    cancel: () => asCaterer(model.cancel(), "POST", `${pathOf()}/cancel`),
+    withdraw: () => asGuest(model.withdraw(), "withdraw"),
+    close: (reason = random.pick(["lost", "junk"])) =>
+      asCaterer(model.closeSilently(reason), "POST", `${pathOf()}/close`, { reason }),
+    hold: () => asCaterer(model.hold(), "POST", `${pathOf()}/hold`, { until: `${DAY}T12:00` }),
+    ask: (text = randomUUID()) =>
+      asGuest(model.write(text, { byGuest: true }), "messages", { text }),
+    answer: (text = randomUUID()) =>
+      asCaterer(model.write(text, {}), "POST", `${pathOf()}/messages`, { requestId: text, text }),
+    correct: (email = random.pick(emails)) =>
+      asCaterer(model.correct(email), "PUT", `${pathOf()}/email`, { email }),
+    erase: (email = random.pick(emails)) =>
+      asCaterer(model.erase(email), "POST", "/admin/customers/erase", { email }),
+    async changePrices() {
+      Object.assign(todaysPrices, {
+        packageCents: whole(1500, 5000),
+        staffCents: whole(2000, 6000),
+      });
+      await admin.patch("/admin/packages/festa", { pricePerGuestCents: todaysPrices.packageCents });
+      await admin.patch("/admin/settings", { staffHourlyCents: todaysPrices.staffCents });
+    },
+  };
+}
