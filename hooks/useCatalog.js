@@ -12,14 +12,20 @@ export function useCatalog(name) {
   return list;
 }
 
-/** All that checking and pricing a plan needs, as `data: {menu, packages, settings}`. */
+/** All that checking and pricing a plan needs. `data` is a price list. */
 export function usePriceList() {
-  const lists = [useCatalog("menu"), useCatalog("packages"), useCatalog("settings")];
-  const [menu, packages, settings] = lists.map(({ data }) => data);
-  const data = useMemo(
-    () => menu && packages && settings && { menu, packages, settings },
-    [menu, packages, settings],
-  );
+  const lists = [
+    useCatalog("menu"),
+    useCatalog("packages"),
+    useCatalog("add-ons"),
+    useCatalog("price-rules"),
+    useCatalog("settings"),
+  ];
+  const [menu, packages, addOns, priceRules, settings] = lists.map(({ data }) => data);
+  const data = useMemo(() => {
+    const priceList = { menu, packages, addOns, priceRules, settings };
+    return Object.values(priceList).every(Boolean) ? priceList : undefined;
+  }, [menu, packages, addOns, priceRules, settings]);
   const error = lists.find((list) => list.error)?.error;
   return {
     data,

@@ -19,4 +19,4 @@ export function useCelebrations() {
 
 /** Exactly what this plan's inquiry would carry of them. */
 export const useSharedPreferences = (plan) =>
-  selectedForSharing(shareableItems(useCelebrations()), plan.sharedPrefIds);
+  selectedForSharing(shareableItems(useCelebrations()), plan);

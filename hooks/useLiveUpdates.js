@@ -1,9 +1,11 @@
 import { useEffect } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useServices, useStores } from "../context/AppContext.js";
-import { selectFollowedKeys } from "../stores/selectors.js";
+import { selectFollowedPlans } from "../stores/selectors.js";
 import { useSaved } from "./useSaved.js";
 import { useSession } from "./useSession.js";
+
+const selectFollowedKeys = (state) => selectFollowedPlans(state).map(({ planKey }) => planKey);
 
 /** Holds a live connection while there is a sent plan or an inbox to keep fresh. */
 export function useLiveUpdates() {

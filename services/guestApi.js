@@ -1,22 +1,26 @@
-import { noReply } from "../config/httpClient.js";
+const withKey = (planKey) => ({ headers: { "X-Plan-Key": planKey } });
 
 export const createGuestApi = (http) => ({
-  /** `name` is menu, packages, partners or settings. */
+  /** `name` is menu, packages, add-ons, price-rules, partners or settings. */
   catalog: (name) => http.get(`/${name}`),
 
   availabilityQuery: (event, planKey) => ({
     queryKey: ["availability", event, planKey],
-    queryFn: () => http.get("/availability", { params: event, headers: { "X-Plan-Key": planKey } }),
+    queryFn: () => http.get("/availability", { params: event, ...withKey(planKey) }),
   }),
 
   // The street stays on the device until an inquiry is sent.
   checkAddress: ({ zip, state }) => http.post("/address-check", { address: { zip, state } }),
 
-  async sendInquiry(inquiry) {
-    const receipt = await http.post("/inquiries", inquiry);
-    if (!receipt?.id) throw noReply();
-    return receipt;
-  },
+  sendInquiry: (inquiry) => http.post("/inquiries", inquiry),
 
-  histories: async (planKeys) => (await http.post("/inquiries/follow", { planKeys })).histories,
+  /** `action` is messages, accept or withdraw. */
+  act: (action, { inquiryId, ...body }, planKey) =>
+    http.post(`/inquiries/${inquiryId}/${action}`, body, withKey(planKey)),
+
+  /** Each key's deal with its `inquiries`, or null for a key that the server doesn't know. */
+  async deals(planKeys) {
+    const { deals, histories } = await http.post("/inquiries/follow", { planKeys });
+    return deals.map((deal, at) => deal && { ...deal, inquiries: histories[at] });
+  },
 });

@@ -14,7 +14,7 @@ export function connectLive(
   // Whatever changed while the socket was down is fetched once it listens again.
   socket.on("connect", () => socket.emit("follow", planKeys, onPlanChanged));
   socket.io.on("reconnect", onReconnect);
-  socket.on("plan:changed", onPlanChanged);
+  socket.on("plan:changed", ({ dealId }) => onPlanChanged(dealId));
   socket.on("admin:changed", onAdminChanged);
   return () => void socket.close();
 }

@@ -1,5 +1,5 @@
 const MAX_PLACES = 100;
-const LISTS = ["menu", "packages", "partners", "settings"];
+const LISTS = ["menu", "packages", "add-ons", "price-rules", "partners", "settings"];
 
 const placeKey = ({ zip, state }) => `${zip} ${state ?? ""}`;
 

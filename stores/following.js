@@ -1,58 +1,86 @@
-import { MAX_FOLLOWED_PLANS } from "@fornovia/domain/limits.js";
-import { arrival } from "../services/outbox.js";
 import { oneAtATime } from "../utils/oneAtATime.js";
 import { unlessRefused } from "../utils/refusal.js";
-import { hasUnsentEdits, selectFollowedKeys, selectSubmissions } from "./selectors.js";
+import { selectDossier, selectFollowedPlans } from "./selectors.js";
 
-/** Keeps each sent plan in step with the server's inquiries, with only its key to go by. */
+const PLANS_AT_A_TIME = 25;
+
+const idsIn = ({ inquiries, timeline }) =>
+  [...inquiries, ...timeline].flatMap(({ id }) => id ?? []);
+
+/** A deal only grows, unless the server went back to an older backup. */
+function hasAllOf(view, earlier) {
+  const ids = new Set(view ? idsIn(view) : []);
+  return idsIn(earlier).every((id) => ids.has(id));
+}
+
+/** Keeps each sent plan's view of its deal fresh, with only its key to go by. */
 export function createFollowing({ guestApi }, saved, plans) {
-  const submissionsOf = (planId) => selectSubmissions(saved.getState(), planId);
+  const viewOf = (planId) => saved.getState().deals[planId];
 
-  function takeIn(inquiry, latest) {
-    const { submissionId: id, source, booked, message, proposalTotalCents } = inquiry;
-    const known = saved.getState().submissions[id];
-    // One the device doesn't know was taken by phone, or arrived although it seemed to fail.
-    const base = known ?? {
-      ...latest,
-      id,
-      createdAt: inquiry.createdAt,
-      snapshot: { ...latest.snapshot, plan: inquiry.plan },
-    };
-    const submission = {
-      ...base,
-      ...arrival(inquiry),
-      source,
-      booked,
-      message,
-      proposalTotalCents,
-    };
-    if (JSON.stringify(submission) !== JSON.stringify(known)) {
-      saved.put("submissions", id, submission);
+  /** A command can arrive although it seemed to fail. */
+  function dropArrived({ plan, commands }, { inquiries, timeline }) {
+    for (const { id, body } of commands) {
+      const inquiry = inquiries.find(({ submissionId }) => submissionId === id);
+      if (inquiry) {
+        const { title, sharedPreferences: preferences } = inquiry.plan;
+        const what = { title, contact: body.contact, preferences };
+        saved.put("sendings", id, { id, planId: plan.id, sentAt: inquiry.createdAt, what });
+      }
+      if (inquiry || timeline.some(({ requestId }) => requestId === id)) saved.drop("commands", id);
     }
   }
 
-  function takeInHistory(planKey, history) {
-    const plan = Object.values(saved.getState().plans).find(
-      (candidate) => candidate.planKey === planKey,
-    );
-    const before = submissionsOf(plan?.id);
-    if (before.length === 0) return;
-    for (const inquiry of history) takeIn(inquiry, before.at(-1));
-    // The plan takes on a change made by phone, unless that would lose the guest's own edits.
-    if (!hasUnsentEdits(plan, before) && hasUnsentEdits(plan, submissionsOf(plan.id))) {
-      plans.discardEdits(plan.id);
+  /** A `setback` says that the server has lost the deal ("gone") or its latest part ("older"). */
+  function takeIn(planId, fresh, knownWhenAsked) {
+    const dossier = selectDossier(saved.getState(), planId);
+    const known = viewOf(planId);
+    const hasLost = dossier?.deal && !hasAllOf(fresh, dossier.deal);
+    // A reply that was overtaken by a newer one has lost nothing.
+    if (!dossier || (hasLost && known !== knownWhenAsked) || !(fresh || hasLost)) return;
+
+    const lastingSetback = hasLost ? "older" : dossier.deal?.setback;
+    const view = fresh ? { ...fresh, setback: lastingSetback } : { ...known, setback: "gone" };
+    if (JSON.stringify(view) !== JSON.stringify(known)) saved.put("deals", planId, view);
+    if (hasLost) plans.keepAsEdits(dossier.plan);
+    if (fresh) dropArrived(dossier, fresh);
+    // An edit that the deal has caught up with is no longer an edit.
+    if (dossier.overview.hasUnsentEdits && viewOf(planId) !== known) {
+      plans.keepAsEdits(plans.find(planId));
     }
   }
 
-  async function refresh() {
-    const planKeys = selectFollowedKeys(saved.getState());
-    for (let start = 0; start < planKeys.length; start += MAX_FOLLOWED_PLANS) {
-      const batch = planKeys.slice(start, start + MAX_FOLLOWED_PLANS);
-      // Offline, each plan keeps the status it last heard.
-      const histories = await unlessRefused(guestApi.histories(batch));
-      histories?.forEach((history, at) => takeInHistory(batch[at], history));
+  /** Rejects when the server doesn't answer. */
+  async function fetchViews(followed) {
+    const known = followed.map(({ id }) => viewOf(id));
+    try {
+      const views = await guestApi.deals(followed.map(({ planKey }) => planKey));
+      followed.forEach(({ id }, at) => takeIn(id, views[at], known[at]));
+    } catch (error) {
+      if (error.code !== "too_large" || followed.length === 1) throw error;
+      for (const plan of followed) await fetchViews([plan]);
     }
   }
 
-  return { refresh: oneAtATime(refresh) };
+  const wantedIds = new Set();
+  const fetchWanted = oneAtATime(async () => {
+    const wanted = selectFollowedPlans(saved.getState()).filter(({ id }) => wantedIds.has(id));
+    wantedIds.clear();
+    // Offline, each plan keeps the view it last had.
+    while (wanted.length > 0) await unlessRefused(fetchViews(wanted.splice(0, PLANS_AT_A_TIME)));
+  });
+
+  /** Fetches one deal again, or every deal when none is named. */
+  function refresh(dealId) {
+    for (const { id } of selectFollowedPlans(saved.getState())) {
+      if (!dealId || (viewOf(id)?.id ?? dealId) === dealId) wantedIds.add(id);
+    }
+    return fetchWanted();
+  }
+
+  function dismissSetback(planId) {
+    const { setback, ...view } = viewOf(planId) ?? {};
+    if (setback === "older") saved.put("deals", planId, view);
+  }
+
+  return { refresh, fetchViews, dismissSetback };
 }

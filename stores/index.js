@@ -8,13 +8,14 @@ import { createSavedStore } from "./saved.js";
 import { createSendingStore } from "./sending.js";
 import { createSessionStore } from "./session.js";
 import { createSignInStore } from "./signIn.js";
+import { startUnsharing } from "./unsharing.js";
 
 export function createStores(services) {
   const { queryClient } = services;
   const saved = createSavedStore(services);
   const plans = createPlansStore(services, saved);
-  const sending = createSendingStore(services, saved);
   const following = createFollowing(services, saved, plans);
+  const sending = createSendingStore(services, { saved, plans, following });
   const catalog = createCatalogStore(services, saved);
   const celebrations = createCelebrationsStore(services, saved);
   const session = createSessionStore(services);
@@ -34,6 +35,7 @@ export function createStores(services) {
   function run() {
     const stops = [
       ...startMirrors(services, saved, celebrations.permission),
+      startUnsharing(saved),
       saved.followOtherTabs(),
       session.followOtherTabs(),
       ...signIn.listen(),
@@ -55,7 +57,7 @@ export function createStores(services) {
     session,
     signIn,
     celebrations,
-    personal: createPersonalStore(saved, session, signIn),
+    personal: createPersonalStore({ saved, plans, session, signIn }),
     load: () =>
       Promise.all([saved.load(), session.load(), signIn.load(), celebrations.checkPermission()]),
     run,

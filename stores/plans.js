@@ -1,8 +1,10 @@
-import { changedPlan, choicesFrom, duplicatePlan, newPlan } from "@fornovia/domain/plans/plan.js";
-import { selectSubmissions } from "./selectors.js";
+import { changedPlan, duplicatePlan, newPlan } from "@fornovia/domain/plans/plan.js";
+import { selectDossier, sentChoices } from "./selectors.js";
 
 export function createPlansStore({ device }, saved) {
-  const find = (id) => saved.getState().plans[id];
+  const dossierOf = (id) => selectDossier(saved.getState(), id);
+  const find = (id) => dossierOf(id)?.plan;
+  const put = (plan) => saved.put("plans", plan.id, plan);
   const identity = () => ({
     id: device.newId(),
     planKey: device.newSecret(),
@@ -10,36 +12,52 @@ export function createPlansStore({ device }, saved) {
   });
 
   function add(plan) {
-    saved.put("plans", plan.id, plan);
+    put(plan);
     return plan.id;
   }
 
-  const update = (id, changes) =>
-    find(id) &&
-    saved.put("plans", id, {
-      ...changedPlan(find(id), changes),
-      updatedAt: new Date().toISOString(),
-    });
+  /** Keeps a plan as it reads now. Whatever the caterer doesn't have of it becomes unsent edits. */
+  const keepAsEdits = (plan, { deal, commands } = dossierOf(plan.id)) =>
+    put({ ...plan, base: sentChoices({ deal, commands }) });
+
+  function takeBack({ id, planId }) {
+    const { plan, deal, commands } = dossierOf(planId);
+    keepAsEdits(plan, { deal, commands: commands.filter((other) => other.id !== id) });
+    return saved.drop("commands", id);
+  }
+
+  function takeBackFailed(planId) {
+    const { send } = dossierOf(planId);
+    if (send?.state === "failed") takeBack(send);
+  }
+
+  /** Editing a version that failed abandons it, so that it can't go by itself later. */
+  function update(id, changes) {
+    if (!find(id)) return undefined;
+    const isOnlyAStep = String(Object.keys(changes)) === "step";
+    if (!isOnlyAStep) takeBackFailed(id);
+    return put({ ...changedPlan(find(id), changes), updatedAt: new Date().toISOString() });
+  }
+
+  // Commands go first, so that an interruption can't leave one to send for a deleted plan.
+  function remove(planId) {
+    for (const { id } of dossierOf(planId)?.commands ?? []) saved.drop("commands", id);
+    for (const { id, sentAt, ...sending } of Object.values(saved.getState().sendings)) {
+      if (sending.planId === planId) saved.put("sendings", id, { id, sentAt });
+    }
+    saved.drop("deals", planId);
+    return saved.drop("plans", planId);
+  }
 
   return {
     find,
     update,
+    remove,
+    keepAsEdits,
+    takeBack,
+    takeBackFailed,
     create: (choices) => add(newPlan(identity(), choices)),
     duplicate: (id) => add(duplicatePlan(find(id), identity())),
-
-    /** Makes the plan read like its latest submission again. */
-    discardEdits(id) {
-      const { snapshot, sharedPrefIds } = selectSubmissions(saved.getState(), id).at(-1);
-      return update(id, { ...choicesFrom(snapshot.plan), sharedPrefIds });
-    },
-
-    // Submissions go first, so that an interruption can't leave one to send for a deleted plan.
-    remove: (id) =>
-      Promise.all([
-        ...selectSubmissions(saved.getState(), id).map((submission) =>
-          saved.drop("submissions", submission.id),
-        ),
-        saved.drop("plans", id),
-      ]),
+    discardEdits: (id) => put({ ...find(id), ...find(id).base }),
   };
 }

@@ -1,5 +1,12 @@
-import { inSendingOrder, isSent, planStanding } from "@fornovia/domain/deals/planStatus.js";
-import { guestCount, planDetails, sameDetails } from "@fornovia/domain/plans/plan.js";
+import { currentInquiry, shownInquiry } from "@fornovia/domain/deals/deal.js";
+import { PLAN_STATUSES, planStatus } from "@fornovia/domain/deals/planStatus.js";
+import { guestCount, planDetails } from "@fornovia/domain/plans/plan.js";
+import {
+  choicesOfDeal,
+  choicesOfVersion,
+  hasUnsentEdits,
+  rebased,
+} from "@fornovia/domain/plans/unsentEdits.js";
 
 const NONE = [];
 
@@ -18,29 +25,27 @@ function derived(compute) {
   };
 }
 
-const submissionsByPlan = derived((submissions) => {
+const inOrder = (one, other) => one.position - other.position || (one.id < other.id ? -1 : 1);
+
+const commandsByPlan = derived((commands) => {
   const byPlan = {};
-  for (const submission of inSendingOrder(Object.values(submissions))) {
-    (byPlan[submission.planId] ??= []).push(submission);
+  for (const command of Object.values(commands).sort(inOrder)) {
+    (byPlan[command.planId] ??= []).push(command);
   }
   return byPlan;
 });
 
-export const selectSubmissions = (state, planId) =>
-  submissionsByPlan(state.submissions)[planId] ?? NONE;
+export const selectCommands = (state, planId) => commandsByPlan(state.commands)[planId] ?? NONE;
 
-const idList = ({ sharedPrefIds }) => [...sharedPrefIds].sort().join();
-
-export function hasUnsentEdits(plan, submissions) {
-  const latest = submissions.at(-1);
-  return (
-    Boolean(latest) && !(sameDetails(plan, latest.snapshot.plan) && idList(plan) === idList(latest))
-  );
+/** The choices that the caterer has, or will have once the outbox is empty. */
+export function sentChoices({ deal, commands }) {
+  const send = commands.findLast(({ type }) => type === "send");
+  return send ? choicesOfVersion(send.body) : deal && choicesOfDeal(deal);
 }
 
-function overviewOf(plan, submissions) {
-  const { status, label, current, bookingStands } = planStanding(submissions);
-  const shown = current?.snapshot.plan ?? planDetails(plan);
+function overviewOf({ plan, deal, send, status }) {
+  const isAsSent = deal && (deal.booking || !send);
+  const shown = isAsSent ? shownInquiry(deal).plan : (send?.body.plan ?? planDetails(plan));
   const { title, eventType, date } = shown;
   return {
     id: plan.id,
@@ -49,35 +54,55 @@ function overviewOf(plan, submissions) {
     date,
     guests: guestCount(shown),
     status,
-    label,
-    bookingStands,
-    hasUnsentEdits: hasUnsentEdits(plan, submissions),
+    label: PLAN_STATUSES[status],
+    hasWaitingChange: Boolean(deal?.booking && (send || currentInquiry(deal).plan !== shown)),
+    hasUnsentEdits: hasUnsentEdits(plan),
   };
 }
 
-// Each plan's overview stays the same object while another plan is being edited.
-const overviewByPlan = new WeakMap();
-
-function keptOverviewOf(plan, submissions) {
-  if (!overviewByPlan.has(plan)) overviewByPlan.set(plan, derived(overviewOf));
-  return overviewByPlan.get(plan)(plan, submissions);
+function dossierOf(draft, view, commands) {
+  const isGone = view?.setback === "gone";
+  const deal = view && !isGone ? view : null;
+  const send = commands.findLast(({ type }) => type === "send");
+  const choices = sentChoices({ deal, commands });
+  const plan = choices ? rebased(draft, choices) : draft;
+  const dossier = {
+    plan,
+    deal,
+    isGone,
+    commands,
+    send,
+    status: planStatus({ deal, isGone, send }),
+  };
+  return { ...dossier, overview: overviewOf(dossier) };
 }
 
-const overviews = derived((plans, submissions) =>
+// Each plan's dossier stays the same object while another plan is being edited.
+const dossierByDraft = new WeakMap();
+
+/**
+ * All that the device has about one plan: the `plan` to edit, its view of the `deal`, its outbox of
+ * `commands` with the latest `send` among them, its `status`, and an `overview` for lists.
+ */
+export function selectDossier(state, planId) {
+  const draft = Object.hasOwn(state.plans, planId) && state.plans[planId];
+  if (!draft) return undefined;
+  if (!dossierByDraft.has(draft)) dossierByDraft.set(draft, derived(dossierOf));
+  return dossierByDraft.get(draft)(draft, state.deals[planId], selectCommands(state, planId));
+}
+
+const overviews = derived((plans, deals, commands) =>
   Object.values(plans)
     .sort((one, other) => (one.updatedAt < other.updatedAt ? 1 : -1))
-    .map((plan) => keptOverviewOf(plan, selectSubmissions({ submissions }, plan.id))),
+    .map(({ id }) => selectDossier({ plans, deals, commands }, id).overview),
 );
 
 /** One line of facts for each plan, the most recent first. */
-export const selectPlanOverviews = (state) => overviews(state.plans, state.submissions);
+export const selectPlanOverviews = ({ plans, deals, commands }) =>
+  overviews(plans, deals, commands);
 
-const followedKeys = derived((submissions) => {
-  const known = Object.values(submissions).filter(
-    (submission) => isSent(submission) || submission.mayHaveArrived,
+/** The plans that the server has, or may have. */
+export const selectFollowedPlans = (state) =>
+  Object.values(state.plans).filter(
+    ({ id }) => state.deals[id] || selectCommands(state, id).some((one) => one.mayHaveArrived),
   );
-  return [...new Set(known.map(({ planKey }) => planKey))].sort();
-});
-
-/** The keys of the plans that the server has, or may have. */
-export const selectFollowedKeys = (state) => followedKeys(state.submissions);

@@ -1,62 +1,119 @@
+import { latestInquiry } from "@fornovia/domain/deals/deal.js";
+import { sharedTexts } from "@fornovia/domain/plans/facts.js";
+import { choicesOfVersion, hasUnsentEdits } from "@fornovia/domain/plans/unsentEdits.js";
 import { v5 as uuidFromName } from "uuid";
 import { createOutbox } from "../services/outbox.js";
 import { Refusal } from "../utils/refusal.js";
-import { selectSubmissions } from "./selectors.js";
+import { selectCommands, selectDossier } from "./selectors.js";
 
-const NOT_SAVED =
-  "This device couldn't save your inquiry, so it wasn't sent. Free some space and try again.";
+const ACTIONS = { message: "messages", accept: "accept", withdraw: "withdraw" };
 
-const isStanding = (latest, snapshot) =>
-  JSON.stringify(latest?.snapshot) === JSON.stringify(snapshot) &&
-  latest.outboxState !== "failed" &&
-  latest.status !== "declined";
+const withoutTime = (name, value) => (name === "computedAt" ? undefined : value);
 
-export function createSendingStore(services, saved) {
-  const find = (id) => saved.getState().submissions[id];
-  const ofPlan = (planId) => selectSubmissions(saved.getState(), planId);
-  const remove = (id) => saved.drop("submissions", id);
+const notSaved = (type) =>
+  `This device couldn't save your ${type === "send" ? "inquiry" : "reply"}, so it wasn't sent. Free some space and try again.`;
+
+/** What the guest tells the caterer. Each command is saved first, and sent behind the screens. */
+export function createSendingStore(services, { saved, plans, following }) {
+  const { guestApi } = services;
+  const dossierOf = (planId) => selectDossier(saved.getState(), planId);
+  const find = (id) => saved.getState().commands[id];
+  const remove = (id) => saved.drop("commands", id);
+
+  function post({ id, planId, planKey, type, body }) {
+    if (type !== "send") return guestApi.act(ACTIONS[type], { ...body, requestId: id }, planKey);
+    const { contact, plan, estimate, seen } = body;
+    const deal = dossierOf(planId)?.deal;
+    // A revision always names a version, so it can't bring back a deal that was erased.
+    const revisionOf = deal ? latestInquiry(deal).id : seen.inquiryId;
+    const inquiry = { planKey, revisionOf, seen, contact, plan: { ...plan, estimate } };
+    return guestApi.sendInquiry({ ...inquiry, submissionId: id });
+  }
+
+  /** A command leaves the outbox only once the deal's view shows what it did. */
+  async function deliver(command) {
+    try {
+      await post(command);
+    } catch (error) {
+      if (error.status < 500) following.refresh();
+      throw error;
+    }
+    await following
+      .fetchViews([{ id: command.planId, planKey: command.planKey }])
+      .catch((cause) => {
+        throw new Refusal("It arrived, so it stays pending rather than failed.", { cause });
+      });
+    await remove(command.id);
+  }
 
   const outbox = createOutbox(services, {
     find,
-    ofPlan,
     remove,
-    all: () => Object.values(saved.getState().submissions),
-    change: (id, changes) => saved.put("submissions", id, { ...find(id), ...changes }),
+    deliver,
+    all: () => Object.values(saved.getState().commands),
+    ofPlan: (planId) => selectCommands(saved.getState(), planId),
+    change: (id, changes) => saved.put("commands", id, { ...find(id), ...changes }),
   });
 
-  /**
-   * Saves a submission of `{contact, plan}`, which is then sent behind the screens. Resolves to
-   * false when the caterer has that very one, or is about to.
-   */
-  async function submit(plan, snapshot, estimate) {
-    const earlier = ofPlan(plan.id);
-    if (isStanding(earlier.at(-1), snapshot)) return false;
-
-    const position = Math.max(0, ...earlier.map((other) => other.position)) + 1;
-    const submission = {
-      // Made from its content, so that two tabs which send at the same moment send one inquiry.
-      id: uuidFromName(JSON.stringify([plan.planKey, position, snapshot]), uuidFromName.URL),
-      planId: plan.id,
+  async function enqueue(planId, type, body) {
+    const { plan, commands } = dossierOf(planId);
+    const follows = commands.at(-1) ?? saved.getState().deals[planId]?.timeline.at(-1);
+    const command = {
+      // Made from its content, so that two tabs which send at the same moment send it once.
+      id: uuidFromName(
+        JSON.stringify([plan.planKey, follows?.id, type, body], withoutTime),
+        uuidFromName.URL,
+      ),
+      planId,
       planKey: plan.planKey,
-      position,
-      kind: earlier.some(({ outboxState }) => outboxState !== "failed") ? "revision" : "initial",
-      source: "guest",
-      outboxState: "pending",
-      remoteInquiryId: null,
+      position: (commands.at(-1)?.position ?? 0) + 1,
+      type,
+      state: "pending",
       createdAt: new Date().toISOString(),
-      sentAt: null,
-      sharedPrefIds: plan.sharedPrefIds,
-      snapshot,
-      estimate,
+      body,
     };
     try {
-      await saved.putOnceWritten("submissions", submission.id, submission);
+      await saved.putOnceWritten("commands", command.id, command);
     } catch (cause) {
-      throw new Refusal(NOT_SAVED, { cause });
+      throw new Refusal(notSaved(type), { cause });
     }
-    outbox.flush();
+  }
+
+  /** Resolves to false when the caterer has this very version, or is about to. */
+  async function submit(planId, { contact, plan: snapshot, estimate }) {
+    plans.takeBackFailed(planId);
+    const { plan, deal, send } = dossierOf(planId);
+    const choices = choicesOfVersion({ plan: snapshot, contact });
+    const asksAgain = !send && (deal?.closedReason || deal?.setback);
+    if (plan.base && !asksAgain && !hasUnsentEdits({ ...choices, base: plan.base })) return false;
+
+    const seen = {
+      inquiryId: send ? send.body.seen.inquiryId : deal && latestInquiry(deal).id,
+      dietaryNeeds: plan.base ? sharedTexts(plan.base, "dietary") : [],
+    };
+    await enqueue(planId, "send", { contact, plan: snapshot, estimate, seen });
+    plans.update(planId, choices);
+    following.dismissSetback(planId);
+    outbox.resume();
     return true;
   }
 
-  return { ...outbox, submit };
+  const reply = (type) => async (planId, body) => {
+    await enqueue(planId, type, { ...body, inquiryId: dossierOf(planId).deal.inquiries[0].id });
+    outbox.resume();
+  };
+
+  return {
+    ...outbox,
+    submit,
+    message: reply("message"),
+    accept: reply("accept"),
+    withdraw: reply("withdraw"),
+
+    /** Takes a command out of the outbox. What a version changed stays, as unsent edits. */
+    async drop(command) {
+      await (command.type === "send" ? plans.takeBack(command) : remove(command.id));
+      outbox.flush();
+    },
+  };
 }

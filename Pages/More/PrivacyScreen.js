@@ -22,7 +22,7 @@ const sizeOf = (records) => Object.keys(records).length;
 export function PrivacyScreen() {
   const { crashReports } = useServices();
   const { personal, saved } = useStores();
-  const { plans, preferences, dates, contacts, submissions, unreadableCount } = useSavedWhileShown(
+  const { plans, preferences, dates, contacts, sendings, unreadableCount } = useSavedWhileShown(
     (state) => state,
   );
   const sendsCrashReports = useOption("crashReports");
@@ -73,7 +73,7 @@ export function PrivacyScreen() {
           action={eraseButton(
             sizeOf(contacts),
             "your contact details",
-            () => personal.erase("contact"),
+            personal.eraseContact,
             "Each plan you have sent keeps its own copy, until you erase the plan.",
           )}
         />
@@ -82,28 +82,21 @@ export function PrivacyScreen() {
           tone="sky"
           title={formatCount(sizeOf(plans), "plan")}
           detail="With their history"
-          action={eraseButton(
-            sizeOf(plans),
-            "all plans",
-            () => personal.erase("plans"),
-            UNSENT_GOES,
-          )}
+          action={eraseButton(sizeOf(plans), "all plans", personal.erasePlans, UNSENT_GOES)}
         />
         <ListRow
           icon="heart-outline"
           tone="basil"
           title={formatCount(sizeOf(preferences), "preference")}
           detail="Foods, interests and dietary needs"
-          action={eraseButton(sizeOf(preferences), "all preferences", () =>
-            personal.erase("preferences"),
-          )}
+          action={eraseButton(sizeOf(preferences), "all preferences", personal.erasePreferences)}
         />
         <ListRow
           icon="cake-variant-outline"
           tone="crust"
           title={formatCount(sizeOf(dates), "important date")}
           detail="With their reminders"
-          action={eraseButton(sizeOf(dates), "all dates", () => personal.erase("dates"))}
+          action={eraseButton(sizeOf(dates), "all dates", personal.eraseDates)}
         />
         {unreadableCount > 0 && (
           <ListRow
@@ -116,7 +109,7 @@ export function PrivacyScreen() {
         )}
       </Section>
 
-      <SentRecord submissions={Object.values(submissions)} />
+      <SentRecord sendings={Object.values(sendings)} />
 
       {crashReports.isAvailable && (
         <Card>

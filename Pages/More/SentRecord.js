@@ -1,4 +1,3 @@
-import { inSendingOrder, isSent } from "@fornovia/domain/deals/planStatus.js";
 import { formatInstant } from "@fornovia/domain/format.js";
 import { useState } from "react";
 import { Button } from "../../Components/Button.js";
@@ -7,36 +6,39 @@ import { Text } from "../../Components/Text.js";
 
 const PAGE_SIZE = 5;
 
-/** Everything of the person's that has reached the caterer, newest first. */
-export function SentRecord({ submissions }) {
+const describe = ({ contact, preferences }) =>
+  [
+    `The plan, with ${contact.name}, ${contact.email}, ${contact.phone}`,
+    `Preferences: ${preferences.map(({ text }) => text).join("; ") || "none"}`,
+  ].join("\n");
+
+/** Each inquiry that has reached the caterer from this device, newest first. */
+export function SentRecord({ sendings }) {
   const [shown, setShown] = useState(PAGE_SIZE);
-  const sent = inSendingOrder(submissions)
-    .filter((submission) => isSent(submission) && submission.source === "guest")
-    .reverse();
+  const sent = [...sendings].sort((one, other) => (one.sentAt < other.sentAt ? 1 : -1));
 
   return (
     <Section
       title="Sent to the caterer"
       hint="While you plan, only the event's time, ZIP code and state are checked with us, and we don't keep them."
     >
-      {sent.slice(0, shown).map(({ id, sentAt, snapshot: { plan, contact } }) => (
+      {sent.slice(0, shown).map(({ id, sentAt, what }) => (
         <Card key={id} gap="xs">
-          <Text kind="strong">{plan.title}</Text>
+          <Text kind="strong">{what?.title ?? "A plan that you have since deleted"}</Text>
           <Text kind="small" tone="muted">
             {formatInstant(sentAt)}
           </Text>
           <Text kind="small">
-            The plan, with {contact.name}, {contact.email}, {contact.phone}
-          </Text>
-          <Text kind="small">
-            Preferences: {plan.sharedPreferences.map(({ text }) => text).join("; ") || "none"}
+            {what
+              ? describe(what)
+              : "Deleting it here didn't erase it there. Ask us if you want that."}
           </Text>
         </Card>
       ))}
       {sent.length > shown && (
         <Button kind="quiet" label="Show more" onPress={() => setShown(shown * 2)} />
       )}
-      {sent.length === 0 && <Text>You haven't sent an inquiry from this device.</Text>}
+      {sent.length === 0 && <Text>This device has no record of sending an inquiry.</Text>}
     </Section>
   );
 }

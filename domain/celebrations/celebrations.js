@@ -105,5 +105,33 @@ export const shareableItems = ({ preferences, dates }) => [
   })),
 ];
 
-export const selectedForSharing = (items, ids) =>
-  items.filter(({ id }) => ids.includes(id)).map(({ kind, text }) => ({ kind, text }));
+const isSameItem = (one, other) => one.kind === other.kind && one.text === other.text;
+
+/** What a plan's inquiry would carry: what it already shares, and the saved items that are ticked. */
+export const selectedForSharing = (items, { sharedPreferences, sharedPrefIds }) => [
+  ...sharedPreferences,
+  ...items
+    .filter(({ id }) => sharedPrefIds.includes(id))
+    .filter((item) => !sharedPreferences.some((shared) => isSameItem(shared, item)))
+    .map(({ kind, text }) => ({ kind, text })),
+];
+
+/** The checklist for a plan: saved items, and any others that it shares or once shared. */
+export function sharingChecklist(items, plan) {
+  const selected = selectedForSharing(items, plan);
+  return [...items, ...(plan.base?.sharedPreferences ?? []), ...selected]
+    .filter((item, at, all) => all.findIndex((other) => isSameItem(other, item)) === at)
+    .map((item) => ({ ...item, isOn: selected.some((other) => isSameItem(other, item)) }));
+}
+
+/** The changes to a plan that tick or untick one item of its checklist. */
+export function toggleSharing({ id, kind, text, isOn }, plan) {
+  const item = { kind, text };
+  const sharedPreferences = plan.sharedPreferences.filter((other) => !isSameItem(other, item));
+  const sharedPrefIds = plan.sharedPrefIds.filter((other) => other !== id);
+  if (isOn) return { sharedPreferences, sharedPrefIds };
+  const wasSent = plan.base?.sharedPreferences.some((other) => isSameItem(other, item));
+  return wasSent
+    ? { sharedPreferences: [...sharedPreferences, item] }
+    : { sharedPrefIds: [...sharedPrefIds, id] };
+}

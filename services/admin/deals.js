@@ -16,6 +16,7 @@ export const dealCalls = ({ ask, file, query, write }) => ({
   cancelBooking: (id, options) => write("post", pathOf(id, "/cancel"), options),
   saveNotes: (id, notes) => write("put", pathOf(id, "/notes"), notes),
   correctEmail: (id, email) => write("put", pathOf(id, "/email"), email),
+  removeNeed: (id, text) => write("post", pathOf(id, "/dietary-needs/remove"), { text }),
   sendProposal: (id, draft) => write("post", pathOf(id, "/proposal"), draft),
   previewProposal: (id, draft) =>
     file(pathOf(id, "/proposal/preview"), { method: "post", data: draft }),

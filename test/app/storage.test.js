@@ -34,7 +34,7 @@ test("a change made during loading wipes nothing, and is kept too", async () => 
 test("a damaged record takes no other with it, and is never written over", async (t) => {
   const damaged = {
     "fornovia:plans:cut": '{"format":1,"value":{"id":',
-    "fornovia:plans:newer": JSON.stringify({ format: 2, value: somePlan("newer") }),
+    "fornovia:plans:newer": JSON.stringify({ format: 3, value: somePlan("newer") }),
     "fornovia:contacts:own": "null",
     ...deviceDump({ plans: [somePlan("odd", { dishIds: 7 })] }),
   };

@@ -119,9 +119,10 @@ test("only what is selected is shared, and a date without its year", () => {
     preferences: [{ id: "nuts", kind: "dietary", text: "Nuts" }],
     dates: [someDate({ year: 1988 })],
   });
-  assert.deepEqual(selectedForSharing(items, ["a", "gone"]), [
-    { kind: "date", text: "Pi Day: March 14" },
-  ]);
+  assert.deepEqual(
+    selectedForSharing(items, { sharedPreferences: [], sharedPrefIds: ["a", "gone"] }),
+    [{ kind: "date", text: "Pi Day: March 14" }],
+  );
 });
 
 test("any calendar event makes a date that can be saved and shared", () => {

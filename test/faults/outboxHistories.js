@@ -3,9 +3,8 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { createHttpClient, noReply } from "../../config/httpClient.js";
 import { seededRandom } from "../../dev/seededRandom.js";
 import { createGuestApi } from "../../services/guestApi.js";
-import { selectSubmissions } from "../../stores/selectors.js";
 import { Refusal } from "../../utils/refusal.js";
-import { createPlan, send } from "../support/deviceActions.js";
+import { createPlan, dossierOf, send } from "../support/deviceActions.js";
 import { fakeDevice, memoryStorage } from "../support/fakeDevice.js";
 
 const STEPS = 24;
@@ -44,9 +43,9 @@ function unreliablePhone(server, seed) {
         (act) =>
         (...values) =>
           isAlive ? act(...values) : never();
-      const post = whileAlive((url, body) => {
+      const post = whileAlive((url, body, options) => {
         if (phone.network.startsWith("fails")) phone.failedNotes.add(body.plan?.notes);
-        requests.push(NETWORKS[phone.network](() => http.post(url, body)));
+        requests.push(NETWORKS[phone.network](() => http.post(url, body, options)));
         return requests.at(-1);
       });
       phone.app = fakeDevice(server, {
@@ -69,18 +68,32 @@ function unreliablePhone(server, seed) {
   return phone;
 }
 
-async function checkPlan(server, phone, { id, planKey, sends, isDeleted }) {
-  const [history] = (await server.api.post("/inquiries/follow", { planKeys: [planKey] })).histories;
+async function checkPlan(server, phone, { id, planKey, sends, replies, words, isDeleted }) {
+  const { histories, deals } = await server.api.post("/inquiries/follow", { planKeys: [planKey] });
+  const [[history], timeline] = [histories, deals[0]?.timeline ?? []];
+  const heard = timeline.flatMap(({ kind, text, inquiryId }) => {
+    if (kind === "inquiry") return history.find((inquiry) => inquiry.id === inquiryId).plan.notes;
+    return kind === "message" ? text : [];
+  });
   const arrived = history.map(({ plan }) => plan.notes);
   assert.deepEqual(
-    arrived,
-    sends.filter((note) => arrived.includes(note)),
+    heard,
+    words.filter((text) => heard.includes(text)),
     "Each arrives at most once, in order",
   );
-  const onDevice = selectSubmissions(phone.app.saved.getState(), id).map(
-    ({ remoteInquiryId }) => remoteInquiryId,
+  const { commands, deals: views } = phone.app.saved.getState();
+  const left = Object.values(commands).filter(({ planId }) => planId === id);
+  if (isDeleted) return assert.deepEqual([left, views[id]], [[], undefined]);
+
+  const timesApplied = (commandId) =>
+    timeline.filter(({ requestId }) => requestId === commandId).length +
+    left.filter((command) => command.id === commandId && command.failure?.isTemporary === false)
+      .length;
+  assert.deepEqual(
+    replies.map(timesApplied),
+    replies.map(() => 1),
+    "Each message, yes and withdrawal is applied once, or stays with its refusal",
   );
-  if (isDeleted) return assert.deepEqual(onDevice, []);
 
   const owed = sends.filter((note) => note === sends.at(-1) || !phone.failedNotes.has(note));
   assert.deepEqual(
@@ -88,14 +101,10 @@ async function checkPlan(server, phone, { id, planKey, sends, isDeleted }) {
     [],
     "Only a failed one may be replaced",
   );
-  assert.deepEqual(
-    onDevice,
-    history.map((inquiry) => inquiry.id),
-    "The device and the server agree",
-  );
+  assert.deepEqual(views[id]?.timeline ?? [], timeline, "The device and the server agree");
 }
 
-async function playHistory(server, seed) {
+async function playHistory(server, admin, seed) {
   const random = seededRandom(seed);
   const phone = unreliablePhone(server, seed);
   const plans = [];
@@ -105,16 +114,42 @@ async function playHistory(server, seed) {
     const kept = plans.filter(({ isDeleted }) => !isDeleted);
     if (kept.length > 0 && random() < 0.85) return random.pick(kept);
     const id = createPlan(phone.app);
-    plans.push({ id, planKey: phone.app.plans.find(id).planKey, sends: [] });
+    plans.push({
+      id,
+      planKey: phone.app.plans.find(id).planKey,
+      sends: [],
+      replies: [],
+      words: [],
+    });
     return plans.at(-1);
   }
 
-  const sendOne = ({ id, sends }, notes) => sends.push(notes) && send(phone.app, id, { notes });
+  function sendOne({ id, sends, words }, notes) {
+    [sends, words].forEach((list) => list.push(notes));
+    return send(phone.app, id, { notes });
+  }
+
+  const replying = (type, bodyFor) => async (plan, text) => {
+    const { deal } = dossierOf(phone.app, plan.id);
+    const body = deal && (await bodyFor(plan, text, deal));
+    if (!body) return;
+    await phone.app.sending[type](plan.id, body);
+    plan.replies.push(dossierOf(phone.app, plan.id).commands.at(-1).id);
+  };
+
+  async function newProposal(_plan, _text, { inquiries }) {
+    const { body } = await admin.call("POST", `/admin/inquiries/${inquiries.at(-1).id}/proposal`);
+    return body.id && { proposalId: body.id };
+  }
+
   const changeNetwork = () => (phone.network = random.pick(Object.keys(NETWORKS)));
   const actions = [
     sendOne,
     sendOne,
     sendOne,
+    replying("message", ({ words }, text) => words.push(text) && { text }),
+    replying("accept", newProposal),
+    replying("withdraw", () => ({})),
     changeNetwork,
     changeNetwork,
     ({ id }, notes) => phone.app.plans.update(id, { notes }),
@@ -135,11 +170,12 @@ async function playHistory(server, seed) {
   return plans.flatMap(({ sends }) => sends).length;
 }
 
-/** Plays seeded histories of sends, edits, deletes, restarts and network faults against a real server. */
+/** Plays seeded histories of commands, edits, deletes, restarts and network faults against a real server. */
 export async function playHistories(server, histories) {
+  const admin = await server.signIn();
   let sends = 0;
   for (let seed = 0; seed < histories; seed++) {
-    sends += await playHistory(server, seed).catch((cause) =>
+    sends += await playHistory(server, admin, seed).catch((cause) =>
       Promise.reject(new Error(`History ${seed} failed`, { cause })),
     );
   }

@@ -1,10 +1,9 @@
-import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
-import { choicesFrom, planDetails } from "@fornovia/domain/plans/plan.js";
-import { snapshotPlan } from "@fornovia/domain/plans/summaries.js";
+import { selectedForSharing } from "@fornovia/domain/celebrations/celebrations.js";
+import { choicesFrom, planDetails, snapshotPlan } from "@fornovia/domain/plans/plan.js";
 import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
-import { MENU, PACKAGES } from "../../dev/sample/menu.js";
-import { selectPlanOverviews } from "../../stores/selectors.js";
+import { selectDossier } from "../../stores/selectors.js";
 import { CONTACT, someDetails } from "./examples.js";
+import { somePriceList } from "./samplePrices.js";
 
 export const createPlan = (device) => device.plans.create(choicesFrom(someDetails()));
 
@@ -12,14 +11,16 @@ export const createPlan = (device) => device.plans.create(choicesFrom(someDetail
 export function send(device, planId, changes = {}) {
   device.plans.update(planId, changes);
   const plan = device.plans.find(planId);
-  const details = { ...planDetails(plan), sharedPreferences: [] };
-  const estimate = estimatePlan(details, { menuPackage: PACKAGES[1], settings: DEFAULT_SETTINGS });
-  return device.sending.submit(
-    plan,
-    { contact: CONTACT, plan: snapshotPlan(details, { menu: MENU, packages: PACKAGES }) },
-    estimate,
-  );
+  const saved = Object.values(device.saved.getState().preferences);
+  const details = { ...planDetails(plan), sharedPreferences: selectedForSharing(saved, plan) };
+  const priceList = somePriceList();
+  return device.sending.submit(planId, {
+    contact: plan.contact ?? CONTACT,
+    plan: snapshotPlan(details, priceList),
+    estimate: estimatePlan(details, { priceList }),
+  });
 }
 
-export const overviewOf = (device, planId) =>
-  selectPlanOverviews(device.saved.getState()).find(({ id }) => id === planId);
+export const dossierOf = (device, planId) => selectDossier(device.saved.getState(), planId);
+
+export const overviewOf = (device, planId) => dossierOf(device, planId).overview;

@@ -8,12 +8,12 @@ export const somePlan = (id, changes) =>
     { ...choicesFrom(someDetails()), ...changes },
   );
 
-/** Device storage's keys and values for these lists of records, by kind. */
+/** Device storage's keys and values for these records by kind: each a list, or a table by id. */
 export const deviceDump = (recordsByKind) =>
   Object.fromEntries(
     Object.entries(recordsByKind).flatMap(([kind, records]) =>
-      records.map((value) => [
-        `fornovia:${kind}:${value.id ?? "own"}`,
+      Object.entries(records).map(([key, value]) => [
+        `fornovia:${kind}:${Array.isArray(records) ? (value.id ?? "own") : key}`,
         JSON.stringify({ format: FORMAT, value }),
       ]),
     ),

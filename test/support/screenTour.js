@@ -64,27 +64,8 @@ export const TOUR = {
 /** The device of a guest who has sent one plan, has a draft on each step, and keeps some dates. */
 async function guestStorage(server) {
   const sent = somePlan("sent");
-  const { id, createdAt, request, history } = await sendInquiry(
-    server,
-    {},
-    { planKey: sent.planKey, submissionId: "tour-submission" },
-  );
-  const [{ plan, estimate }] = await history();
-  const submission = {
-    id: request.submissionId,
-    planId: sent.id,
-    planKey: sent.planKey,
-    position: 1,
-    kind: "initial",
-    source: "guest",
-    outboxState: "sent",
-    remoteInquiryId: id,
-    createdAt,
-    sentAt: createdAt,
-    sharedPrefIds: [],
-    snapshot: { contact: CONTACT, plan },
-    estimate,
-  };
+  const { deal, history } = await sendInquiry(server, {}, { planKey: sent.planKey });
+  const view = { ...(await deal()), inquiries: await history() };
   const { month, day } = splitDay(addDays(easternDay(Date.now()), 40));
   return deviceDump({
     plans: [
@@ -99,7 +80,7 @@ async function guestStorage(server) {
       ),
       somePlan("sent"),
     ],
-    submissions: [submission],
+    deals: { [sent.id]: view },
     contacts: [CONTACT],
     preferences: [
       { id: "burrata", kind: "food", text: "Burrata" },
