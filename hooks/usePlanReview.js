@@ -1,36 +1,62 @@
-import { planDetails } from "@fornovia/domain/plans/plan.js";
-import { checkPlan, packageOf, venueWarnings } from "@fornovia/domain/plans/planChecks.js";
-import { snapshotPlan } from "@fornovia/domain/plans/summaries.js";
+import { priceListFor } from "@fornovia/domain/deals/deal.js";
+import { packageOf, planDetails, snapshotPlan } from "@fornovia/domain/plans/plan.js";
+import { checkPlan, venueWarnings } from "@fornovia/domain/plans/planChecks.js";
 import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
+import { useMemo } from "react";
+import { selectDossier } from "../stores/selectors.js";
 import { useCatalog, usePlace, usePriceList } from "./useCatalog.js";
+import { useSharedPreferences } from "./useCelebrations.js";
+import { useSaved } from "./useSaved.js";
 
-const NO_CATALOG = { menu: [], packages: [] };
+const NOTHING_OFFERED = { menu: [], packages: [], addOns: [] };
 
-/** A plan as it stands: its snapshot, what is wrong with it, and its estimate once it has one. */
-export function usePlanReview(plan, sharedPreferences) {
-  const priceList = usePriceList();
+function usePriceListFor(deal, today) {
+  const todays = usePriceList();
+  const data = useMemo(
+    () => (todays.data && deal ? priceListFor(deal, todays.data, today) : todays.data),
+    [todays.data, deal, today],
+  );
+  return { ...todays, data };
+}
+
+/**
+ * A plan as it stands: its snapshot, what is wrong with it, and its estimate once it has one.
+ * A revision of a `deal` is checked and priced on that deal's terms.
+ */
+export function usePlanReview(plan, { sharedPreferences, deal }) {
   const partners = useCatalog("partners");
   const details = { ...planDetails(plan), sharedPreferences };
   const place = usePlace(details.address).data;
 
   const now = new Date().toISOString();
-  const catalog = priceList.data ?? NO_CATALOG;
-  const chosenPackage = packageOf(plan, catalog.packages);
+  const source = usePriceListFor(deal, easternDay(now));
+  const priceList = source.data;
+  const offered = priceList ?? NOTHING_OFFERED;
+  const chosenPackage = packageOf(plan, offered.packages);
   const partner = partners.data?.find(
     ({ kind, name }) => kind === "venue" && name === details.venueName,
   );
-  const priceWith = (menuPackage) =>
-    estimatePlan(details, { menuPackage, settings: catalog.settings, place, now });
+  const priceWith = ({ id }) =>
+    estimatePlan({ ...details, packageId: id }, { priceList, place, now });
 
   return {
-    priceList,
+    priceList: source,
     place,
     chosenPackage,
     priceWith,
-    snapshot: snapshotPlan(details, catalog),
-    problems: checkPlan(details, { ...catalog, today: easternDay(now) }),
+    snapshot: snapshotPlan(details, offered),
+    problems: checkPlan(details, { ...offered, now, nameOf: (id) => plan.names[id] }),
     warnings: venueWarnings(plan, partner),
     estimate: chosenPackage ? priceWith(chosenPackage) : null,
   };
+}
+
+/** The same for one of this device's plans. */
+export function useOwnPlanReview(plan) {
+  const deal = useSaved((state) => selectDossier(state, plan.id)?.deal);
+  return usePlanReview(plan, {
+    sharedPreferences: useSharedPreferences(plan),
+    deal: deal?.isFromFormat1 ? null : deal,
+  });
 }

@@ -6,17 +6,18 @@ import { BackHeader } from "../../Components/Header.js";
 import { Text } from "../../Components/Text.js";
 import { MissingPlanScreen } from "../../Components/plan/NoPlans.js";
 import { useStores } from "../../context/AppContext.js";
-import { useSharedPreferences } from "../../hooks/useCelebrations.js";
-import { usePlanReview } from "../../hooks/usePlanReview.js";
+import { useOwnPlanReview } from "../../hooks/usePlanReview.js";
 import { useSaved, useSavedWhileShown } from "../../hooks/useSaved.js";
 import { NEW_PLAN } from "../../hooks/useStartPlan.js";
 import { useSteady } from "../../hooks/useSteady.js";
-import { selectSubmissions } from "../../stores/selectors.js";
+import { selectDossier } from "../../stores/selectors.js";
 import { PlanWizard } from "./PlanWizard.js";
 
 const BuilderHeader = memo(function BuilderHeader({ planId, step, onChange }) {
   const navigation = useNavigation();
-  const isRevision = useSavedWhileShown((state) => selectSubmissions(state, planId).length > 0);
+  const isRevision = useSavedWhileShown((state) =>
+    Boolean(selectDossier(state, planId)?.plan.base),
+  );
   const isSaving = useSavedWhileShown((state) => !state.problem);
   const action = (
     <>
@@ -38,7 +39,7 @@ const BuilderHeader = memo(function BuilderHeader({ planId, step, onChange }) {
 });
 
 function Builder({ plan, onChange, onFinish }) {
-  const review = usePlanReview(plan, useSharedPreferences(plan));
+  const review = useOwnPlanReview(plan);
   return (
     <PlanWizard
       header={<BuilderHeader planId={plan.id} step={plan.step} onChange={onChange} />}
@@ -55,7 +56,9 @@ export function BuilderScreen({ navigation }) {
   const { plans } = useStores();
   const { planId } = useRoute().params;
   const [blank, setBlank] = useState(() => newPlan({}));
-  const plan = useSaved((state) => (planId === NEW_PLAN ? blank : state.plans[planId]));
+  const plan = useSaved((state) =>
+    planId === NEW_PLAN ? blank : selectDossier(state, planId)?.plan,
+  );
 
   const change = useSteady((changes) => {
     if (plan !== blank) plans.update(planId, changes);
@@ -63,7 +66,7 @@ export function BuilderScreen({ navigation }) {
     else navigation.setParams({ planId: plans.create(changedPlan(blank, changes)) });
   });
 
-  if (plan !== blank && !plan?.id) return <MissingPlanScreen />;
+  if (!plan) return <MissingPlanScreen />;
   return (
     <Builder
       plan={plan}

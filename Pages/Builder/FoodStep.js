@@ -23,7 +23,12 @@ const DishChoice = memo(function DishChoice({ dish, isOn, isFull, onChange }) {
       leading={<DishPhoto dish={dish} />}
       isOn={isOn}
       disabled={isFull && !isOn}
-      onPress={() => onChange(({ dishIds }) => ({ dishIds: toggled(dishIds, dish.id) }))}
+      onPress={() =>
+        onChange(({ dishIds, names }) => ({
+          dishIds: toggled(dishIds, dish.id),
+          names: { ...names, [dish.id]: dish.name },
+        }))
+      }
     >
       {dish.dietaryTags.length > 0 && (
         <Text kind="caption" tone="muted">

@@ -61,7 +61,10 @@ export function StrandedDishes({ plan, chosenPackage, menu, onChange }) {
   const strandedIds = strandedDishIds(plan, chosenPackage, menu);
   if (strandedIds.length === 0) return null;
   const names = strandedIds.map(
-    (id) => menu.find((dish) => dish.id === id)?.name ?? "a dish that has left the menu",
+    (id) =>
+      menu.find((dish) => dish.id === id)?.name ??
+      plan.names[id] ??
+      "a dish that has left the menu",
   );
   return (
     <Notice tone="crust" text={`${chosenPackage.name} doesn't include: ${names.join(", ")}.`}>

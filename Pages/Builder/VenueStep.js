@@ -1,5 +1,5 @@
+import { VENUE_NOT_CHOSEN } from "@fornovia/domain/plans/facts.js";
 import { venueChoices } from "@fornovia/domain/plans/plan.js";
-import { VENUE_NOT_CHOSEN } from "@fornovia/domain/plans/summaries.js";
 import { useState } from "react";
 import { Chips } from "../../Components/Chips.js";
 import { Column } from "../../Components/Layout.js";
@@ -14,7 +14,7 @@ import { VenuePicker } from "./VenuePicker.js";
 
 const SETTINGS = { outdoors: "Outdoors", indoors: "Indoors" };
 
-function VenueFields({ plan, review: { problems, place, priceList }, onChange }) {
+function VenueFields({ plan, review: { problems, place, priceList, snapshot }, onChange }) {
   // A part's error waits until the person has left it, so it doesn't scold mid-word.
   const [partsLeft, setPartsLeft] = useState([]);
   const errors = Object.fromEntries(partsLeft.map((part) => [part, problems[`address.${part}`]]));
@@ -35,7 +35,9 @@ function VenueFields({ plan, review: { problems, place, priceList }, onChange })
         onChange={(address) => onChange({ address })}
         onLeave={(part) => setPartsLeft([...partsLeft, part])}
       />
-      {place && priceList.data && <PlaceNotice place={place} settings={priceList.data.settings} />}
+      {place && priceList.data && (
+        <PlaceNotice place={place} address={snapshot.address} {...priceList.data} />
+      )}
     </Column>
   );
 }

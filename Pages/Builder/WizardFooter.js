@@ -1,6 +1,6 @@
 import { formatMoney } from "@fornovia/domain/format.js";
 import { packageProblem } from "@fornovia/domain/plans/planChecks.js";
-import { totalLabel } from "@fornovia/domain/plans/summaries.js";
+import { totalLabel } from "@fornovia/domain/prices/quoteRows.js";
 import { Button } from "../../Components/Button.js";
 import { Row } from "../../Components/Layout.js";
 import { Text } from "../../Components/Text.js";

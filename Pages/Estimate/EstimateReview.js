@@ -9,9 +9,9 @@ import { Screen } from "../../Components/Screen.js";
 import { Text } from "../../Components/Text.js";
 import { FormFields, FormProblem } from "../../Components/form/FormFields.js";
 import { Availability } from "../../Components/plan/Availability.js";
-import { EstimateCard } from "../../Components/plan/EstimateCard.js";
 import { PlanFacts } from "../../Components/plan/PlanFacts.js";
-import { ShareEstimate } from "../../Components/plan/ShareEstimate.js";
+import { QuoteCard } from "../../Components/plan/QuoteCard.js";
+import { SharePrice } from "../../Components/plan/SharePrice.js";
 import { CONTACT_FIELDS } from "../../constants/contactFields.js";
 import { useForm } from "../../hooks/useForm.js";
 import { problemsByStep } from "../Builder/steps.js";
@@ -81,7 +81,7 @@ export function EstimateReview({
       title="Estimate"
       width="page"
       footer={footer}
-      action={estimate && <ShareEstimate plan={snapshot} estimate={estimate} />}
+      action={estimate && <SharePrice plan={snapshot} quote={estimate} />}
     >
       <Text kind="title" level={2}>
         {snapshot.title}
@@ -99,7 +99,10 @@ export function EstimateReview({
           {Object.values(review.warnings).map((warning) => (
             <Notice key={warning} tone="crust" text={warning} />
           ))}
-          {estimate && <EstimateCard estimate={estimate} />}
+          {review.priceList.data.terms && (
+            <Notice text="This is priced on the terms we gave you. Only what you newly choose takes today's price." />
+          )}
+          {estimate && <QuoteCard quote={estimate} />}
         </Column>
         <Column gap="lg">
           <Section

@@ -1,17 +1,18 @@
-import { useState } from "react";
 import { AwaitingScreen } from "../../Components/Remote.js";
 import { useStores } from "../../context/AppContext.js";
 import { useToast } from "../../context/ToastContext.js";
-import { useSharedPreferences } from "../../hooks/useCelebrations.js";
-import { usePlanReview } from "../../hooks/usePlanReview.js";
-import { selectSubmissions } from "../../stores/selectors.js";
+import { useOwnPlanReview } from "../../hooks/usePlanReview.js";
+import { useSteady } from "../../hooks/useSteady.js";
 import { feelSuccess } from "../../utils/haptics.js";
 import { EstimateReview } from "./EstimateReview.js";
 
 export function EstimateScreen({ plan, navigation }) {
   const { personal, plans, saved, sending } = useStores();
-  const review = usePlanReview(plan, useSharedPreferences(plan));
-  const [latest] = useState(() => selectSubmissions(saved.getState(), plan.id).at(-1));
+  const review = useOwnPlanReview(plan);
+  // A plan that was sent has a contact of its own.
+  const keepContact = useSteady((contact) =>
+    plan.contact ? plans.update(plan.id, { contact }) : personal.saveContact(contact),
+  );
   const toast = useToast();
   const params = { planId: plan.id };
   if (!review.priceList.data) return <AwaitingScreen title="Estimate" source={review.priceList} />;
@@ -36,13 +37,13 @@ export function EstimateScreen({ plan, navigation }) {
     <EstimateReview
       plan={plan}
       review={review}
-      contact={latest?.snapshot.contact ?? saved.getState().contacts.own}
-      isRevision={Boolean(latest)}
+      contact={plan.contact ?? saved.getState().contacts.own}
+      isRevision={Boolean(plan.base)}
       onChange={(changes) => plans.update(plan.id, changes)}
-      onContactTyped={personal.saveContact}
+      onContactTyped={keepContact}
       onEdit={edit}
       onSend={(contact) =>
-        sending.submit(plan, { contact, plan: review.snapshot }, review.estimate)
+        sending.submit(plan.id, { contact, plan: review.snapshot, estimate: review.estimate })
       }
       onSent={showPlan}
     />

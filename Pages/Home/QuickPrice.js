@@ -1,8 +1,10 @@
 import { formatMoney, formatPrice } from "@fornovia/domain/format.js";
 import { HOME_STATE, tidyZip, zipSchema } from "@fornovia/domain/people/address.js";
-import { guestsSchema, packageProblem } from "@fornovia/domain/plans/planChecks.js";
-import { estimateCaveats } from "@fornovia/domain/plans/summaries.js";
+import { guestsSchema } from "@fornovia/domain/plans/facts.js";
+import { newPlan, planDetails } from "@fornovia/domain/plans/plan.js";
+import { packageProblem } from "@fornovia/domain/plans/planChecks.js";
 import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
+import { quoteCaveats } from "@fornovia/domain/prices/quoteRows.js";
 import { validate } from "@fornovia/domain/validation.js";
 import { useState } from "react";
 import { Icon } from "../../Components/Icon.js";
@@ -16,8 +18,6 @@ import { MenuOnItsWay } from "../../Components/plan/MenuOnItsWay.js";
 import { usePlace, usePriceList } from "../../hooks/useCatalog.js";
 import { useStartPlan } from "../../hooks/useStartPlan.js";
 import { readCount } from "../../utils/typedNumbers.js";
-
-const FOOD_ONLY = { children: 0, serviceOptions: { staffHours: 0, disposables: false } };
 
 function PackageTotal({ menuPackage, problem, totalCents, onPress }) {
   return (
@@ -42,17 +42,19 @@ function PackageTotal({ menuPackage, problem, totalCents, onPress }) {
   );
 }
 
-function PackageTotals({ adults, zip, packages, settings }) {
+function PackageTotals({ adults, zip, priceList }) {
+  const { packages } = priceList;
   const startPlan = useStartPlan();
   const { data: place, loading } = usePlace({ zip });
   if (!place && loading) return <Skeleton cards={1} />;
 
-  const details = { ...FOOD_ONLY, adults };
   const address = { street: "", city: place?.city ?? "", state: place?.state ?? HOME_STATE, zip };
-  const estimates = packages.map((menuPackage) =>
-    estimatePlan(details, { menuPackage, settings, place }),
+  // The very plan that a tap opens, so that the Builder shows the same total.
+  const details = planDetails(newPlan({}, { adults, address }));
+  const estimates = packages.map(({ id }) =>
+    estimatePlan({ ...details, packageId: id }, { priceList, place }),
   );
-  const counted = estimates[0].partial ? "Food and tax." : "Food, travel and tax.";
+  const counted = estimates[0].partial ? "Food, staff and tax." : "Food, staff, travel and tax.";
 
   return (
     <Column gap="sm">
@@ -68,8 +70,8 @@ function PackageTotals({ adults, zip, packages, settings }) {
       <Text kind="small" tone="muted">
         {[
           counted,
-          "Not counted yet: staff, plates and utensils, or half price for children.",
-          ...estimateCaveats(estimates[0]),
+          "Not counted yet: plates and utensils, or half price for children.",
+          ...quoteCaveats(estimates[0]),
         ].join(" ")}
       </Text>
     </Column>
@@ -110,7 +112,7 @@ export function QuickPrice() {
         {guests.value > 0 &&
           zip.value &&
           (priceList.data ? (
-            <PackageTotals adults={guests.value} zip={zip.value} {...priceList.data} />
+            <PackageTotals adults={guests.value} zip={zip.value} priceList={priceList.data} />
           ) : (
             <Awaiting source={priceList} title="Connect to see prices" />
           ))}
