@@ -9,10 +9,16 @@ export const STATUS_TONES = {
   new: "tomato",
   reviewing: "sky",
   proposal_sent: "crust",
+  proposed: "crust",
+  accepted: "basil",
   confirmed: "basil",
+  booked: "basil",
   completed: "muted",
   declined: "muted",
   cancelled: "tomato",
+  withdrawn: "muted",
+  closed: "muted",
+  gone: "tomato",
 };
 
 export const EVENT_ICONS = {

@@ -1,4 +1,5 @@
 import { formatDay, formatTime } from "@fornovia/domain/format.js";
+import { isZip, tidyZip } from "@fornovia/domain/people/address.js";
 import { eventTimesOf, wallSpan } from "@fornovia/domain/time/eventTime.js";
 import { memo } from "react";
 import { useServices } from "../../context/AppContext.js";
@@ -9,7 +10,8 @@ import { Notice } from "../Notice.js";
 /** Whether the plan's time is free. When it isn't, `onMove` gets the free time that is chosen. */
 export const Availability = memo(function Availability({ plan, onMove }) {
   const { guestApi, adminApi } = useServices();
-  const span = wallSpan(plan);
+  const zip = plan.venuePending ? "" : tidyZip(plan.address.zip);
+  const span = { ...wallSpan(plan), ...(isZip(zip) && { zip }) };
   const { planKey, inquiryId } = plan;
   // A plan's own booking doesn't count. The caterer has no key, and names it by an inquiry.
   const { data, error, refresh } = useRemote(
@@ -40,6 +42,7 @@ export const Availability = memo(function Availability({ plan, onMove }) {
       />
     );
   }
+  if (data.hasPassed) return <Notice tone="crust" text="That time has passed." />;
   if (data.available) {
     return <Notice tone="basil" title="Available" text="This doesn't reserve the date." />;
   }

@@ -1,6 +1,6 @@
 import { formatCount, formatMoney, formatRate } from "@fornovia/domain/format.js";
 import { stateName } from "@fornovia/domain/people/address.js";
-import { travelFee } from "@fornovia/domain/prices/pricing.js";
+import { travelAndTaxFor } from "@fornovia/domain/prices/pricing.js";
 import { Notice } from "../Notice.js";
 
 function WrongState({ state, zipState }) {
@@ -13,14 +13,20 @@ function WrongState({ state, zipState }) {
   );
 }
 
-/** What an address check means in money. */
-export function PlaceNotice({ place, settings }) {
+/** What an address check means in money. A deal's `terms` hold for an `address` in their ZIP. */
+export function PlaceNotice({ place, settings, address, terms }) {
   if (place.zipState) return <WrongState {...place} />;
-  const { distanceMiles, taxRate, taxJurisdiction, taxEstimated, outsideArea } = place;
-  const travel =
-    distanceMiles === null
-      ? "To be confirmed"
-      : `${formatMoney(travelFee(distanceMiles, settings))}, about ${formatCount(distanceMiles, "mile")}`;
+  const {
+    distanceMiles,
+    travelCents,
+    partial,
+    taxRate,
+    taxJurisdiction,
+    taxEstimated,
+    outsideArea,
+  } = travelAndTaxFor(address, place, { settings, terms });
+  const miles = distanceMiles === null ? "" : `, about ${formatCount(distanceMiles, "mile")}`;
+  const travel = partial ? "To be confirmed" : formatMoney(travelCents) + miles;
   const tax = `${formatRate(taxRate)}, ${taxEstimated ? "estimated" : taxJurisdiction}`;
   return (
     <Notice

@@ -5,10 +5,10 @@ import { DetailRows } from "../DetailRows.js";
 import { Section } from "../Layout.js";
 
 /** Dietary needs come first, and in bold. */
-export function SharedPreferences({ plan }) {
+export function SharedPreferences({ sharedPreferences }) {
   return (
     <DetailRows
-      rows={sharedRows(plan).map((row) => ({
+      rows={sharedRows({ sharedPreferences }).map((row) => ({
         ...row,
         isStrong: row.label === SHARED_KINDS.dietary,
       }))}
@@ -16,15 +16,15 @@ export function SharedPreferences({ plan }) {
   );
 }
 
-export const PlanFacts = memo(function PlanFacts({ plan }) {
+export const PlanFacts = memo(function PlanFacts({ plan, preferences = plan.sharedPreferences }) {
   return (
     <>
       <Section title="The event">
         <DetailRows rows={planRows(plan)} />
       </Section>
-      {plan.sharedPreferences.length > 0 && (
+      {preferences.length > 0 && (
         <Section title="Shared preferences">
-          <SharedPreferences plan={plan} />
+          <SharedPreferences sharedPreferences={preferences} />
         </Section>
       )}
     </>

@@ -4,11 +4,11 @@ import { EVENT_ICONS } from "../../constants/looks.js";
 import { Badge } from "../Badge.js";
 import { ListRow } from "../ListRow.js";
 
-export function PlanBadges({ status, label, bookingStands, hasUnsentEdits }) {
+export function PlanBadges({ status, label, hasWaitingChange, hasUnsentEdits }) {
   return (
     <>
       <Badge status={status} label={label} />
-      {bookingStands && <Badge tone="basil" label="Your booking stands" />}
+      {hasWaitingChange && <Badge tone="basil" label="Your booking stands" />}
       {hasUnsentEdits && <Badge tone="crust" label="Unsent edits" />}
     </>
   );

@@ -5,13 +5,14 @@ import { Screen } from "../../Components/Screen.js";
 import { MissingPlanScreen } from "../../Components/plan/NoPlans.js";
 import { useSaved } from "../../hooks/useSaved.js";
 import { useSession } from "../../hooks/useSession.js";
+import { selectDossier } from "../../stores/selectors.js";
 import { SignInScreen } from "../Account/SignInScreen.js";
 
 export const withPlan = (Inner) =>
   function PlanGate(props) {
     const { planId } = props.route.params;
-    const plan = useSaved((state) => state.plans[planId]);
-    return plan?.id ? <Inner key={planId} plan={plan} {...props} /> : <MissingPlanScreen />;
+    const plan = useSaved((state) => selectDossier(state, planId)?.plan);
+    return plan ? <Inner key={planId} plan={plan} {...props} /> : <MissingPlanScreen />;
   };
 
 export const withUser = (Inner) =>

@@ -1,46 +1,28 @@
-import { PLAN_STATUSES, submissionStatus } from "@fornovia/domain/deals/planStatus.js";
-import { formatInstant, formatMoney } from "@fornovia/domain/format.js";
-import { formatChange, planChanges } from "@fornovia/domain/plans/planChanges.js";
-import { versionName } from "@fornovia/domain/plans/summaries.js";
-import { Badge } from "../../Components/Badge.js";
-import { Card, Row, Section } from "../../Components/Layout.js";
-import { Text } from "../../Components/Text.js";
+import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
+import { versionName } from "@fornovia/domain/deals/changes.js";
+import { describePrice } from "@fornovia/domain/prices/quoteRows.js";
+import { Section } from "../../Components/Layout.js";
+import { Timeline } from "../../Components/plan/Timeline.js";
+import { useCatalog } from "../../hooks/useCatalog.js";
 
-function Entry({ submission, previous }) {
-  const { kind, source, sentAt, createdAt, estimate, snapshot, remoteInquiryId } = submission;
-  const status = submissionStatus(submission);
-  const changes = previous ? planChanges(previous.snapshot.plan, snapshot.plan) : [];
-  return (
-    <Card gap="xs" role="article">
-      <Row spread>
-        <Text kind="strong">{versionName({ isRevision: kind === "revision", source })}</Text>
-        <Badge status={status} label={PLAN_STATUSES[status]} />
-      </Row>
-      <Text kind="small" tone="muted">
-        {formatInstant(sentAt ?? createdAt)} · {formatMoney(estimate.totalCents)}
-      </Text>
-      {changes.map((change) => (
-        <Text key={change.label} kind="small">
-          {formatChange(change)}
-        </Text>
-      ))}
-      {remoteInquiryId && (
-        <Text kind="small" tone="muted" selectable>
-          Inquiry {remoteInquiryId}
-        </Text>
-      )}
-    </Card>
-  );
-}
+const STATES = { pending: "Waiting to send", failed: "Not sent" };
 
-export function PlanHistory({ submissions }) {
+/** The deal's timeline, and after it what is still in the outbox. */
+export function PlanHistory({ dossier: { deal, commands } }) {
+  const { businessName } = useCatalog("settings").data ?? DEFAULT_SETTINGS;
+  const unsent = commands
+    .filter(({ type }) => type === "send")
+    .map(({ state, body }, at) => ({
+      kind: "inquiry",
+      text: `${versionName({ revisionOf: deal || at > 0 })}\n${describePrice(body.estimate)}`,
+      note: STATES[state],
+    }));
   return (
     <Section title="History">
-      {submissions
-        .map((submission, at) => (
-          <Entry key={submission.id} submission={submission} previous={submissions[at - 1]} />
-        ))
-        .reverse()}
+      <Timeline
+        entries={[...(deal?.timeline ?? []), ...unsent]}
+        names={{ guest: "You", caterer: businessName }}
+      />
     </Section>
   );
 }

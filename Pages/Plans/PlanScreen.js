@@ -1,32 +1,51 @@
-import { planStanding } from "@fornovia/domain/deals/planStatus.js";
-import { describeVenue } from "@fornovia/domain/plans/summaries.js";
+import { quoteOf, shownInquiry } from "@fornovia/domain/deals/deal.js";
+import { preferencesWith } from "@fornovia/domain/deals/dietaryNeeds.js";
+import { describeVenue } from "@fornovia/domain/plans/facts.js";
 import { AddToCalendar } from "../../Components/AddToCalendar.js";
 import { Button } from "../../Components/Button.js";
 import { Column, Row, Section } from "../../Components/Layout.js";
 import { Screen } from "../../Components/Screen.js";
 import { Text } from "../../Components/Text.js";
-import { EstimateCard } from "../../Components/plan/EstimateCard.js";
 import { PlanFacts } from "../../Components/plan/PlanFacts.js";
 import { PlanBadges } from "../../Components/plan/PlanRow.js";
-import { ShareEstimate } from "../../Components/plan/ShareEstimate.js";
+import { QuoteCard, TotalBanner } from "../../Components/plan/QuoteCard.js";
+import { SharePrice } from "../../Components/plan/SharePrice.js";
+import { useStores } from "../../context/AppContext.js";
 import { useSaved } from "../../hooks/useSaved.js";
-import { hasUnsentEdits, selectSubmissions } from "../../stores/selectors.js";
+import { selectDossier } from "../../stores/selectors.js";
 import { BuilderScreen } from "../Builder/BuilderScreen.js";
+import { stepAtFault } from "../Builder/steps.js";
 import { PlanHistory } from "./PlanHistory.js";
-import { LatestNews, UnsentEdits } from "./PlanNews.js";
+import { LatestNews } from "./PlanNews.js";
+import { PlanNotices } from "./PlanNotices.js";
+import { WaitingChange } from "./WaitingChange.js";
 import { usePlanActions } from "./usePlanActions.js";
 
-export function PlanScreen({ plan, navigation }) {
-  const submissions = useSaved((state) => selectSubmissions(state, plan.id));
+/** The version to show, with its price: the booking, or else the latest that was sent. */
+function versionShown({ deal, send }) {
+  if (send && !deal?.booking) return { plan: send.body.plan, quote: send.body.estimate };
+  if (!deal) return null;
+  const { plan, seenTotalCents } = shownInquiry(deal);
+  const preferences = preferencesWith(deal.dietaryNeeds, plan);
+  return { plan, preferences, seenTotalCents, ...(!deal.isFromFormat1 && quoteOf(deal)) };
+}
+
+export function PlanScreen(props) {
+  const { plan, navigation } = props;
+  const { plans } = useStores();
+  const dossier = useSaved((state) => selectDossier(state, plan.id));
   const { duplicate, remove, dialog } = usePlanActions(plan.id);
   // A plan that was never sent has nothing to show but its steps.
-  if (submissions.length === 0) return <BuilderScreen plan={plan} navigation={navigation} />;
+  if (dossier.status === "draft") return <BuilderScreen {...props} />;
 
-  const standing = planStanding(submissions);
-  const { snapshot, estimate, seenTotalCents } = standing.current;
-  const booked = standing.booking?.snapshot.plan;
-  const isEdited = hasUnsentEdits(plan, submissions);
-  const edit = () => navigation.navigate("Builder", { planId: plan.id });
+  const { deal, overview } = dossier;
+  const shown = versionShown(dossier);
+
+  function edit() {
+    const fields = dossier.send?.failure?.fields;
+    if (fields) plans.update(plan.id, { step: stepAtFault(fields) });
+    navigation.navigate("Builder", { planId: plan.id });
+  }
 
   const footer = (
     <Row>
@@ -36,27 +55,35 @@ export function PlanScreen({ plan, navigation }) {
   );
 
   return (
-    <Screen
-      title="Your plan"
-      footer={footer}
-      action={<ShareEstimate plan={snapshot.plan} estimate={estimate} />}
-    >
+    <Screen title="Your plan" footer={footer} action={shown?.quote && <SharePrice {...shown} />}>
       <Column gap="sm">
         <Text kind="title" level={2}>
-          {snapshot.plan.title}
+          {overview.title}
         </Text>
         <Row wrap gap="xs" role="group" aria-label="Status">
-          <PlanBadges {...standing} hasUnsentEdits={isEdited} />
+          <PlanBadges {...overview} />
+          {deal?.reference && (
+            <Text kind="small" tone="muted" selectable>
+              Reference {deal.reference}
+            </Text>
+          )}
         </Row>
       </Column>
-      <LatestNews latest={submissions.at(-1)} standing={standing} onEdit={edit} />
-      {booked && <AddToCalendar event={{ ...booked, id: plan.id, venue: describeVenue(booked) }} />}
-      {isEdited && <UnsentEdits planId={plan.id} onEdit={edit} />}
-      <PlanFacts plan={snapshot.plan} />
-      <Section title="Estimate">
-        <EstimateCard estimate={estimate} seenTotalCents={seenTotalCents} />
-      </Section>
-      <PlanHistory submissions={submissions} />
+      <LatestNews dossier={dossier} onEdit={edit} />
+      <PlanNotices dossier={dossier} onEdit={edit} />
+      {overview.hasWaitingChange && <WaitingChange dossier={dossier} />}
+      {deal?.booking && (
+        <AddToCalendar event={{ ...shown.plan, id: plan.id, venue: describeVenue(shown.plan) }} />
+      )}
+      {shown && (
+        <>
+          <PlanFacts plan={shown.plan} preferences={shown.preferences} />
+          <Section title="Price">
+            {shown.quote ? <QuoteCard {...shown} /> : <TotalBanner price={deal.price} />}
+          </Section>
+          <PlanHistory dossier={dossier} />
+        </>
+      )}
       <Button
         kind="quiet"
         icon="trash-can-outline"

@@ -1,18 +1,16 @@
-import { isSent } from "@fornovia/domain/deals/planStatus.js";
 import { useNavigation } from "@react-navigation/native";
 import { useDialog } from "../../Components/Dialog.js";
 import { useStores } from "../../context/AppContext.js";
 import { useToast } from "../../context/ToastContext.js";
-import { selectSubmissions } from "../../stores/selectors.js";
+import { selectDossier } from "../../stores/selectors.js";
 
-function consequencesFor(submissions) {
-  const unsent = submissions.filter((submission) => !isSent(submission));
-  const doubt = unsent.some(({ mayHaveArrived }) => mayHaveArrived)
+function consequencesFor({ deal, commands, send }) {
+  const doubt = commands.some(({ mayHaveArrived }) => mayHaveArrived)
     ? ", though it may already have arrived"
     : "";
   return [
-    unsent.length > 0 && `Its unsent inquiry is cancelled${doubt}.`,
-    submissions.some(isSent) && "What you have already sent stays with the caterer.",
+    commands.length > 0 && `Its unsent ${send ? "inquiry" : "reply"} is cancelled${doubt}.`,
+    deal && "What you have already sent stays with the caterer.",
   ].filter(Boolean);
 }
 
@@ -30,7 +28,7 @@ export function usePlanActions(planId) {
   async function remove(beforeRemoving) {
     const text = [
       "This removes the plan from this device.",
-      ...consequencesFor(selectSubmissions(saved.getState(), planId)),
+      ...consequencesFor(selectDossier(saved.getState(), planId)),
     ].join(" ");
     if (!(await ask({ title: "Delete this plan?", text, yes: "Delete" }))) return;
     beforeRemoving?.();

@@ -38,7 +38,7 @@ test("a send made offline survives a reload and a week, and arrives once on reco
   await server.start();
   await context.setOffline(false);
   await app.statusReads("Submitted");
-  await app.sees(/Inquiry [\da-f-]{36}/);
+  await app.sees(/Reference [\dA-F]{6}/);
   expect(adultsSent(server)).toEqual([60]);
 });
 

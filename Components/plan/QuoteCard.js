@@ -1,10 +1,10 @@
 import { formatMoney } from "@fornovia/domain/format.js";
 import {
   NOT_A_QUOTE,
-  estimateCaveats,
-  estimateRows,
+  quoteCaveats,
+  quoteRows,
   totalLabel,
-} from "@fornovia/domain/plans/summaries.js";
+} from "@fornovia/domain/prices/quoteRows.js";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useStyles } from "../../context/ThemeContext.js";
@@ -28,30 +28,37 @@ export function PriceRow({ label, detail, amount }) {
   );
 }
 
-export function TotalBanner({ label, cents }) {
+/** `price` is `{basis, totalCents, partial}`. */
+export function TotalBanner({ price }) {
+  const label = totalLabel(price);
+  const amount = formatMoney(price.totalCents);
   return (
     <Row
       wrap
       spread
       accessible
       role="group"
-      aria-label={`${label} ${formatMoney(cents)}`}
+      aria-label={`${label} ${amount}`}
       style={useStyles(stylesFor).banner}
     >
       <Text kind="strong" tone="onTomato">
         {label}
       </Text>
       <Text kind="total" tone="onTomato">
-        {formatMoney(cents)}
+        {amount}
       </Text>
     </Row>
   );
 }
 
 /** `seenTotalCents` is what the guest's app showed, when the server's total came out different. */
-export const EstimateCard = memo(function EstimateCard({ estimate, seenTotalCents = null }) {
-  const caveats = estimateCaveats(estimate);
-  if (seenTotalCents !== null) {
+export const QuoteCard = memo(function QuoteCard({
+  quote,
+  basis = "estimate",
+  seenTotalCents = null,
+}) {
+  const caveats = quoteCaveats(quote, basis);
+  if (basis === "estimate" && seenTotalCents !== null) {
     caveats.unshift(
       `The app showed ${formatMoney(seenTotalCents)}. This total uses the prices in force when it arrived.`,
     );
@@ -59,15 +66,17 @@ export const EstimateCard = memo(function EstimateCard({ estimate, seenTotalCent
   return (
     <Column gap="sm">
       <Card>
-        {estimateRows(estimate).map((row) => (
-          <PriceRow key={row.label} {...row} />
+        {quoteRows(quote).map((row, at) => (
+          <PriceRow key={at} {...row} />
         ))}
       </Card>
-      <TotalBanner label={totalLabel(estimate)} cents={estimate.totalCents} />
+      <TotalBanner price={{ ...quote, basis }} />
       {caveats.length > 0 && <Notice tone="crust" text={caveats.join(" ")} />}
-      <Text kind="small" tone="muted">
-        {NOT_A_QUOTE}
-      </Text>
+      {basis === "estimate" && (
+        <Text kind="small" tone="muted">
+          {NOT_A_QUOTE}
+        </Text>
+      )}
     </Column>
   );
 });
