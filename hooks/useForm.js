@@ -2,7 +2,7 @@ import { validate } from "@fornovia/domain/validation.js";
 import { useRef, useState } from "react";
 import { useForm as useHookForm } from "react-hook-form";
 import { useServices } from "../context/AppContext.js";
-import { readValues, showValues, typingProblems } from "../utils/fieldValues.js";
+import { checkValues, showValues } from "../utils/fieldValues.js";
 import { trackAttempts } from "../utils/saveAttempts.js";
 import { useAction } from "./useAction.js";
 
@@ -47,11 +47,8 @@ export function useForm({
     {
       defaultValues: showValues(fields, initial),
       resolver(typed) {
-        const { value = {}, fields: messages } = check(readValues(fields, typed));
-        return {
-          values: value,
-          errors: errorsByField({ ...messages, ...typingProblems(fields, typed) }),
-        };
+        const { value = {}, fields: messages } = checkValues(fields, typed, check);
+        return { values: value, errors: errorsByField(messages) };
       },
     },
   );

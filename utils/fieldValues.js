@@ -76,9 +76,16 @@ export const showValues = converter("show");
 export const readValues = converter("read");
 
 /** Why what was typed can't be read, for each field where it can't. */
-export const typingProblems = (fields, typed) =>
+const typingProblems = (fields, typed) =>
   Object.fromEntries(
     fields
       .map(({ name, kind }) => [name, KINDS[kind]?.problem?.(typed[name])])
       .filter(([, problem]) => problem),
   );
+
+/** Reads what was typed and puts it to `check`. Gives `{value}` or `{fields}`, as `validate` does. */
+export function checkValues(fields, typed, check) {
+  const checked = check(readValues(fields, typed));
+  const problems = { ...checked.fields, ...typingProblems(fields, typed) };
+  return Object.keys(problems).length > 0 ? { fields: problems } : checked;
+}

@@ -26,8 +26,8 @@ test("a revision joins the history, and the inbox keeps the original as it was",
   await app.statusReads("Revised");
   await app.sees("does not change an existing booking");
   await expect(page.getByRole("article")).toHaveText([
-    /^Revision.*Adults 60 → 90/,
-    /^Original inquiry/,
+    /Revision.*Adults 60 → 90/,
+    /Original inquiry/,
   ]);
 
   await page.goto("/admin");
@@ -65,7 +65,7 @@ test("a booking is confirmed in two taps, and can be cancelled", async ({ catere
   expect(taps).toBe(2);
   await app.tap("Cancel booking");
   await app.tap("Cancel the booking");
-  await app.statusReads("Declined");
+  await app.statusReads("Cancelled");
 });
 
 test("a clash is put to the caterer before booking", async ({ caterer: app, page }) => {
@@ -86,7 +86,7 @@ test("an edited proposal's PDF has the screen's total", async ({ caterer: app, p
   await app.fill({ "Amount off": "80" });
   await app.tap("Save");
   await app.fill({ Travel: "12.50" });
-  await app.sees("Total $2,190.50");
+  await app.sees("Proposed total $2,190.50");
   await app.tap("Send proposal");
   const { attachments } = await server.mailTo(CONTACT.email, /Your proposal/);
   expect(await pdfText(attachments[0].content)).toContain("Total $2,190.50");
@@ -124,7 +124,7 @@ test("a status change carries a message, and notes stay with the plan", async ({
   await app.tap("Status");
   await app.choose("Declined");
   await app.fill({ "Message (optional)": "We are away that week." });
-  await app.tap("Save and tell the guest");
+  await app.tap("Save status");
   await expect(app.control(/^Marcus Holloway \$/)).toContainText("Declined");
   expect((await server.mailTo("holloway@example.test", /About your inquiry/)).text).toContain(
     "We are away that week.",
@@ -204,7 +204,10 @@ test("a document is linked from an inquiry, and its customer can be erased", asy
   await app.tap(/^Erase a customer/);
   await app.fill({ "Customer's email": "Park@example.test" });
   await app.tap("Find their records");
-  await app.sees("1 plan, 1 event, 1 document");
+  await app.sees("Cancel it, or move it to another address");
+  await app.api.post("/admin/inquiries/park/cancel");
+  await app.tap("Find their records");
+  await app.sees("Min-jun Park: Film celebration at Backlot Nine");
   await app.doesNotSee("Erased.");
   await app.tap("Erase");
   await app.sees("Erased.");

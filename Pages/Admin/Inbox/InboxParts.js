@@ -32,18 +32,8 @@ export const StatusTiles = memo(function StatusTiles({ counts, value, onChange }
 
 export function InboxRow({ item, isOpen, onOpen }) {
   const styles = useStyles(stylesFor);
-  const {
-    id,
-    name,
-    title,
-    date,
-    guests,
-    totalCents,
-    status,
-    revisionOf,
-    hasBooking,
-    hasMailProblem,
-  } = item;
+  const { id, name, title, date, guests, totalCents, status, revisionOf, change, hasMailProblem } =
+    item;
   return (
     <Touch
       onPress={() => onOpen(id)}
@@ -65,7 +55,7 @@ export function InboxRow({ item, isOpen, onOpen }) {
       <Row wrap gap="xs">
         <Badge status={status} label={INQUIRY_STATUSES[status]} />
         {revisionOf && <Badge tone="sky" label="Revision" />}
-        {hasBooking && status !== "confirmed" && <Badge tone="basil" label="Has a booking" />}
+        {change && <Badge tone="basil" label="Has a booking" />}
         {hasMailProblem && <Badge tone="tomato" label="Mail not sent" />}
       </Row>
     </Touch>

@@ -1,4 +1,4 @@
-import { emailOnlySchema } from "@fornovia/domain/people/signIn.js";
+import { addressMoveSchema } from "@fornovia/domain/deals/requests.js";
 import { useState } from "react";
 import { Button, IconButton } from "../../../Components/Button.js";
 import { Section } from "../../../Components/Layout.js";
@@ -13,59 +13,69 @@ const FIELDS = [
     name: "email",
     label: "Email",
     kind: "email",
-    hint: "This plan's event, documents and unsent mail move to this address.",
+    hint: "This plan's event, documents and unsent mail move to this address. Links mailed to the old one end.",
   },
+  { name: "resend", label: "Send the latest mail again", kind: "toggle" },
 ];
 
-export function ContactCard({ inquiry: { id, contact, email, hasOtherEmail } }) {
+export function ContactCard({ inquiry: { id, deal } }) {
+  const { contact, email, requestedEmail } = deal;
   const { adminApi } = useServices();
-  const [correction, setCorrection] = useState(null);
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const moveTo = (address) => adminApi.correctEmail(id, { email: address, resend: true });
 
   return (
     <Section title={contact.name}>
-      <ListRow
-        icon="phone-outline"
-        tone="basil"
-        title="Call"
-        detail={contact.phone}
-        onPress={() => callPhone(contact.phone)}
-      />
+      {contact.phone !== "" && (
+        <ListRow
+          icon="phone-outline"
+          tone="basil"
+          title="Call"
+          detail={contact.phone}
+          onPress={() => callPhone(contact.phone)}
+        />
+      )}
       <ListRow
         icon="email-outline"
         tone="sky"
         title="Mail"
-        detail={email}
-        onPress={() => writeMail(email)}
+        detail={email || "No address, so no mail goes"}
+        onPress={email ? () => writeMail(email) : undefined}
         action={
           <IconButton
             label="Correct the email"
             icon="pencil-outline"
             tone="muted"
-            onPress={() => setCorrection({ email })}
+            onPress={() => setIsCorrecting(true)}
           />
         }
       />
-      {hasOtherEmail && (
+      {requestedEmail && (
         <Notice
           tone="crust"
-          title="This revision gave another email"
-          text={`It came from ${contact.email}. Mail and documents still go to ${email}.`}
+          title="A revision gave another email"
+          text={`It came from ${requestedEmail}. Mail and documents still go to ${email}. Moving them sends your latest mail there again.`}
         >
           <Button
             kind="outline"
             label="Use the new address"
-            onPress={() => setCorrection({ email: contact.email })}
+            onPress={() => moveTo(requestedEmail)}
           />
+          {email !== "" && (
+            <Button kind="quiet" label="Keep this one" onPress={() => moveTo(email)} />
+          )}
         </Notice>
       )}
-      {correction && (
+      {isCorrecting && (
         <FormSheet
           title="Correct the email"
           fields={FIELDS}
-          initial={correction}
-          schema={emailOnlySchema}
-          save={(values) => adminApi.correctEmail(id, values)}
-          onClose={() => setCorrection(null)}
+          initial={{ email, resend: true }}
+          schema={addressMoveSchema}
+          save={({ resend }, { edit }) =>
+            "email" in edit && adminApi.correctEmail(id, { ...edit, resend })
+          }
+          onClose={() => setIsCorrecting(false)}
         />
       )}
     </Section>

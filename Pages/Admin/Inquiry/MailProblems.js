@@ -9,25 +9,21 @@ export function MailProblems({ problems, onOpen }) {
   const { adminApi } = useServices();
   return (
     <>
-      {problems
-        .slice(0, MOST_SHOWN)
-        .map(({ id, recipient, subject, problem, state, inquiryId }) => (
-          <Notice
-            key={id}
-            tone="tomato"
-            icon="email-alert-outline"
-            title={`Mail to ${recipient} didn't go`}
-            text={`${subject}\n${problem}`}
-          >
-            {onOpen && inquiryId && (
-              <Button kind="outline" label="Open" onPress={() => onOpen(inquiryId)} />
-            )}
-            <Button kind="outline" label="Resend" onPress={() => adminApi.resendMail(id)} />
-            {state === "refused" && (
-              <Button kind="quiet" label="Dismiss" onPress={() => adminApi.dismissMail(id)} />
-            )}
-          </Notice>
-        ))}
+      {problems.slice(0, MOST_SHOWN).map(({ id, recipient, subject, problem, inquiryId }) => (
+        <Notice
+          key={id}
+          tone="tomato"
+          icon="email-alert-outline"
+          title={`Mail to ${recipient} didn't go`}
+          text={`${subject}\n${problem}`}
+        >
+          {onOpen && inquiryId && (
+            <Button kind="outline" label="Open" onPress={() => onOpen(inquiryId)} />
+          )}
+          <Button kind="outline" label="Resend" onPress={() => adminApi.resendMail(id)} />
+          <Button kind="quiet" label="Dismiss" onPress={() => adminApi.dismissMail(id)} />
+        </Notice>
+      ))}
       {problems.length > MOST_SHOWN && (
         <Notice
           tone="tomato"

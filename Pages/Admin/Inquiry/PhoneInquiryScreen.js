@@ -1,5 +1,6 @@
+import { currentInquiry, latestInquiry } from "@fornovia/domain/deals/deal.js";
+import { preferencesWith, standingNeeds } from "@fornovia/domain/deals/dietaryNeeds.js";
 import { changedPlan, choicesFrom, newPlan } from "@fornovia/domain/plans/plan.js";
-import { sharedTexts } from "@fornovia/domain/plans/summaries.js";
 import { tidyLine } from "@fornovia/domain/validation.js";
 import { useNavigation } from "@react-navigation/native";
 import { useReducer, useRef, useState } from "react";
@@ -39,21 +40,15 @@ const startingPlan = (parent) =>
     {},
     parent
       ? {
-          ...choicesFrom(parent.plan),
+          ...choicesFrom(currentInquiry(parent.deal).plan),
           inquiryId: parent.id,
-          dietaryText: sharedTexts(parent.plan, "dietary").join("\n"),
+          dietaryText: standingNeeds(parent.deal).join("\n"),
         }
       : { dietaryText: "" },
   );
 
-const preferencesOf = ({ dietaryText }, parent) => [
-  ...dietaryText
-    .split("\n")
-    .map(tidyLine)
-    .filter(Boolean)
-    .map((text) => ({ kind: "dietary", text })),
-  ...(parent?.plan.sharedPreferences.filter(({ kind }) => kind !== "dietary") ?? []),
-];
+const preferencesOf = (plan) =>
+  preferencesWith(plan.dietaryText.split("\n").map(tidyLine).filter(Boolean), plan);
 
 // The plan and its contact live only in this screen, apart from the caterer's own saved ones.
 function PhoneInquiry({ parent }) {
@@ -61,14 +56,19 @@ function PhoneInquiry({ parent }) {
   const navigation = useNavigation();
   const [untouched] = useState(() => startingPlan(parent));
   const [plan, change] = useReducer(changedPlan, untouched);
-  const [contact, setContact] = useState(parent && { ...parent.contact, email: parent.email });
+  const [contact, setContact] = useState(parent?.deal.contact);
   const [isReviewing, setIsReviewing] = useState(false);
   const requestIdFor = useRequestId();
   const hasSent = useRef(false);
-  const review = usePlanReview(plan, preferencesOf(plan, parent));
+  const review = usePlanReview(plan, {
+    sharedPreferences: preferencesOf(plan),
+    deal: parent?.deal,
+  });
 
   function send(checkedContact) {
-    const inquiry = { revisionOf: parent?.id, contact: checkedContact, plan: review.snapshot };
+    const revisionOf = parent && latestInquiry(parent.deal).id;
+    const seen = parent && { inquiryId: revisionOf, dietaryNeeds: standingNeeds(parent.deal) };
+    const inquiry = { revisionOf, seen, contact: checkedContact, plan: review.snapshot };
     return adminApi.takeInquiry({ ...inquiry, submissionId: requestIdFor(inquiry) });
   }
 
@@ -99,10 +99,7 @@ function PhoneInquiry({ parent }) {
       ) : (
         <PlanWizard
           header={
-            <BackHeader
-              title={parent ? `Change for ${parent.contact.name}` : "Phone inquiry"}
-              backIcon="close"
-            />
+            <BackHeader title={parent ? `Change for ${parent.contact.name}` : "Phone inquiry"} />
           }
           plan={plan}
           review={review}

@@ -1,4 +1,4 @@
-import { describeVenue } from "@fornovia/domain/plans/summaries.js";
+import { describeVenue } from "@fornovia/domain/plans/facts.js";
 import { isDay } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { eventSpan } from "@fornovia/domain/time/eventTime.js";

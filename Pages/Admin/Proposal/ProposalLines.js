@@ -1,60 +1,88 @@
-import { lineRow } from "@fornovia/domain/plans/summaries.js";
-import { priceLine } from "@fornovia/domain/prices/pricing.js";
-import { proposalLineSchema } from "@fornovia/domain/prices/proposal.js";
+import { priceProposal } from "@fornovia/domain/prices/proposal.js";
+import { isOwn } from "@fornovia/domain/prices/proposalLines.js";
+import { lineRow } from "@fornovia/domain/prices/quoteRows.js";
 import { useState } from "react";
 import { Button } from "../../../Components/Button.js";
 import { Icon } from "../../../Components/Icon.js";
 import { Card, Column, Row } from "../../../Components/Layout.js";
+import { Text } from "../../../Components/Text.js";
 import { Touch } from "../../../Components/Touch.js";
-import { FormSheet } from "../../../Components/form/FormSheet.js";
 import { Labelled } from "../../../Components/form/Labelled.js";
-import { PriceRow } from "../../../Components/plan/EstimateCard.js";
+import { PriceRow } from "../../../Components/plan/QuoteCard.js";
+import { LineSheet } from "./LineSheet.js";
 
-const fieldsWith = (priceLabel) => [
-  { name: "label", label: "Description" },
-  { name: "qty", label: "Quantity", kind: "decimal" },
-  { name: "unitCents", label: priceLabel, kind: "money" },
-];
-
-/** `onReplace` gets the line that takes this one's place, or nothing to remove it. */
-function LineSheet({ line, isNew, isDiscount, onReplace, onClose }) {
-  // A phone's number pad has no minus, so a discount is typed as the amount off.
-  const signed = (cents) => (isDiscount ? -Math.abs(cents) : cents);
-  return (
-    <FormSheet
-      title={`${isNew ? "Add a" : "Edit this"} ${isDiscount ? "discount" : "line"}`}
-      fields={fieldsWith(isDiscount ? "Amount off" : "Price each")}
-      initial={{ ...line, unitCents: isNew ? null : Math.abs(line.unitCents) }}
-      schema={proposalLineSchema}
-      save={(values) => onReplace({ ...values, unitCents: signed(values.unitCents) })}
-      removal={
-        !isNew && { question: { title: "Delete this line?", text: line.label }, remove: onReplace }
-      }
-      onClose={onClose}
-    />
-  );
+/** The draft's lines as the guest would see them. Each keeps its place in the draft as `at`. */
+function pricedLines(lines, inquiry) {
+  const placed = lines.map((line, at) => ({ ...line, at }));
+  return priceProposal({ lines: placed, travelCents: 0, taxRate: 0 }, inquiry).lines;
 }
 
-export function ProposalLines({ value: lines, error, onChange }) {
+export function ProposalLines({ inquiry, value: lines, error, onChange }) {
   const [editing, setEditing] = useState(null);
+  const priced = pricedLines(lines, inquiry);
+  const replace = (at, ...others) =>
+    onChange([...lines.slice(0, at), ...others, ...lines.slice(at + 1)]);
+
   const add = (label, isDiscount) => () =>
-    setEditing({ at: lines.length, line: { label, qty: 1 }, isNew: true, isDiscount });
-  const replace = (...replacement) =>
-    onChange([...lines.slice(0, editing.at), ...replacement, ...lines.slice(editing.at + 1)]);
+    setEditing({
+      line: { kind: "own", label, qty: 1 },
+      isDiscount,
+      onReplace: (line) => replace(lines.length, line),
+    });
+
+  const edit = ({ at, ...line }) =>
+    setEditing({
+      line,
+      isDiscount: (line.rate ?? line.unitCents) < 0,
+      onReplace: (edited) => replace(at, edited),
+      onRemove: () => (isOwn(line) ? replace(at) : replace(at, { ...line, isWaived: true })),
+    });
+
+  const waiveTopUp = (line) =>
+    onChange([...lines.filter(({ kind }) => kind !== "minimum"), { ...line, isWaived: true }]);
+
+  const rowOf = (line, action) => (
+    <Row top>
+      <Column grow>
+        <PriceRow {...lineRow(line, priced)} />
+      </Column>
+      {action}
+    </Row>
+  );
 
   return (
     <Labelled error={error}>
       <Card>
-        {lines.map((line, at) => (
-          <Touch key={at} onPress={() => setEditing({ at, line, isDiscount: line.unitCents < 0 })}>
-            <Row top>
-              <Column grow>
-                <PriceRow {...lineRow(priceLine(line))} />
-              </Column>
-              <Icon name="pencil-outline" tone="muted" />
-            </Row>
-          </Touch>
-        ))}
+        {priced.map((line) =>
+          line.kind === "minimum" ? (
+            <Column key="minimum" gap="none">
+              {rowOf(line)}
+              <Row>
+                <Button kind="quiet" label="Waive the minimum" onPress={() => waiveTopUp(line)} />
+              </Row>
+            </Column>
+          ) : (
+            <Touch key={line.at} onPress={() => edit(line)}>
+              {rowOf(line, <Icon name="pencil-outline" tone="muted" />)}
+            </Touch>
+          ),
+        )}
+        {lines.map(
+          ({ isWaived, ...line }, at) =>
+            isWaived && (
+              <Row key={at}>
+                <Text tone="muted" grow>
+                  Waived: {line.label}
+                </Text>
+                <Button
+                  kind="quiet"
+                  label="Put back"
+                  aria-label={`Put back ${line.label}`}
+                  onPress={() => replace(at, line)}
+                />
+              </Row>
+            ),
+        )}
         <Row wrap>
           <Button grow kind="outline" icon="plus" label="Add a line" onPress={add("", false)} />
           <Button
@@ -66,7 +94,7 @@ export function ProposalLines({ value: lines, error, onChange }) {
           />
         </Row>
       </Card>
-      {editing && <LineSheet {...editing} onReplace={replace} onClose={() => setEditing(null)} />}
+      {editing && <LineSheet {...editing} onClose={() => setEditing(null)} />}
     </Labelled>
   );
 }

@@ -1,0 +1,7 @@
+/** The caterer's words that go with a change of stage. `news` says what the guest is mailed. */
+export const messageField = (email, news = `We mail the news to ${email}, with your message.`) => ({
+  name: "message",
+  label: "Message (optional)",
+  kind: "paragraphs",
+  hint: email ? news : "They have no email address, so tell them yourself.",
+});
