@@ -13,7 +13,7 @@ const trailTo = (route) =>
 
 /** The screen at an address, over those that Back leads to. */
 export function stateAt(address) {
-  const state = getStateFromPath(address, PATHS);
+  const state = getStateFromPath(address.split("#")[0], PATHS);
   const route = state?.routes[0] ?? { name: "Home" };
   return route.name === "Tabs" ? state : { routes: trailTo(route) };
 }
