@@ -1,11 +1,12 @@
 import { memo } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useStyles } from "../context/ThemeContext.js";
 import { useSteady } from "../hooks/useSteady.js";
 import { feelChoice } from "../utils/haptics.js";
 import { toggled } from "../utils/toggled.js";
 import { Row } from "./Layout.js";
 import { PoppingIcon } from "./PoppingIcon.js";
+import { Strip } from "./Strip.js";
 import { Text } from "./Text.js";
 import { Touch } from "./Touch.js";
 
@@ -32,7 +33,6 @@ const Chip = memo(function Chip({ option, label, role, isOn, onChoose }) {
  * `value` is a list. `scrolls` keeps them on one line.
  */
 export function Chips({ label, options, value, onChange, role = "radio", scrolls }) {
-  const styles = useStyles(stylesFor);
   const isMany = role === "checkbox";
 
   const choose = useSteady((option) => {
@@ -58,18 +58,7 @@ export function Chips({ label, options, value, onChange, role = "radio", scrolls
       ))}
     </Row>
   );
-  if (!scrolls) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-    >
-      {chips}
-    </ScrollView>
-  );
+  return scrolls ? <Strip>{chips}</Strip> : chips;
 }
 
 const stylesFor = ({ color, radius, space }) =>
@@ -86,6 +75,4 @@ const stylesFor = ({ color, radius, space }) =>
       backgroundColor: color.card,
     },
     on: { backgroundColor: color.tomatoFill, borderColor: color.tomato },
-    strip: { flexGrow: 0, marginHorizontal: -space.md },
-    stripContent: { paddingHorizontal: space.md },
   });

@@ -64,6 +64,7 @@ export function MonthChart({ months }) {
       </View>
       <Row gap="none">
         <IconButton
+          repeats
           label="Earlier month"
           icon="chevron-left"
           disabled={chosen === 0}
@@ -81,6 +82,7 @@ export function MonthChart({ months }) {
           </Text>
         </Column>
         <IconButton
+          repeats
           label="Later month"
           icon="chevron-right"
           disabled={chosen === months.length - 1}

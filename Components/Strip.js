@@ -1,0 +1,55 @@
+import { useRef, useState } from "react";
+import { Platform, ScrollView, StyleSheet } from "react-native";
+import { useStyles } from "../context/ThemeContext.js";
+import { IconButton } from "./Button.js";
+import { Row } from "./Layout.js";
+
+const hasMouse = () => Platform.OS === "web" && matchMedia("(any-hover: hover)").matches;
+
+/** One line that scrolls sideways. A mouse can't swipe, so it gets arrows to what is past the edge. */
+export function Strip({ children }) {
+  const styles = useStyles(stylesFor);
+  const scroller = useRef(null);
+  const [{ x, width, contentWidth }, setView] = useState({ x: 0, width: 0, contentWidth: 0 });
+  const note = (changes) => setView((view) => ({ ...view, ...changes }));
+  const arrow = (label, icon, direction, disabled) => (
+    <IconButton
+      repeats
+      label={label}
+      icon={icon}
+      disabled={disabled}
+      tabIndex={-1}
+      onPress={() => scroller.current.scrollTo({ x: x + direction * width * 0.7 })}
+    />
+  );
+
+  return (
+    <Row gap="none" style={styles.strip}>
+      {x > 0 && arrow("Scroll left", "chevron-left", -1)}
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...(hasMouse() && {
+          scrollEventThrottle: 50,
+          onScroll: ({ nativeEvent }) => note({ x: nativeEvent.contentOffset.x }),
+          onLayout: ({ nativeEvent }) => note({ width: nativeEvent.layout.width }),
+          onContentSizeChange: (wholeWidth) => note({ contentWidth: wholeWidth }),
+        })}
+      >
+        {children}
+      </ScrollView>
+      {width > 0 &&
+        contentWidth > width &&
+        arrow("Scroll right", "chevron-right", 1, x + width >= contentWidth - 1)}
+    </Row>
+  );
+}
+
+const stylesFor = ({ space }) =>
+  StyleSheet.create({
+    strip: { marginHorizontal: -space.md },
+    content: { paddingHorizontal: space.md },
+  });
