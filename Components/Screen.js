@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStyles } from "../context/ThemeContext.js";
 import { Centered } from "./Centered.js";
 import { BackHeader } from "./Header.js";
+import { StaleBar } from "./StaleBar.js";
 
 /** Content that scrolls. `top` runs edge to edge above it. */
 export function ScrollingBody({ width, top, children }) {
@@ -44,6 +45,7 @@ export function Frame({ title, action, header, footer, width, children }) {
       style={[styles.frame, { paddingLeft: left, paddingRight: right }]}
     >
       {title ? <BackHeader title={title} action={action} width={width} /> : header}
+      <StaleBar width={width} />
       <View style={styles.frame}>{children}</View>
       {footer && <Footer width={width}>{footer}</Footer>}
     </KeyboardAvoidingView>

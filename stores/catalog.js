@@ -32,6 +32,7 @@ export function createCatalogStore({ guestApi, queryClient }, saved) {
       return place;
     },
     initialData: () => copyOf("places")?.data[placeKey({ zip, state })],
+    initialDataUpdatedAt: () => Date.parse(copyOf("places").updatedAt),
   });
 
   return {

@@ -24,7 +24,7 @@ export function AdminScreen({ route, navigation }) {
   );
 
   return (
-    <Frame header={<BrandHeader title="Admin" width="page" action={takeCall} />}>
+    <Frame width="page" header={<BrandHeader title="Admin" width="page" action={takeCall} />}>
       <FilterBar>
         <Chips
           scrolls

@@ -1,6 +1,7 @@
 import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import { Platform, StyleSheet, View } from "react-native";
 import { ErrorBoundary } from "../../Components/ErrorBoundary.js";
+import { ScreenProvider } from "../../context/ScreenContext.js";
 
 // Chromium searches the page at every layout for a place to show a caret that was left behind.
 const dropCaretOnLeaving = () => Platform.select({ web: () => document.getSelection().empty() });
@@ -11,7 +12,9 @@ export function Scene({ children }) {
   useFocusEffect(dropCaretOnLeaving);
   return (
     <View style={[styles.scene, isCovered && styles.covered]}>
-      <ErrorBoundary>{children}</ErrorBoundary>
+      <ErrorBoundary>
+        <ScreenProvider>{children}</ScreenProvider>
+      </ErrorBoundary>
     </View>
   );
 }

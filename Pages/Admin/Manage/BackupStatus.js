@@ -1,6 +1,6 @@
 import { describeBackups } from "@fornovia/domain/backups.js";
 import { Notice } from "../../../Components/Notice.js";
-import { Awaiting, StaleNotice } from "../../../Components/Remote.js";
+import { Awaiting } from "../../../Components/Remote.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useRemote } from "../../../hooks/useRemote.js";
 
@@ -13,10 +13,5 @@ export function BackupStatus() {
   const backups = useRemote(useServices().adminApi.backupsQuery());
   if (!backups.data) return <Awaiting source={backups} />;
   const { title, lines } = describeBackups(backups.data);
-  return (
-    <>
-      <StaleNotice source={backups} />
-      <Notice tone={toneOf(backups.data)} title={title} text={lines.join("\n")} />
-    </>
-  );
+  return <Notice tone={toneOf(backups.data)} title={title} text={lines.join("\n")} />;
 }

@@ -6,7 +6,7 @@ import { EmptyState } from "../../../Components/EmptyState.js";
 import { FilterBar } from "../../../Components/FilterBar.js";
 import { ListRow } from "../../../Components/ListRow.js";
 import { LongList } from "../../../Components/LongList.js";
-import { Awaiting, StaleNotice } from "../../../Components/Remote.js";
+import { Awaiting } from "../../../Components/Remote.js";
 import { Frame } from "../../../Components/Screen.js";
 import { SearchField } from "../../../Components/form/TextField.js";
 import { useServices } from "../../../context/AppContext.js";
@@ -63,7 +63,6 @@ export function RecordsScreen({ route, navigation }) {
         items={matches}
         renderItem={renderRecord}
         topKey={query}
-        header={records.error && <StaleNotice source={records} />}
         empty={records.data ? nothing : <Awaiting source={records} />}
       />
     </Frame>

@@ -1,0 +1,24 @@
+import { createContext, use, useEffect, useState } from "react";
+import { createStore, useStore } from "zustand";
+
+const createLists = () => createStore(() => ({ staleReads: [], unsavedForms: [] }));
+
+const ScreenContext = createContext(createLists());
+
+/** Collects what the parts of one screen report, for its frame and its gate to act on. */
+export function ScreenProvider({ children }) {
+  const [lists] = useState(createLists);
+  return <ScreenContext value={lists}>{children}</ScreenContext>;
+}
+
+export const useReported = (list) => useStore(use(ScreenContext), (lists) => lists[list]);
+
+/** Keeps `entry` in one of the screen's lists, for as long as there is one. */
+export function useReport(list, entry) {
+  const { setState } = use(ScreenContext);
+  useEffect(() => {
+    if (!entry) return;
+    setState((lists) => ({ [list]: [...lists[list], entry] }));
+    return () => setState((lists) => ({ [list]: lists[list].filter((other) => other !== entry) }));
+  }, [entry, list, setState]);
+}

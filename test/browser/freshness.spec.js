@@ -1,0 +1,24 @@
+import { TOUR, openScreen } from "../support/screenTour.js";
+import { test } from "./fixtures.js";
+
+test.use({ serviceWorkers: "block" });
+
+test("a screen whose data couldn't be refreshed says so, until it can be", async ({
+  caterer: app,
+  page,
+  context,
+}) => {
+  const names = ["home", "partner", "inbox", "calendar", "dishes", "prep-sheet", "feed"];
+  const screens = Object.values(TOUR).flat();
+  for (const [name, address, text] of screens.filter(([one]) => names.includes(one))) {
+    await test.step(name, async () => {
+      await openScreen(page, address, text);
+      await context.route("**/api/**", (route) => route.abort());
+      await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+      await app.sees("This may be out of date");
+      await context.unrouteAll();
+      await app.tap("Try again");
+      await app.doesNotSee("This may be out of date");
+    });
+  }
+});
