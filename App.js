@@ -9,12 +9,14 @@ import { FONT_FILES } from "./constants/fonts.js";
 import { AppProvider } from "./context/AppContext.js";
 import { ThemeProvider } from "./context/ThemeContext.js";
 import { ToastProvider } from "./context/ToastContext.js";
+import { useDailyRefresh } from "./hooks/useDailyRefresh.js";
 import { useLiveUpdates } from "./hooks/useLiveUpdates.js";
 import { useStartup } from "./hooks/useStartup.js";
 
 // Apart from the shell, so that following one more plan doesn't redraw the navigator.
 function LiveUpdates() {
   useLiveUpdates();
+  useDailyRefresh();
   return null;
 }
 

@@ -1,12 +1,12 @@
 import { formatDay } from "@fornovia/domain/format.js";
 import { monthOf } from "@fornovia/domain/time/calendarDay.js";
-import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { useState } from "react";
+import { useToday } from "../../hooks/useToday.js";
 import { MonthGrid } from "../MonthGrid.js";
 import { OpenerField } from "./OpenerField.js";
 
 function DatePicker({ value, isFuture, onChoose }) {
-  const today = easternDay(new Date());
+  const today = useToday();
   const earliest = isFuture ? today : "";
   const [month, setMonth] = useState(monthOf(value && value >= earliest ? value : today));
   return (

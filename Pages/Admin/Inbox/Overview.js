@@ -11,6 +11,7 @@ import { Touch } from "../../../Components/Touch.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useIsWide } from "../../../hooks/useIsWide.js";
 import { useRemote } from "../../../hooks/useRemote.js";
+import { useToday } from "../../../hooks/useToday.js";
 import { MailProblems } from "../Inquiry/MailProblems.js";
 import { Checklist } from "./Checklist.js";
 import { MonthChart } from "./MonthChart.js";
@@ -21,6 +22,7 @@ function waitingFor({ createdAt }, today) {
 }
 
 function ShortList({ items, none, when, tone, onOpen }) {
+  const today = useToday();
   if (items.length === 0) return <Text tone="muted">{none}</Text>;
   return items.map((item) => (
     <Touch key={item.id} onPress={() => onOpen(item.id)}>
@@ -34,7 +36,7 @@ function ShortList({ items, none, when, tone, onOpen }) {
           </Text>
         </Column>
         <Text kind="label" tone={tone}>
-          {when(item, easternDay(new Date()))}
+          {when(item, today)}
         </Text>
       </Row>
     </Touch>
