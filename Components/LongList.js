@@ -1,9 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from "react";
+import { useCallback, useDeferredValue, useMemo, useRef } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RAIL_WIDTH } from "../constants/theme.js";
 import { useStyles, useTheme } from "../context/ThemeContext.js";
+import { useKeptPlace } from "../hooks/useKeptPlace.js";
 import { useRowOrder } from "../hooks/useRowOrder.js";
 
 const CELL_PADDING = 5;
@@ -45,9 +46,7 @@ export function LongList({
 
   const list = useRef(null);
   const rowOrder = useRowOrder(list);
-  useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [topKey]);
+  const keptPlace = useKeptPlace(list, topKey);
 
   return (
     <View style={[styles.list, { maxWidth }]}>
@@ -65,6 +64,7 @@ export function LongList({
         drawDistance={120}
         tabIndex={0}
         {...rowOrder}
+        {...keptPlace}
         {...props}
       />
     </View>

@@ -5,19 +5,20 @@ import {
   readDishQuery,
 } from "@fornovia/domain/catalog/dishSearch.js";
 import { MENU_CATEGORIES } from "@fornovia/domain/labels.js";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { Button } from "../../Components/Button.js";
 import { Chips } from "../../Components/Chips.js";
 import { EmptyState } from "../../Components/EmptyState.js";
 import { FilterBar } from "../../Components/FilterBar.js";
 import { BrandHeader } from "../../Components/Header.js";
 import { LongList } from "../../Components/LongList.js";
-import { Awaiting, StaleNotice } from "../../Components/Remote.js";
+import { Awaiting } from "../../Components/Remote.js";
 import { Frame } from "../../Components/Screen.js";
 import { Text } from "../../Components/Text.js";
 import { SearchField } from "../../Components/form/TextField.js";
 import { MenuOnItsWay } from "../../Components/plan/MenuOnItsWay.js";
 import { useCatalog } from "../../hooks/useCatalog.js";
+import { useKept } from "../../hooks/useKept.js";
 import { useParamState } from "../../hooks/useParamState.js";
 import { labelsInUse } from "../../utils/labelsInUse.js";
 import { DishCard } from "./DishCard.js";
@@ -40,8 +41,8 @@ function NoDishes({ menu, onClear }) {
 
 export function MenuScreen() {
   const menu = useCatalog("menu");
-  const [query, setQuery] = useState("");
-  const [diets, setDiets] = useState(null);
+  const [query, setQuery] = useKept("query", "");
+  const [diets, setDiets] = useKept("diets", null);
   const [category, setCategory] = useParamState("category", "all");
   const categories = useMemo(
     () => ({ all: "All", ...labelsInUse(MENU_CATEGORIES, menu.data, "category") }),
@@ -88,7 +89,7 @@ export function MenuScreen() {
   );
 
   return (
-    <Frame header={header}>
+    <Frame width="page" header={header}>
       {menu.data?.length > 0 && (
         <FilterBar>
           {diets && (
@@ -122,7 +123,6 @@ export function MenuScreen() {
         items={dishes}
         renderItem={renderDish}
         topKey={`${category} ${diets} ${query}`}
-        header={menu.error && <StaleNotice source={menu} />}
         empty={<NoDishes menu={menu} onClear={clear} />}
       />
     </Frame>

@@ -4,6 +4,7 @@
 import { createNavigationContainerRef } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { pressBack } from "../../utils/backButton.web.js";
+import { screenMemory } from "../../utils/screenMemory.js";
 import { addressOf, stateAt } from "./addresses.js";
 
 /** A navigator's state without what belongs to one run of the app. */
@@ -14,6 +15,14 @@ const outline = ({ index, history, routes }) => ({
     state ? { key, name, state: outline(state) } : { key, name, params },
   ),
 });
+
+/** The shown screen's memory goes on changing after its entry is written, so it is left out. */
+const memoryBehind = (shown, { routes: [tabs, ...pushed] }) =>
+  Object.fromEntries(
+    [...tabs.state.routes, ...pushed]
+      .filter(({ key }) => key !== shown.key)
+      .map(({ key }) => [key, screenMemory[key]]),
+  );
 
 /** How often Back can be used: for each pushed screen, each earlier tab, and an inquiry's pane. */
 function depthOf({ index, routes: [{ state: tabs }] }) {
@@ -34,6 +43,7 @@ function createBrowserHistory() {
   const navigation = createNavigationContainerRef();
   let entry = currentEntry();
   let isTravelling = false;
+  Object.assign(screenMemory, entry.memory);
 
   function travel(steps) {
     isTravelling = true;
@@ -47,12 +57,18 @@ function createBrowserHistory() {
     const steps = Math.max(depth - (entry.depth ?? depth), -entry.position);
     if (steps < 0) return travel(steps);
 
+    const shown = navigation.getCurrentRoute();
     const address = addressOf(state);
     const isSamePlace = address === location.pathname + location.search;
-    entry = { position: entry.position + Math.sign(steps), depth, screens: outline(state) };
+    entry = {
+      position: entry.position + Math.sign(steps),
+      depth,
+      screens: outline(state),
+      memory: memoryBehind(shown, state),
+    };
     if (steps > 0) history.pushState(entry, "", address);
     else history.replaceState(entry, "", isSamePlace ? location.href : address);
-    document.title = titleOf(navigation.getCurrentRoute());
+    document.title = titleOf(shown);
   }
 
   function goBack() {

@@ -1,5 +1,5 @@
 import { PARTNER_KINDS } from "@fornovia/domain/labels.js";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo } from "react";
 import { Button } from "../../Components/Button.js";
 import { Chips } from "../../Components/Chips.js";
 import { EmptyState } from "../../Components/EmptyState.js";
@@ -7,10 +7,11 @@ import { FilterBar } from "../../Components/FilterBar.js";
 import { BrandHeader } from "../../Components/Header.js";
 import { ListRow } from "../../Components/ListRow.js";
 import { LongList } from "../../Components/LongList.js";
-import { Awaiting, StaleNotice } from "../../Components/Remote.js";
+import { Awaiting } from "../../Components/Remote.js";
 import { Frame } from "../../Components/Screen.js";
 import { PARTNER_LOOKS } from "../../constants/looks.js";
 import { useCatalog } from "../../hooks/useCatalog.js";
+import { useKept } from "../../hooks/useKept.js";
 import { labelsInUse } from "../../utils/labelsInUse.js";
 import { describePartner } from "./describePartner.js";
 
@@ -44,7 +45,7 @@ function NoPartners({ partners, onClear }) {
 
 export function PartnersScreen({ navigation }) {
   const partners = useCatalog("partners");
-  const [{ kind, city }, setFilter] = useState(NO_FILTER);
+  const [{ kind, city }, setFilter] = useKept("filter", NO_FILTER);
   const { kinds, cities } = useMemo(() => filterOptions(partners.data), [partners.data]);
   const matches = useMemo(
     () =>
@@ -67,6 +68,7 @@ export function PartnersScreen({ navigation }) {
 
   return (
     <Frame
+      width="page"
       header={
         <BrandHeader
           title="Partners"
@@ -99,7 +101,6 @@ export function PartnersScreen({ navigation }) {
         items={matches}
         renderItem={renderPartner}
         topKey={kind + city}
-        header={partners.error && <StaleNotice source={partners} />}
         empty={<NoPartners partners={partners} onClear={() => setFilter(NO_FILTER)} />}
       />
     </Frame>

@@ -101,3 +101,42 @@ test("a new plan that is only looked at leaves no draft", async ({ app, page }) 
   await app.control(/^Name this plan/, "textbox").pressSequentially("Ada's party");
   await expect.poll(() => app.stored("plans")).toMatchObject([{ title: "Ada's party" }]);
 });
+
+test("a search, a month and the place in a list are still there after a reload and Back", async ({
+  caterer: app,
+  page,
+}) => {
+  async function visitAndReturn(row) {
+    await app.tap(row);
+    await page.reload();
+    await app.tap("Go back");
+  }
+  await page.goto("/admin");
+  await app.search("holloway");
+  await app.tap("Calendar", "tab");
+  await app.tap("Next year");
+  const month = await page.getByText(/^All of/).textContent();
+  await visitAndReturn("Reserve a time");
+  await app.sees(month);
+  await app.tap("Inbox", "tab");
+  await expect(page.getByRole("searchbox")).toHaveValue("holloway");
+
+  await page.goto("/admin/menu");
+  await app.control(/^Margherita/).hover();
+  await page.mouse.wheel(0, 1200);
+  await visitAndReturn(/^Arancini/);
+  await expect(app.control(/^Arancini/)).toBeInViewport();
+});
+
+test("on a wide screen, Back closes the inquiry beside the inbox", async ({
+  caterer: app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto("/admin");
+  await app.tap(/^Marcus Holloway Corporate/);
+  await app.sees("Close the inquiry");
+  await page.goBack();
+  await app.doesNotSee("Close the inquiry");
+  await expect(page).toHaveURL("/admin");
+});

@@ -1,9 +1,8 @@
 import { formatDay, formatMonth } from "@fornovia/domain/format.js";
 import { addMonths, monthOf } from "@fornovia/domain/time/calendarDay.js";
-import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { daysOf, describeWindow, windowTitle } from "@fornovia/domain/time/windows.js";
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { Button } from "../../../Components/Button.js";
 import { Column, Grid, Section } from "../../../Components/Layout.js";
 import { ListRow } from "../../../Components/ListRow.js";
@@ -12,7 +11,9 @@ import { Awaiting } from "../../../Components/Remote.js";
 import { ScrollingBody } from "../../../Components/Screen.js";
 import { Text } from "../../../Components/Text.js";
 import { useServices } from "../../../context/AppContext.js";
+import { useKept } from "../../../hooks/useKept.js";
 import { useRemote } from "../../../hooks/useRemote.js";
+import { useToday } from "../../../hooks/useToday.js";
 
 function lookOf({ inquiryId, closure }) {
   if (inquiryId) return { icon: "calendar-check", tone: "basil" };
@@ -24,8 +25,8 @@ function lookOf({ inquiryId, closure }) {
 export function Calendar() {
   const { adminApi } = useServices();
   const navigation = useNavigation();
-  const today = easternDay(new Date());
-  const [{ month, day }, setView] = useState({ month: monthOf(today), day: null });
+  const today = useToday();
+  const [{ month, day }, setView] = useKept("daysShown", { month: monthOf(today), day: null });
   const source = useRemote(
     adminApi.recordsQuery("windows", {
       start: `${month}-01T00:00`,

@@ -1,15 +1,16 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../Components/Button.js";
 import { EmptyState } from "../../../Components/EmptyState.js";
 import { LongList } from "../../../Components/LongList.js";
-import { Awaiting, StaleNotice } from "../../../Components/Remote.js";
+import { Awaiting } from "../../../Components/Remote.js";
 import { SearchField } from "../../../Components/form/TextField.js";
 import { useStyles } from "../../../context/ThemeContext.js";
 import { useBackStep } from "../../../hooks/useBackStep.js";
 import { useInbox } from "../../../hooks/useInbox.js";
 import { useIsWide } from "../../../hooks/useIsWide.js";
+import { useKept } from "../../../hooks/useKept.js";
 import { InquiryPane } from "../Inquiry/InquiryScreen.js";
 import { InboxRow, StatusTiles } from "./InboxParts.js";
 import { Overview } from "./Overview.js";
@@ -34,8 +35,8 @@ export function Inbox() {
   const navigation = useNavigation();
   const { params } = useRoute();
   const isWide = useIsWide();
-  const [status, setStatus] = useState("");
-  const [query, setQuery] = useState("");
+  const [status, setStatus] = useKept("status", "");
+  const [query, setQuery] = useKept("query", "");
   const inbox = useInbox(status, query);
 
   const openId = isWide ? params?.inquiry : undefined;
@@ -52,7 +53,6 @@ export function Inbox() {
 
   const header = (
     <>
-      <StaleNotice source={inbox} />
       {!openId && <Overview onOpen={open} />}
       {inbox.data && <StatusTiles counts={inbox.data.counts} value={status} onChange={setStatus} />}
       <SearchField label="Search inquiries" value={query} onChange={setQuery} />
