@@ -8,10 +8,16 @@ export const daysOf = ({ start, end }) => ({
   lastDay: toWallTime(Date.parse(end) - 1).date,
 });
 
+export const isAllDay = ({ start, end }) =>
+  [start, end].every((instant) => toWallTime(instant).time === "00:00");
+
 export const windowTitle = ({ note, closure }) => note || (closure ? "Closed" : "Reserved");
 
 export function describeWindow(window) {
   const { firstDay, lastDay } = daysOf(window);
+  if (isAllDay(window)) {
+    return `${[...new Set([firstDay, lastDay])].map(formatDay).join(" – ")}, all day`;
+  }
   return firstDay === lastDay
     ? `${formatDay(firstDay)}, ${formatTimeRange(eventTimesOf(window))}`
     : `${formatInstant(window.start)} – ${formatInstant(window.end)}`;

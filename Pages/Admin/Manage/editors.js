@@ -18,6 +18,7 @@ import {
 } from "@fornovia/domain/labels.js";
 import { describePartner } from "../../Partners/describePartner.js";
 import { EventField, EventValue, PdfField, PhotoField, PhotoValue } from "./editorFields.js";
+import { EndField, StartField } from "./windowFields.js";
 
 const name = { name: "name", label: "Name", autoCapitalize: "words" };
 const title = { name: "title", label: "Title" };
@@ -169,8 +170,8 @@ export const EDITORS = {
     onDelete: "Guests will see the time as available.",
     onBooking: "Editing here changes only the blocked time. To free it, cancel the booking.",
     fields: [
-      { name: "start", label: "Start", kind: "dateTime" },
-      { name: "end", label: "End", kind: "dateTime" },
+      { name: "start", label: "Start", kind: "dateTime", Control: StartField },
+      { name: "end", label: "End", kind: "dateTime", Control: EndField },
       { name: "note", label: "Note", hint: "Guests never see it. Times are Eastern." },
       {
         name: "closure",
