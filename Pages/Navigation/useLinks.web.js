@@ -30,11 +30,11 @@ function depthOf({ index, routes: [{ state: tabs }] }) {
   return index + tabs.history.length - 1 + Number(hasPane);
 }
 
+const currentAddress = () => location.pathname + location.search;
+
 /** An entry that the app didn't make, such as a link that was followed, starts a new count. */
-const currentEntry = () =>
-  history.state?.screens
-    ? history.state
-    : { position: 0, screens: stateAt(location.pathname + location.search) };
+const currentEntry = (screens = stateAt(currentAddress())) =>
+  history.state?.screens ? history.state : { position: 0, screens };
 
 // A title goes into the browser's history, so it holds only the screen's name.
 const titleOf = ({ name }) => `${name.replace(/\B[A-Z]/g, " $&")} · Fornovia`;
@@ -51,15 +51,15 @@ function createBrowserHistory() {
   }
 
   function followApp() {
-    if (isTravelling) return;
     const state = navigation.getRootState();
+    // Tabs that are being built anew have no state yet. This is called again once they have.
+    if (isTravelling || !state.routes[0].state) return;
     const depth = depthOf(state);
     const steps = Math.max(depth - (entry.depth ?? depth), -entry.position);
     if (steps < 0) return travel(steps);
 
     const shown = navigation.getCurrentRoute();
     const address = addressOf(state);
-    const isSamePlace = address === location.pathname + location.search;
     entry = {
       position: entry.position + Math.sign(steps),
       depth,
@@ -67,7 +67,7 @@ function createBrowserHistory() {
       memory: memoryBehind(shown, state),
     };
     if (steps > 0) history.pushState(entry, "", address);
-    else history.replaceState(entry, "", isSamePlace ? location.href : address);
+    else history.replaceState(entry, "", address === currentAddress() ? location.href : address);
     document.title = titleOf(shown);
   }
 
@@ -79,9 +79,9 @@ function createBrowserHistory() {
 
   function followBrowser() {
     const left = entry;
-    entry = currentEntry();
+    entry = currentEntry(left.screens);
     if (isTravelling) isTravelling = false;
-    else if (entry.position === left.position - 1) goBack();
+    else if (history.state && entry.position === left.position - 1) goBack();
     else navigation.resetRoot(entry.screens);
     followApp();
   }

@@ -91,6 +91,18 @@ test("after a reload, Back still asks about an edit, and Save returns to the lis
   await app.sees("What guests see");
 });
 
+test("a fragment that is added to the address leaves the screen as it is", async ({
+  app,
+  page,
+}) => {
+  await page.goto("/");
+  await app.tap("Menu", "tab");
+  await app.search("basil");
+  await page.goto("/menu#anything");
+  await page.goBack();
+  await expect(page.getByRole("searchbox")).toHaveValue("basil");
+});
+
 test("a new plan that is only looked at leaves no draft", async ({ app, page }) => {
   await page.goto("/");
   await app.tap("Plan an event");
