@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
+import { useStaleWatch } from "./useRemote.js";
 
 const TYPING_PAUSE_MS = 200;
 
@@ -21,6 +22,7 @@ export function usePagedSearch(queryFor, typed) {
     getNextPageParam: ({ nextCursor }) => nextCursor,
     placeholderData: keepPreviousData,
   });
+  useStaleWatch(list);
   const pages = list.data?.pages;
   return {
     data: useMemo(
@@ -29,7 +31,6 @@ export function usePagedSearch(queryFor, typed) {
     ),
     loading: list.isPending,
     error: list.error,
-    staleSince: list.dataUpdatedAt,
     refresh: list.refetch,
     loadMore: list.hasNextPage ? () => list.fetchNextPage({ cancelRefetch: false }) : undefined,
   };
