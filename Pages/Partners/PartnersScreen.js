@@ -45,7 +45,7 @@ function NoPartners({ partners, onClear }) {
 
 export function PartnersScreen({ navigation }) {
   const partners = useCatalog("partners");
-  const [{ kind, city }, setFilter] = useKept("filter", NO_FILTER);
+  const [{ kind, city }, setFilter] = useKept("filters", NO_FILTER);
   const { kinds, cities } = useMemo(() => filterOptions(partners.data), [partners.data]);
   const matches = useMemo(
     () =>
