@@ -1,4 +1,5 @@
 import { latestInquiry } from "@fornovia/domain/deals/deal.js";
+import { pick } from "@fornovia/domain/pick.js";
 import { sharedTexts } from "@fornovia/domain/plans/facts.js";
 import { choicesOfVersion, hasUnsentEdits } from "@fornovia/domain/plans/unsentEdits.js";
 import { v5 as uuidFromName } from "uuid";
@@ -79,8 +80,11 @@ export function createSendingStore(services, { saved, plans, following }) {
     }
   }
 
-  /** Resolves to false when the caterer has this very version, or is about to. */
-  async function submit(planId, { contact, plan: snapshot, estimate }) {
+  /**
+   * Resolves to false when the caterer has this very version, or is about to. One that settles
+   * `only` some facts leaves the draft's other edits unsent.
+   */
+  async function submit(planId, { contact, plan: snapshot, estimate }, { only } = {}) {
     plans.takeBackFailed(planId);
     const { plan, deal, send } = dossierOf(planId);
     const choices = choicesOfVersion({ plan: snapshot, contact });
@@ -92,7 +96,7 @@ export function createSendingStore(services, { saved, plans, following }) {
       dietaryNeeds: plan.base ? sharedTexts(plan.base, "dietary") : [],
     };
     await enqueue(planId, "send", { contact, plan: snapshot, estimate, seen });
-    plans.update(planId, choices);
+    plans.update(planId, only ? pick(choices, only) : choices);
     following.dismissSetback(planId);
     outbox.resume();
     return true;
@@ -106,6 +110,7 @@ export function createSendingStore(services, { saved, plans, following }) {
   return {
     ...outbox,
     submit,
+    submitCount: (planId, version) => submit(planId, version, { only: ["adults", "children"] }),
     message: reply("message"),
     accept: reply("accept"),
     withdraw: reply("withdraw"),

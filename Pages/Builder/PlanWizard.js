@@ -6,10 +6,10 @@ import { slideIn } from "../../constants/motion.js";
 import { useBackStep } from "../../hooks/useBackStep.js";
 import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { useSteady } from "../../hooks/useSteady.js";
+import { useTypedCounts } from "../../hooks/useTypedCounts.js";
 import { StepDots } from "./StepDots.js";
 import { WizardFooter } from "./WizardFooter.js";
 import { STEPS, problemsByStep } from "./steps.js";
-import { useTypedCounts } from "./useTypedCounts.js";
 
 // A step that is about to be replaced isn't worth drawing again.
 const UntilLeft = memo(

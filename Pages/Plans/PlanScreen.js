@@ -1,11 +1,13 @@
 import { quoteOf, shownInquiry } from "@fornovia/domain/deals/deal.js";
 import { preferencesWith } from "@fornovia/domain/deals/dietaryNeeds.js";
 import { describeVenue } from "@fornovia/domain/plans/facts.js";
+import { useState } from "react";
 import { AddToCalendar } from "../../Components/AddToCalendar.js";
 import { Button } from "../../Components/Button.js";
 import { Column, Row, Section } from "../../Components/Layout.js";
 import { Screen } from "../../Components/Screen.js";
 import { Text } from "../../Components/Text.js";
+import { GuestCountSheet } from "../../Components/plan/GuestCountSheet.js";
 import { PlanFacts } from "../../Components/plan/PlanFacts.js";
 import { PlanBadges } from "../../Components/plan/PlanRow.js";
 import { QuoteCard, TotalBanner } from "../../Components/plan/QuoteCard.js";
@@ -32,7 +34,8 @@ function versionShown({ deal, send }) {
 
 export function PlanScreen(props) {
   const { plan, navigation } = props;
-  const { plans } = useStores();
+  const { plans, sending } = useStores();
+  const [isCounting, setIsCounting] = useState(false);
   const dossier = useSaved((state) => selectDossier(state, plan.id));
   const { duplicate, remove, dialog } = usePlanActions(plan.id);
   // A plan that was never sent has nothing to show but its steps.
@@ -74,6 +77,17 @@ export function PlanScreen(props) {
       {overview.hasWaitingChange && <WaitingChange dossier={dossier} />}
       {deal?.booking && (
         <AddToCalendar event={{ ...shown.plan, id: plan.id, venue: describeVenue(shown.plan) }} />
+      )}
+      {deal?.booking && !deal.isFromFormat1 && !dossier.send && (
+        <Button kind="outline" label="Update guest count" onPress={() => setIsCounting(true)} />
+      )}
+      {isCounting && deal && (
+        <GuestCountSheet
+          deal={deal}
+          saveLabel="Send new count"
+          save={(version) => sending.submitCount(plan.id, version)}
+          onClose={() => setIsCounting(false)}
+        />
       )}
       {shown && (
         <>

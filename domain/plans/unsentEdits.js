@@ -38,8 +38,7 @@ export const choicesOfVersion = ({ plan, contact = null }) => ({
 });
 
 /** Where a revision starts: the deal as it stands, with its one address and its dietary needs. */
-export function choicesOfDeal(deal) {
-  const { plan } = currentInquiry(deal);
+export function choicesOfDeal(deal, { plan } = currentInquiry(deal)) {
   const sharedPreferences = preferencesWith(standingNeeds(deal), plan);
   return choicesOfVersion({ plan: { ...plan, sharedPreferences }, contact: deal.contact });
 }

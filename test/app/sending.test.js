@@ -102,6 +102,18 @@ test("an unsent edit and a change taken by phone both hold", async (t) => {
   );
 });
 
+test("a new guest count neither sends nor loses the other unsent edits", async (t) => {
+  const { device, planId, chipReads } = await withSentPlan(t);
+  device.plans.update(planId, { notes: "Side gate", adults: 99 });
+  const { contact, inquiries } = dossierOf(device, planId).deal;
+  const [{ plan: sent, estimate }] = inquiries;
+  await device.sending.submitCount(planId, { contact, plan: { ...sent, adults: 64 }, estimate });
+  await chipReads("Revised");
+  const { deal, plan } = dossierOf(device, planId);
+  const { adults, notes } = deal.inquiries[1].plan;
+  assert.deepEqual([adults, notes, plan.adults, plan.notes], [64, "", 64, "Side gate"]);
+});
+
 test("a revision that was written before a change by phone arrives as written, and is marked", async (t) => {
   const { admin, device, planId, inquiry, chipReads, inquiries } = await withSentPlan(t);
   await changeByPhone(admin, inquiry, { adults: 68, ...needing("Celiac") });

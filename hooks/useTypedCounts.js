@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { readCount } from "../../utils/typedNumbers.js";
+import { readCount } from "../utils/typedNumbers.js";
 
 /**
  * A plan holds only numbers, so the text of its counts is kept here, by each one's path in the plan.
