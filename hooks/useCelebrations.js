@@ -5,9 +5,10 @@ import {
 } from "@fornovia/domain/celebrations/celebrations.js";
 import { deviceDay } from "@fornovia/domain/celebrations/reminders.js";
 import { useSaved } from "./useSaved.js";
+import { useToday } from "./useToday.js";
 
 export function useCelebrations() {
-  const today = deviceDay(new Date());
+  const today = useToday(deviceDay);
   const preferences = Object.values(useSaved((state) => state.preferences));
   const dates = Object.values(useSaved((state) => state.dates));
   return {

@@ -2,12 +2,12 @@ import { priceListFor } from "@fornovia/domain/deals/deal.js";
 import { packageOf, planDetails, snapshotPlan } from "@fornovia/domain/plans/plan.js";
 import { checkPlan, venueWarnings } from "@fornovia/domain/plans/planChecks.js";
 import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
-import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { useMemo } from "react";
 import { selectDossier } from "../stores/selectors.js";
 import { useCatalog, usePlace, usePriceList } from "./useCatalog.js";
 import { useSharedPreferences } from "./useCelebrations.js";
 import { useSaved } from "./useSaved.js";
+import { useToday } from "./useToday.js";
 
 const NOTHING_OFFERED = { menu: [], packages: [], addOns: [] };
 
@@ -30,7 +30,7 @@ export function usePlanReview(plan, { sharedPreferences, deal }) {
   const place = usePlace(details.address).data;
 
   const now = new Date().toISOString();
-  const source = usePriceListFor(deal, easternDay(now));
+  const source = usePriceListFor(deal, useToday());
   const priceList = source.data;
   const offered = priceList ?? NOTHING_OFFERED;
   const chosenPackage = packageOf(plan, offered.packages);

@@ -2,7 +2,6 @@ import { whatChanged } from "@fornovia/domain/deals/changes.js";
 import { currentInquiry, latestInquiry } from "@fornovia/domain/deals/deal.js";
 import { formatChange } from "@fornovia/domain/plans/planChanges.js";
 import { carryOver, checkProposal, draftProposal } from "@fornovia/domain/prices/proposal.js";
-import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "../../../Components/Button.js";
@@ -19,6 +18,7 @@ import { useToast } from "../../../context/ToastContext.js";
 import { useForm } from "../../../hooks/useForm.js";
 import { useRemote, useRemoteOnce } from "../../../hooks/useRemote.js";
 import { useRequestId } from "../../../hooks/useRequestId.js";
+import { useToday } from "../../../hooks/useToday.js";
 import { showValues } from "../../../utils/fieldValues.js";
 import { ProposalLines } from "./ProposalLines.js";
 import { ProposalTotal } from "./ProposalTotal.js";
@@ -54,7 +54,7 @@ function ProposalForm({ opened, settings }) {
   const toast = useToast();
   const requestIdFor = useRequestId();
   const [preview, setPreview] = useState(null);
-  const today = easternDay(new Date());
+  const today = useToday();
   const { deal } = useRemote(adminApi.inquiryQuery(opened.id)).data ?? opened;
   // The version that the draft is for, and the latest that its author has seen.
   const [{ inquiry, latestInquiryId }, setSubject] = useState({
