@@ -1,7 +1,5 @@
-import { formatInstant } from "@fornovia/domain/format.js";
 import { Button } from "./Button.js";
 import { EmptyState } from "./EmptyState.js";
-import { Notice } from "./Notice.js";
 import { Screen } from "./Screen.js";
 import { Skeleton } from "./Skeleton.js";
 
@@ -23,16 +21,5 @@ export function AwaitingScreen({ source, title }) {
     <Screen title={title}>
       <Awaiting source={source} />
     </Screen>
-  );
-}
-
-/** Says so when what is shown is an older copy. */
-export function StaleNotice({ source }) {
-  if (!source.data || !source.error) return null;
-  const text = `Last updated ${formatInstant(source.staleSince)} Eastern. ${source.error.message}`;
-  return (
-    <Notice tone="crust" icon="cloud-off-outline" title="This may be out of date" text={text}>
-      <Button kind="outline" label="Try again" onPress={source.refresh} />
-    </Notice>
   );
 }

@@ -18,13 +18,7 @@ export function useRemote(query) {
   const { data, error, refetch } = result;
   useStaleWatch(result);
   // Only what is read here causes a render, so a quiet refresh of the same data causes none.
-  return {
-    data,
-    error,
-    loading: !data && result.isFetching,
-    refresh: refetch,
-    staleSince: error && result.dataUpdatedAt,
-  };
+  return { data, error, loading: !data && result.isFetching, refresh: refetch };
 }
 
 /** The same for a form, which must start from the server's latest and not from an older copy. */

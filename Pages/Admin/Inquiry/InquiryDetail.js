@@ -4,7 +4,6 @@ import { preferencesWith } from "@fornovia/domain/deals/dietaryNeeds.js";
 import { formatInstant } from "@fornovia/domain/format.js";
 import { Button } from "../../../Components/Button.js";
 import { Column, Row, Section } from "../../../Components/Layout.js";
-import { StaleNotice } from "../../../Components/Remote.js";
 import { Text } from "../../../Components/Text.js";
 import { ChangeList } from "../../../Components/plan/ChangeList.js";
 import { PlanFacts } from "../../../Components/plan/PlanFacts.js";
@@ -32,8 +31,7 @@ function Changes({ inquiry: { id, deal, booked, changes }, onOpen }) {
   );
 }
 
-export function InquiryDetail({ source, action, onOpen }) {
-  const inquiry = source.data;
+export function InquiryDetail({ inquiry, action, onOpen }) {
   const { deal, plan, createdAt } = inquiry;
   return (
     <>
@@ -50,7 +48,6 @@ export function InquiryDetail({ source, action, onOpen }) {
             {deal.reference} · {versionName(inquiry)} · {formatInstant(createdAt)}
           </Text>
         </Row>
-        <StaleNotice source={source} />
         <VersionNotices inquiry={inquiry} onOpen={onOpen} />
         <ClashNotice clashes={inquiry.clashes} />
         <MailProblems problems={inquiry.mailProblems} />

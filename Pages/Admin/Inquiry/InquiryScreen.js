@@ -15,7 +15,7 @@ export function InquiryPane({ id, onOpen }) {
     <>
       <ScrollingBody>
         {source.data ? (
-          <InquiryDetail source={source} action={close} onOpen={onOpen} />
+          <InquiryDetail inquiry={source.data} action={close} onOpen={onOpen} />
         ) : (
           <Awaiting source={source} />
         )}
@@ -39,7 +39,7 @@ export function InquiryScreen({ route, navigation }) {
       footer={source.data && <InquiryActions inquiry={source.data} />}
     >
       {source.data ? (
-        <InquiryDetail source={source} onOpen={(id) => navigation.setParams({ id })} />
+        <InquiryDetail inquiry={source.data} onOpen={(id) => navigation.setParams({ id })} />
       ) : (
         <Awaiting source={source} />
       )}
