@@ -42,6 +42,7 @@ export function useForm({
   const [problem, setProblem] = useState(null);
   const [conflicts, setConflicts] = useState({});
   const hasFinished = useRef(false);
+  const [unfinished] = useState(() => new Set());
 
   const { control, formState, handleSubmit, setError, setFocus, setValue, subscribe } = useHookForm(
     {
@@ -79,10 +80,17 @@ export function useForm({
     setProblem(fields.length > 3 ? "Check the fields marked in red." : null);
 
   /** Runs `act` on the checked values, and shows its failure as the form's own. */
-  const { run: withValues } = useAction((act) => {
+  const { run: withValues } = useAction(async (act) => {
     setProblem(null);
+    await Promise.all(unfinished);
     return handleSubmit((values) => act(values), pointAtErrors)();
   }, showRefusal);
+
+  /** A save waits for this work on a field, such as an upload, and fails if it does. */
+  function waitFor(work) {
+    unfinished.add(work);
+    return work.finally(() => unfinished.delete(work));
+  }
 
   function finish(result) {
     hasFinished.current = true;
@@ -99,6 +107,7 @@ export function useForm({
     problem: problem ?? askAbout(fields, conflicts),
     conflicts,
     settle,
+    waitFor,
     withValues,
     submit,
     submitOnEnter: fields.length <= 2 ? submit : undefined,

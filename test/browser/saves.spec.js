@@ -64,3 +64,16 @@ test("a save leaves the other fields alone, and two texts can both be kept", asy
     maxDishes: 8,
   });
 });
+
+test("Save waits for a photo that is still on its way", async ({ caterer: app, page }) => {
+  const upload = new Promise((resolve) => page.route("**/api/admin/photos", resolve));
+  const before = await app.api.get("/admin/menu/diavola");
+  await page.goto("/admin/menu/diavola");
+  await app.pickFile("Change photo", "public/icon.png");
+  const route = await upload;
+  await app.tap("Save");
+  await expect(app.control("Save")).toHaveAttribute("aria-busy", "true");
+  await route.continue();
+  await app.sees("Saved.");
+  expect((await app.api.get("/admin/menu/diavola")).photoUrl).not.toBe(before.photoUrl);
+});

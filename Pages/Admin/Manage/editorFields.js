@@ -15,13 +15,15 @@ export function PhotoValue({ value }) {
   return <DishPhoto dish={{ photoUrl: value }} />;
 }
 
-export function PhotoField({ label, error, value, onChange }) {
+export function PhotoField({ form, label, error, value, onChange }) {
   const { adminApi } = useServices();
   const { pickPhoto } = useFiles();
 
+  const upload = async (file) => onChange((await adminApi.uploadPhoto(file)).photoUrl);
+
   async function choose() {
     const file = await pickPhoto();
-    if (file) onChange((await adminApi.uploadPhoto(file)).photoUrl);
+    if (file) await form.waitFor(upload(file));
   }
 
   return (
