@@ -13,12 +13,15 @@ export function ScreenProvider({ children }) {
 
 export const useReported = (list) => useStore(use(ScreenContext), (lists) => lists[list]);
 
+const withoutOne = (entry, entries) =>
+  entries.filter((_other, at) => at !== entries.indexOf(entry));
+
 /** Keeps `entry` in one of the screen's lists, for as long as there is one. */
 export function useReport(list, entry) {
   const { setState } = use(ScreenContext);
   useEffect(() => {
     if (!entry) return;
     setState((lists) => ({ [list]: [...lists[list], entry] }));
-    return () => setState((lists) => ({ [list]: lists[list].filter((other) => other !== entry) }));
+    return () => setState((lists) => ({ [list]: withoutOne(entry, lists[list]) }));
   }, [entry, list, setState]);
 }

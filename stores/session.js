@@ -11,18 +11,23 @@ export function createSessionStore({
   queryClient,
   sessionVault,
 }) {
-  const store = createStore(() => ({ user: null, hasExpired: false }));
+  const store = createStore(() => ({ user: null, expiredUser: null }));
   const currentUser = () => store.getState().user;
 
+  function dropReplies(type) {
+    for (const scope of ["me", "admin"]) queryClient.removeQueries({ queryKey: [scope], type });
+  }
+
   async function keep(user) {
-    store.setState({ user, hasExpired: false });
+    store.setState({ user, expiredUser: null });
     // If it can't be kept, the session still lasts until the app closes.
     await sessionVault.write(JSON.stringify(user), user).catch(crashReports.report);
   }
 
   async function forget({ hasExpired = false, everyTab } = {}) {
-    store.setState({ user: null, hasExpired });
-    for (const scope of ["me", "admin"]) queryClient.removeQueries({ queryKey: [scope] });
+    store.setState({ user: null, expiredUser: hasExpired ? currentUser() : null });
+    // A screen with an unsaved form waits for the same person to sign in again.
+    dropReplies(hasExpired ? "inactive" : "all");
     await sessionVault.clear({ everyTab });
     files.clearCopies();
   }
@@ -42,7 +47,9 @@ export function createSessionStore({
 
   function hearSignOut({ token, email, everyTab }) {
     const user = currentUser();
-    if (everyTab || (user && (user.token === token || user.email === email))) end();
+    if (everyTab || (user && (user.token === token || user.email === email))) {
+      end({ hasExpired: !everyTab });
+    }
   }
 
   async function refreshRole() {
@@ -75,7 +82,9 @@ export function createSessionStore({
 
     async begin(user) {
       if (currentUser()) await signOutTabs({ token: currentUser().token });
+      if (user.email !== store.getState().expiredUser?.email) dropReplies("all");
       await keep(user);
+      queryClient.invalidateQueries(undefined, { cancelRefetch: false });
     },
 
     signOut: () => signOutTabs({ token: currentUser()?.token }),

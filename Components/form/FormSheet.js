@@ -1,3 +1,4 @@
+import { useReport } from "../../context/ScreenContext.js";
 import { useForm } from "../../hooks/useForm.js";
 import { Button } from "../Button.js";
 import { DISCARD_CHANGES, useDialog } from "../Dialog.js";
@@ -22,6 +23,7 @@ export function FormSheet({
     },
   });
   const { dialog, ask } = useDialog();
+  useReport("unsavedForms", form.isEdited);
 
   async function close() {
     if (!form.isEdited || (await ask(DISCARD_CHANGES))) onClose();

@@ -5,13 +5,15 @@ import { Notice } from "../../Components/Notice.js";
 import { Text } from "../../Components/Text.js";
 import { FormFields, FormProblem } from "../../Components/form/FormFields.js";
 import { useStores } from "../../context/AppContext.js";
+import { useReported } from "../../context/ScreenContext.js";
 import { useForm } from "../../hooks/useForm.js";
 import { useSaved } from "../../hooks/useSaved.js";
 import { useSession } from "../../hooks/useSession.js";
 
 export function EmailForm({ email }) {
   const { signIn } = useStores();
-  const { hasExpired } = useSession();
+  const { expiredUser } = useSession();
+  const isEdited = useReported("unsavedForms").length > 0;
   const rememberedEmail = useSaved((state) => state.contacts.own?.email);
   const form = useForm({
     fields: [
@@ -24,8 +26,11 @@ export function EmailForm({ email }) {
 
   return (
     <>
-      {hasExpired && (
-        <Notice tone="crust" text="You were signed out. Your plans are still on this device." />
+      {expiredUser && (
+        <Notice
+          tone="crust"
+          text={`You were signed out. ${isEdited ? "Sign in again to save what you entered." : "Your plans are still on this device."}`}
+        />
       )}
       <Text tone="muted">
         See your confirmed events and documents. We mail you a code, so there is no password.

@@ -1,8 +1,11 @@
 // What a screen needs before it can show: its plan, a signed-in person, or the caterer.
+import { useIsFocused } from "@react-navigation/native";
 import { Button } from "../../Components/Button.js";
 import { EmptyState } from "../../Components/EmptyState.js";
+import { Overlay } from "../../Components/Overlay";
 import { Screen } from "../../Components/Screen.js";
 import { MissingPlanScreen } from "../../Components/plan/NoPlans.js";
+import { useReported } from "../../context/ScreenContext.js";
 import { useSaved } from "../../hooks/useSaved.js";
 import { useSession } from "../../hooks/useSession.js";
 import { selectDossier } from "../../stores/selectors.js";
@@ -15,10 +18,29 @@ export const withPlan = (Inner) =>
     return plan ? <Inner key={planId} plan={plan} {...props} /> : <MissingPlanScreen />;
   };
 
+function SignInOverScreen({ navigation }) {
+  return (
+    useIsFocused() && (
+      <Overlay label="Sign in" onClose={navigation.goBack}>
+        <SignInScreen navigation={navigation} />
+      </Overlay>
+    )
+  );
+}
+
+/** When the session ends under an unsaved form, the screen stays behind the sign-in. */
 export const withUser = (Inner) =>
   function UserGate(props) {
-    const { user } = useSession();
-    return user ? <Inner user={user} {...props} /> : <SignInScreen {...props} />;
+    const { user, expiredUser } = useSession();
+    const isEdited = useReported("unsavedForms").length > 0;
+    const shownTo = user ?? (isEdited && expiredUser);
+    if (!shownTo) return <SignInScreen {...props} />;
+    return (
+      <>
+        <Inner key={shownTo.email} user={shownTo} {...props} />
+        {!user && <SignInOverScreen {...props} />}
+      </>
+    );
   };
 
 export const forCaterer = (Inner) =>

@@ -1,3 +1,4 @@
+import { LOGINS } from "../../dev/logins.js";
 import { adminForms } from "../support/adminForms.js";
 import { expect, test } from "./fixtures.js";
 
@@ -77,3 +78,28 @@ test("Save waits for a photo that is still on its way", async ({ caterer: app, p
   await app.sees("Saved.");
   expect((await app.api.get("/admin/menu/diavola")).photoUrl).not.toBe(before.photoUrl);
 });
+
+for (const [address, opener, field] of [
+  ["/admin/packages", /^Festa/, "Description"],
+  ["/admin/inquiries/holloway", "Edit notes", "Notes"],
+]) {
+  test(`a session that ends while ${field} is edited keeps what was typed`, async ({
+    caterer: app,
+    page,
+    server,
+  }) => {
+    await page.goto(address);
+    await app.tap(opener);
+    await app.fill({ [field]: "Typed before the session ended" });
+    await app.api.post("/auth/sign-out");
+    await app.tap("Save");
+    await app.sees("Sign in again to save what you entered.");
+    await app.signIn(server, LOGINS.caterer);
+    await app.doesNotSee("Check your mail");
+    await expect(app.control(field, "textbox")).toHaveValue("Typed before the session ended");
+    const path = new URL(page.url()).pathname;
+    await app.tap("Save");
+    const api = await server.signIn();
+    await expect.poll(async () => JSON.stringify(await api.get(path))).toContain("Typed before");
+  });
+}
