@@ -1,29 +1,38 @@
-import { isSameDate, isSamePreference } from "@fornovia/domain/celebrations/celebrations.js";
+import {
+  importantDateSchema,
+  isSameDate,
+  isSamePreference,
+  preferenceSchema,
+} from "@fornovia/domain/celebrations/celebrations.js";
 import { createStore } from "zustand/vanilla";
+import { applyEdit } from "../utils/applyEdit.js";
 import { refuseField } from "../utils/refusal.js";
 
 export function createCelebrationsStore({ crashReports, device, notifier }, saved) {
   // Whether the device lets the app notify. The person can change that at any time, in its settings.
   const permission = createStore(() => ({ isGranted: false }));
 
-  /** Adds a record, or replaces the one with its id, unless that would double another. */
-  const saver = (kind, isSame, field) => (fields) => {
-    const record = { id: device.newId(), ...fields };
-    if (
-      Object.values(saved.getState()[kind]).some(
-        (other) => other.id !== record.id && isSame(other, record),
-      )
-    ) {
-      throw refuseField(field, "You have already saved that.");
-    }
-    saved.put(kind, record.id, record);
-    return record;
-  };
+  /** Adds a record, or changes the one with its id, unless that would double another. */
+  const saver =
+    (kind, schema, isSame, field) =>
+    (fields, { edit } = {}) => {
+      const current = edit && saved.getState()[kind][fields.id];
+      const record = current ? applyEdit(edit, current, schema) : { id: device.newId(), ...fields };
+      if (
+        Object.values(saved.getState()[kind]).some(
+          (other) => other.id !== record.id && isSame(other, record),
+        )
+      ) {
+        throw refuseField(field, "You have already saved that.");
+      }
+      saved.put(kind, record.id, record);
+      return record;
+    };
 
   return {
-    savePreference: saver("preferences", isSamePreference, "text"),
+    savePreference: saver("preferences", preferenceSchema, isSamePreference, "text"),
     removePreference: (id) => saved.drop("preferences", id),
-    saveDate: saver("dates", isSameDate, "label"),
+    saveDate: saver("dates", importantDateSchema, isSameDate, "label"),
     removeDate: (id) => saved.drop("dates", id),
 
     permission,

@@ -1,3 +1,6 @@
+import { contactSchema } from "@fornovia/domain/people/contact.js";
+import { applyEdit } from "../utils/applyEdit.js";
+
 /** The person's own details and choices, and erasing them. */
 export function createPersonalStore({ saved, plans, session, signIn }) {
   const erasePlans = () => Promise.all(Object.keys(saved.getState().plans).map(plans.remove));
@@ -7,7 +10,14 @@ export function createPersonalStore({ saved, plans, session, signIn }) {
     eraseContact: () => saved.dropAll("contacts"),
     erasePreferences: () => saved.dropAll("preferences"),
     eraseDates: () => saved.dropAll("dates"),
-    saveContact: (contact) => saved.put("contacts", "own", contact),
+    saveContact(contact, { edit } = {}) {
+      const current = edit && saved.getState().contacts.own;
+      return saved.put(
+        "contacts",
+        "own",
+        current ? applyEdit(edit, current, contactSchema) : contact,
+      );
+    },
     setOption: (name, value) => saved.put("options", name, value),
 
     // A choice to send no crash reports outlives it, and so does the public menu.

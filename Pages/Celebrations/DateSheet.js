@@ -34,8 +34,8 @@ export function DateSheet({ date, onSaved, onClose }) {
   const { celebrations } = useStores();
   const showDenial = useDenialToast();
 
-  async function save(values) {
-    const saved = celebrations.saveDate(date ? { ...values, id: date.id } : values);
+  async function save(values, attempt) {
+    const saved = celebrations.saveDate(date ? { ...values, id: date.id } : values, attempt);
     // Choosing a lead time is asking to be reminded, unless the person has said no to all reminders.
     const asksForReminders =
       notifier.canSchedule &&

@@ -20,7 +20,7 @@ export function PreferenceSheet({ preference, onSaved, onClose }) {
       fields={FIELDS}
       initial={preference}
       schema={preferenceSchema}
-      save={(values) => celebrations.savePreference({ ...preference, ...values })}
+      save={(values, attempt) => celebrations.savePreference({ ...preference, ...values }, attempt)}
       removal={
         preference.id && {
           question: { title: "Delete this preference?", text: preference.text },

@@ -1,19 +1,20 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { conflictsOf } from "@fornovia/domain/edits.js";
+import { cents, optionalLine, shape } from "@fornovia/domain/validation.js";
+import { applyEdit } from "../../utils/applyEdit.js";
 import { Refusal } from "../../utils/refusal.js";
 import { trackAttempts } from "../../utils/saveAttempts.js";
+import { CONTACT } from "../support/examples.js";
+import { fakeDevice } from "../support/fakeDevice.js";
 
 const FIELDS = [{ name: "name" }, { name: "cents", kind: "money" }];
+const SCHEMA = shape({ name: optionalLine(), cents });
 const FESTA = { name: "Festa", cents: 2800 };
 
 function openForm(stored) {
   const { attempt, see } = trackAttempts(FIELDS, { ...stored });
   function store(_values, { edit }) {
-    const { startedFrom, ...changes } = edit;
-    const conflicts = conflictsOf(edit, stored);
-    if (conflicts) throw new Refusal("Changed", { conflicts });
-    Object.assign(stored, changes);
+    Object.assign(stored, applyEdit(edit, stored, SCHEMA));
     return edit;
   }
   function storeUnheard(...request) {
@@ -57,4 +58,31 @@ test("after a lost reply, a field can be edited again or put back", async () => 
   await form.saveUnheard({ name: "Festina", cents: 3100 });
   await form.save({ name: "Gran Festa" });
   assert.deepEqual(stored, { name: "Gran Festa", cents: 2800 });
+});
+
+test("the device's own forms don't undo another tab's change either", async () => {
+  const { celebrations, personal, saved } = fakeDevice({});
+  const march = { label: "Nonna", month: 3, day: 14, year: null, annual: true };
+  const date = celebrations.saveDate({ ...march, reminderDaysBefore: null });
+  const preference = celebrations.savePreference({ kind: "food", text: "Burrata" });
+  await personal.saveContact(CONTACT);
+  const edit = (save, before, changes) =>
+    trackAttempts(
+      Object.keys(changes).map((name) => ({ name })),
+      before,
+    ).attempt(save, { ...before, ...changes });
+
+  for (const [save, before, field] of [
+    [celebrations.saveDate, date, "label"],
+    [celebrations.savePreference, preference, "text"],
+    [personal.saveContact, CONTACT, "name"],
+  ]) {
+    await edit(save, before, { [field]: "Theirs" });
+    await assert.rejects(edit(save, before, { [field]: "Mine" }), {
+      conflicts: { [field]: "Theirs" },
+    });
+  }
+  await edit(celebrations.saveDate, date, { month: 2 });
+  await assert.rejects(edit(celebrations.saveDate, date, { day: 31 }), /February has only 29 days/);
+  assert.deepEqual(saved.getState().dates[date.id], { ...date, label: "Theirs", month: 2 });
 });
