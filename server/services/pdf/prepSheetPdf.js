@@ -1,4 +1,5 @@
 import { formatLongDay } from "@fornovia/domain/format.js";
+import { heavyJob } from "../heavyJobs/heavyJob.js";
 import { INK, MARGIN, WIDTH, renderPdf } from "./stationery.js";
 
 const TILE_GAP = 8;
@@ -17,7 +18,7 @@ function drawFigures({ pdf, write }, figures) {
   pdf.y = top + TILE_HEIGHT + 6;
 }
 
-export function renderPrepSheet(sheet) {
+export function drawPrepSheet(sheet) {
   const name = `Prep sheet for ${formatLongDay(sheet.date)}`;
   return renderPdf(name, (pen) => {
     pen.banner(sheet.title, name);
@@ -35,3 +36,5 @@ export function renderPrepSheet(sheet) {
     if (sheet.dishes.length === 0) pen.paragraph("None chosen yet.", { size: 13 });
   });
 }
+
+export const renderPrepSheet = heavyJob(import.meta.url, "drawPrepSheet");

@@ -1,6 +1,7 @@
 import { formatLongDay, formatMoney } from "@fornovia/domain/format.js";
 import { dishRows, planRows } from "@fornovia/domain/plans/summaries.js";
 import { quoteRows } from "@fornovia/domain/prices/quoteRows.js";
+import { heavyJob } from "../heavyJobs/heavyJob.js";
 import { INK, MARGIN, WIDTH, renderPdf } from "./stationery.js";
 
 const LABEL = { width: 220 };
@@ -36,7 +37,7 @@ function drawPrice(pen, figures) {
   pdf.y = top + TOTAL_HEIGHT + 4;
 }
 
-export function renderProposal({ plan, customer, draft, figures, version, settings, today }) {
+export function drawProposal({ plan, customer, draft, figures, version, settings, today }) {
   const { businessName, businessPhone, businessEmail } = settings;
   return renderPdf(`Proposal ${version} for ${formatLongDay(plan.date)}`, (pen) => {
     pen.banner(
@@ -70,3 +71,5 @@ export function renderProposal({ plan, customer, draft, figures, version, settin
     );
   });
 }
+
+export const renderProposal = heavyJob(import.meta.url, "drawProposal");

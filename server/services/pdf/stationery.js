@@ -70,7 +70,7 @@ function createPen({ pdf, write, heightOf }) {
 
 /** The bytes of a Letter-size PDF that `draw` fills in. Its short `title` is each page's footer. */
 export async function renderPdf(title, draw) {
-  // Loaded on first use, to keep the server's start quick and its memory low.
+  // Loaded here, so that only the process for heavy jobs holds it.
   const { createTypesetter } = await import("./typesetter.js");
   const pen = createPen(createTypesetter({ ...PAPER, info: { Title: title } }, PLAIN));
   draw(pen);
