@@ -7,6 +7,7 @@ import { adminDealsController } from "./controllers/adminDeals.js";
 import { adminInquiriesController } from "./controllers/adminInquiries.js";
 import { adminOperationsController } from "./controllers/adminOperations.js";
 import { adminSettingsController } from "./controllers/adminSettings.js";
+import { adminTaxRatesController } from "./controllers/adminTaxRates.js";
 import { catalogController } from "./controllers/catalog.js";
 import { guestController } from "./controllers/guest.js";
 import { guestDealsController } from "./controllers/guestDeals.js";
@@ -19,9 +20,10 @@ import { requestLog } from "./middleware/requestLog.js";
 import { neverStore, securityHeaders, trustedProxies } from "./middleware/security.js";
 
 export function createApp(services) {
-  const { config, log, live } = services;
+  const { config, log, live, uploads } = services;
   const app = express();
   app.set("trust proxy", trustedProxies(config));
+  Object.assign(app.locals, { log, incomingDir: uploads.incomingDir });
   app.use(requestLog(log), securityHeaders(config));
 
   app.use("/api", neverStore, compressLongReplies);
@@ -39,6 +41,7 @@ export function createApp(services) {
     adminCatalogController(services),
     adminCustomersController(services),
     adminSettingsController(services),
+    adminTaxRatesController(services),
     adminOperationsController(services),
     refuseUnknownPath,
   );

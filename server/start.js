@@ -7,6 +7,7 @@ import { createLog } from "./log.js";
 import { createRepository } from "./repository/index.js";
 import { createServices } from "./services/index.js";
 import { claimDataDir, refuseLostDatabase } from "./services/operations/dataFolder.js";
+import { removeFolder } from "./services/operations/disk.js";
 import { startHousekeeping } from "./services/operations/housekeeping.js";
 
 const REQUEST_GRACE_MS = 5000;
@@ -37,6 +38,7 @@ export async function startServer(config, { decorate = (handler) => handler } = 
   appointFirstCaterer(repo, config.catererEmail);
 
   const services = createServices({ config, log, repo });
+  await removeFolder(services.uploads.incomingDir);
   const httpServer = createServer(decorate(createApp(services)));
   services.live.attach(httpServer);
   await listen(httpServer, config);

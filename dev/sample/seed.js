@@ -68,13 +68,9 @@ const drawDish = ({ id }) =>
     .png({ compressionLevel: 1 })
     .toBuffer();
 
-// Drawn once and first: storing a photo turns off sharp's reading of SVG for the whole process.
-let drawings;
-
 export async function seedPictures({ repo, uploads }) {
-  drawings ??= await Promise.all(MENU.map(drawDish));
   const photoUrls = await Promise.all(
-    MENU.map(({ id }, at) => storePhoto(uploads, drawings[at], id)),
+    MENU.map(async (dish) => storePhoto(uploads, await drawDish(dish), dish.id)),
   );
   MENU.forEach((dish, at) => repo.menu.save({ ...dish, photoUrl: photoUrls[at] }));
 }

@@ -51,11 +51,14 @@ const orEmpty = (schema) => v.lazy((input) => (input === "" ? v.string() : schem
 const minutes = integerBetween(0, 720, "Enter from 0 to 720 minutes.");
 const pizzas = numberBetween(0, 5, "Enter from 0 to 5 pizzas.");
 
+export const taxRowSchema = shape({
+  zip: zipSchema,
+  rate: taxRate,
+  jurisdiction: requiredLine("Enter the jurisdiction."),
+});
+
 const taxRates = v.pipe(
-  v.array(
-    shape({ zip: zipSchema, rate: taxRate, jurisdiction: requiredLine("Enter the jurisdiction.") }),
-    "List the tax rates.",
-  ),
+  v.array(taxRowSchema, "List the tax rates."),
   v.check(
     (rates) => new Set(rates.map(({ zip }) => zip)).size === rates.length,
     "List each ZIP code once.",

@@ -20,5 +20,5 @@ export const adminCatalogController = ({ repo, uploads }) =>
     .use(recordRoutes(repo, "priceRules", { schema: priceRuleSchema, save: priceRuleSaver(repo) }))
     .use(recordRoutes(repo, "partners", { schema: partnerSchema }))
     .post("/admin/photos", readUpload(MAX_PHOTO_BYTES), async (request, response) => {
-      response.status(201).json({ photoUrl: await storePhoto(uploads, request.file.buffer) });
+      response.status(201).json({ photoUrl: await storePhoto(uploads, request.file.path) });
     });

@@ -12,9 +12,7 @@ export function adminCustomersController({ repo, customers, documents, linkedEve
     ({ body, file }, response) => {
       const dealId =
         typeof body.inquiryId === "string" ? repo.deals.findInquiry(body.inquiryId)?.dealId : null;
-      response
-        .status(201)
-        .json(documents.add(parse(documentSchema, body), file.buffer, { dealId }));
+      response.status(201).json(documents.add(parse(documentSchema, body), file.path, { dealId }));
     },
   ];
 

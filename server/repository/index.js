@@ -7,8 +7,9 @@ import { eventsRepository } from "./events.js";
 import { inboxRepository } from "./inbox.js";
 import { keysRepository } from "./keys.js";
 import { mailRepository } from "./mail.js";
-import { settingsRepository, taxRatesRepository } from "./settings.js";
+import { settingsRepository } from "./settings.js";
 import { storageRepository } from "./storage.js";
+import { taxRatesRepository } from "./taxRates.js";
 import { timelineRepository } from "./timeline.js";
 import { windowsRepository } from "./windows.js";
 

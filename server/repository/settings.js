@@ -13,21 +13,3 @@ export function settingsRepository(db) {
     },
   };
 }
-
-export function taxRatesRepository(db) {
-  const selectAll = db.prepare("SELECT * FROM taxRates ORDER BY zip");
-  const selectOne = db.prepare("SELECT * FROM taxRates WHERE zip = ?");
-  const selectAny = db.prepare("SELECT 1 FROM taxRates LIMIT 1");
-  const removeAll = db.prepare("DELETE FROM taxRates");
-  const insert = db.prepare("INSERT INTO taxRates VALUES (@zip, @rate, @jurisdiction)");
-
-  return {
-    list: () => selectAll.all(),
-    find: (zip) => selectOne.get(zip),
-    hasAny: () => Boolean(selectAny.get()),
-    replace(rates) {
-      removeAll.run();
-      for (const rate of rates) insert.run(rate);
-    },
-  };
-}

@@ -20,6 +20,7 @@ import { createAccounts } from "./people/accounts.js";
 import { createCustomers } from "./people/customers.js";
 import { createPlaces } from "./prices/places.js";
 import { createSettings } from "./prices/settings.js";
+import { createTaxTable } from "./prices/taxTable.js";
 import { createCalendar } from "./time/calendar.js";
 
 // In order: each is handed those above it.
@@ -35,6 +36,7 @@ const FACTORIES = {
   accounts: createAccounts,
   places: createPlaces,
   settings: createSettings,
+  taxTable: createTaxTable,
   calendar: createCalendar,
   dealMail: createDealMail,
   dealEvents: createDealEvents,

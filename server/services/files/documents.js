@@ -1,10 +1,18 @@
 import { randomUUID } from "node:crypto";
+import { closeSync, openSync, readSync } from "node:fs";
 import { badInput } from "../../errors.js";
 import { documentFile } from "./uploads.js";
 
 // Some billing systems put bytes of their own before the header, and readers allow it.
 const PDF_START = /^\s*%PDF-\d|%PDF-\d[^]*\d\s+obj\b/;
-const isPdf = (bytes) => PDF_START.test(bytes.toString("utf8", 0, 2048));
+
+function isPdf(file) {
+  const start = Buffer.alloc(2048);
+  const descriptor = openSync(file);
+  readSync(descriptor, start);
+  closeSync(descriptor);
+  return PDF_START.test(start.toString());
+}
 
 export function createDocuments({ repo, erasure, mailQueue, notices, uploads }) {
   /** A document follows a plan only while both belong to the same customer. */
@@ -17,8 +25,8 @@ export function createDocuments({ repo, erasure, mailQueue, notices, uploads }) 
     return plan?.email === customerEmail ? plan.id : null;
   }
 
-  function add(fields, bytes, { dealId, id = randomUUID() } = {}) {
-    if (!isPdf(bytes)) {
+  function add(fields, file, { dealId, id = randomUUID() } = {}) {
+    if (!isPdf(file)) {
       throw badInput({ file: "That file isn't a PDF. Save or print it as one first." });
     }
     const document = {
@@ -27,7 +35,7 @@ export function createDocuments({ repo, erasure, mailQueue, notices, uploads }) 
       dealId: dealIdFor(fields, dealId),
       createdAt: new Date().toISOString(),
     };
-    uploads.store(documentFile(id), bytes, () => {
+    uploads.adopt(documentFile(id), file, () => {
       repo.documents.save(document);
       notices.documentLinked(document);
     });

@@ -29,15 +29,16 @@ export async function listUploads(folder) {
 /** Documents and photos on disk. A file is named by the server and never rewritten. */
 export function createUploads({ config, repo }) {
   const folder = uploadsDir(config.dataDir);
+  const incomingDir = path.join(config.dataDir, "incoming");
   mkdirSync(folder, { recursive: true });
   const pathOf = (name) => path.join(folder, name);
   const remove = (name) => rmSync(pathOf(name), { force: true });
 
-  /** Writes the file, then runs `record` in a transaction. If either fails, neither remains. */
-  function store(name, bytes, record = () => {}) {
+  /** Has `write` make the file, then runs `record` in a transaction. If either fails, neither remains. */
+  function put(name, write, record = () => {}) {
     try {
       // A backup in another process must never see half of it.
-      writeFileSync(pathOf(name + BEING_WRITTEN), bytes, { flush: true });
+      write(pathOf(name + BEING_WRITTEN));
       renameSync(pathOf(name + BEING_WRITTEN), pathOf(name));
       return repo.transaction(record);
     } catch (error) {
@@ -45,6 +46,12 @@ export function createUploads({ config, repo }) {
       throw error;
     }
   }
+
+  const store = (name, bytes, record) =>
+    put(name, (file) => writeFileSync(file, bytes, { flush: true }), record);
+
+  /** Stores a file that `readUpload` has put in `incomingDir`. */
+  const adopt = (name, incoming, record) => put(name, (file) => renameSync(incoming, file), record);
 
   /** A photo is uploaded before its dish is saved, so a file gets a day to be claimed. */
   function removeUnclaimed() {
@@ -55,5 +62,5 @@ export function createUploads({ config, repo }) {
     }
   }
 
-  return { folder, pathOf, store, remove, removeUnclaimed };
+  return { folder, incomingDir, pathOf, store, adopt, remove, removeUnclaimed };
 }

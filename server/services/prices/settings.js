@@ -9,12 +9,14 @@ function placeBase(baseAddress) {
 }
 
 export const createSettings = ({ repo }) => ({
-  read: () => ({ ...repo.settings.read(), taxRates: repo.taxRates.list() }),
-
   /** A setting that is `reviewed` keeps its value, which is the caterer's own from then on. */
   update: ({ taxRates, reviewed = [], ...changes }) =>
     repo.transaction(() => {
-      if (taxRates) repo.taxRates.replace(taxRates);
+      if (taxRates) {
+        const edition = repo.taxRates.newEdition();
+        edition.add(taxRates);
+        edition.putInUse();
+      }
       const current = repo.settings.read();
       repo.settings.update({
         ...Object.fromEntries(reviewed.map((name) => [name, current[name]])),

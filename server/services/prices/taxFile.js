@@ -1,3 +1,4 @@
+import { readFileSync, writeFileSync } from "node:fs";
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { TaxTableError } from "@fornovia/domain/prices/taxCells.js";
 import { findColumns } from "@fornovia/domain/prices/taxColumns.js";
@@ -8,6 +9,7 @@ import { findZipCentre } from "./zipCentres.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const HEAD_LENGTH = 20_000;
+const PREVIEW_ROWS = 8;
 
 function refuseNonTable(text) {
   if (text.startsWith("PK\x03")) {
@@ -46,4 +48,26 @@ export function readTaxFile(bytes) {
   } catch (error) {
     throw error instanceof TaxTableError ? badInput({ file: error.message }) : error;
   }
+}
+
+export function previewTaxFile(file) {
+  const rows = readTaxFile(readFileSync(file));
+  const rates = rows.map(({ rate }) => rate).sort((one, other) => one - other);
+  return {
+    count: rates.length,
+    lowest: rates[0],
+    highest: rates.at(-1),
+    firstRows: rows.slice(0, PREVIEW_ROWS),
+  };
+}
+
+/** Writes the rows beside the file, as JSON files of `size` rows, so the server never holds them all. */
+export function sliceTaxFile(file, size) {
+  const rows = readTaxFile(readFileSync(file)).sort((one, other) => one.zip - other.zip);
+  const sliceFiles = [];
+  for (let at = 0; at < rows.length; at += size) {
+    sliceFiles.push(`${file}.${at}.json`);
+    writeFileSync(sliceFiles.at(-1), JSON.stringify(rows.slice(at, at + size)));
+  }
+  return { count: rows.length, sliceFiles };
 }
