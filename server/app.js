@@ -1,6 +1,7 @@
 import express from "express";
 import { accountController } from "./controllers/account.js";
 import { adminCalendarController } from "./controllers/adminCalendar.js";
+import { adminCalendarImportController } from "./controllers/adminCalendarImport.js";
 import { adminCatalogController } from "./controllers/adminCatalog.js";
 import { adminCustomersController } from "./controllers/adminCustomers.js";
 import { adminDealsController } from "./controllers/adminDeals.js";
@@ -38,6 +39,7 @@ export function createApp(services) {
     adminInquiriesController(services),
     adminDealsController(services),
     adminCalendarController(services),
+    adminCalendarImportController(services),
     adminCatalogController(services),
     adminCustomersController(services),
     adminSettingsController(services),

@@ -3,6 +3,8 @@ import { addDays } from "./calendarDay.js";
 
 const LINE_BYTES = 75;
 
+export const uidOf = ({ id }) => `${id}@fornovia`;
+
 const escapeText = (text) =>
   text
     .replace(/[\\;,]/g, "\\$&")
@@ -45,7 +47,7 @@ const alarmLines = (title, hoursBefore) => [
 
 const eventLines = (event, now) => [
   "BEGIN:VEVENT",
-  `UID:${event.id}@fornovia`,
+  `UID:${uidOf(event)}`,
   `DTSTAMP:${compact(now)}`,
   ...timeLines(event),
   `SUMMARY:${escapeText(event.title)}`,

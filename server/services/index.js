@@ -1,4 +1,5 @@
 import { createLive } from "../socket/live.js";
+import { createCalendarImport } from "./calendarImport/calendarImport.js";
 import { createDealEvents } from "./deals/dealEvents.js";
 import { createDeals } from "./deals/deals.js";
 import { createInbox } from "./deals/inbox.js";
@@ -38,6 +39,7 @@ const FACTORIES = {
   settings: createSettings,
   taxTable: createTaxTable,
   calendar: createCalendar,
+  calendarImport: createCalendarImport,
   dealMail: createDealMail,
   dealEvents: createDealEvents,
   deals: createDeals,
