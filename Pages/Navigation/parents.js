@@ -4,6 +4,7 @@ const MORE = { name: "More" };
 const INBOX = { name: "Admin" };
 const CALENDAR = { name: "Admin", params: { section: "calendar" } };
 const MANAGE = { name: "Admin", params: { section: "manage" } };
+const SALES_TAX = { name: "Settings", params: { group: "tax" } };
 
 const inquiry = (id) => ({ name: "Inquiry", params: { id } });
 
@@ -20,7 +21,9 @@ const PARENTS = {
   PrepSheet: ({ id }) => inquiry(id),
   PhoneInquiry: ({ revises }) => (revises ? inquiry(revises) : INBOX),
   CalendarFeed: () => CALENDAR,
-  TaxImport: () => ({ name: "Settings", params: { group: "tax" } }),
+  WindowImport: () => CALENDAR,
+  TaxRates: () => SALES_TAX,
+  TaxImport: () => SALES_TAX,
   Record({ table, inquiry: inquiryId }) {
     if (inquiryId) return inquiry(inquiryId);
     return table === "windows" ? CALENDAR : { name: "Records", params: { table } };

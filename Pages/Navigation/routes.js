@@ -26,6 +26,8 @@ export const STACK = {
   PrepSheet: "admin/inquiries/:id/prep-sheet",
   PhoneInquiry: "admin/phone",
   CalendarFeed: "admin/feed",
+  WindowImport: "admin/calendar-import",
+  TaxRates: "admin/tax-rates",
   TaxImport: "admin/tax-table",
   EraseCustomer: "admin/erase",
   Settings: "admin/settings/:group(business|base|travel|tax|service|kitchen|proposals)",

@@ -3,6 +3,7 @@ import { AccountScreen } from "../Account/AccountScreen.js";
 import { DocumentScreen } from "../Account/DocumentScreen.js";
 import { AdminScreen } from "../Admin/AdminScreen.js";
 import { CalendarFeedScreen } from "../Admin/Calendar/CalendarFeedScreen.js";
+import { WindowImportScreen } from "../Admin/Calendar/WindowImportScreen.js";
 import { InquiryScreen } from "../Admin/Inquiry/InquiryScreen.js";
 import { PhoneInquiryScreen } from "../Admin/Inquiry/PhoneInquiryScreen.js";
 import { PrepSheetScreen } from "../Admin/Inquiry/PrepSheetScreen.js";
@@ -10,8 +11,9 @@ import { EraseCustomerScreen } from "../Admin/Manage/EraseCustomerScreen.js";
 import { RecordScreen } from "../Admin/Manage/RecordScreen.js";
 import { RecordsScreen } from "../Admin/Manage/RecordsScreen.js";
 import { SettingsScreen } from "../Admin/Manage/SettingsScreen.js";
-import { TaxImportScreen } from "../Admin/Manage/TaxImportScreen.js";
 import { ProposalScreen } from "../Admin/Proposal/ProposalScreen.js";
+import { TaxImportScreen } from "../Admin/Tax/TaxImportScreen.js";
+import { TaxRatesScreen } from "../Admin/Tax/TaxRatesScreen.js";
 import { BuilderScreen } from "../Builder/BuilderScreen.js";
 import { CalendarImportScreen } from "../Celebrations/CalendarImportScreen.js";
 import { CelebrationsScreen } from "../Celebrations/CelebrationsScreen.js";
@@ -48,6 +50,8 @@ export const SCREENS = {
   PrepSheet: forCaterer(PrepSheetScreen),
   PhoneInquiry: forCaterer(PhoneInquiryScreen),
   CalendarFeed: forCaterer(CalendarFeedScreen),
+  WindowImport: forCaterer(WindowImportScreen),
+  TaxRates: forCaterer(TaxRatesScreen),
   TaxImport: forCaterer(TaxImportScreen),
   EraseCustomer: forCaterer(EraseCustomerScreen),
   Settings: forCaterer(SettingsScreen),

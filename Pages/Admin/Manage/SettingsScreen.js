@@ -1,9 +1,7 @@
 import { settingsSchema } from "@fornovia/domain/catalog/settings.js";
-import { formatCount, formatDay } from "@fornovia/domain/format.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Section } from "../../../Components/Layout.js";
-import { ListRow } from "../../../Components/ListRow.js";
 import { AwaitingScreen } from "../../../Components/Remote.js";
 import { FormFields } from "../../../Components/form/FormFields.js";
 import { FormScreen } from "../../../Components/form/FormScreen.js";
@@ -13,7 +11,8 @@ import { useServices } from "../../../context/AppContext.js";
 import { useToast } from "../../../context/ToastContext.js";
 import { usePlace } from "../../../hooks/useCatalog.js";
 import { useForm } from "../../../hooks/useForm.js";
-import { useRemote, useRemoteOnce } from "../../../hooks/useRemote.js";
+import { useRemoteOnce } from "../../../hooks/useRemote.js";
+import { TaxTableLinks } from "../Tax/TaxTableLinks.js";
 import { SETTING_GROUPS } from "./settingGroups.js";
 
 function AddressTrial({ settings }) {
@@ -36,27 +35,6 @@ function AddressTrial({ settings }) {
   );
 }
 
-function TaxTableLink() {
-  const { adminApi } = useServices();
-  const navigation = useNavigation();
-  const { taxRates = [], taxTableDate } = useRemote(adminApi.settingsQuery()).data ?? {};
-  const detail = [
-    formatCount(taxRates.length, "ZIP code"),
-    taxTableDate && `as of ${formatDay(taxTableDate)}`,
-  ]
-    .filter(Boolean)
-    .join(", ");
-  return (
-    <ListRow
-      icon="table-arrow-up"
-      tone="crust"
-      title="Import a tax table"
-      detail={detail}
-      onPress={() => navigation.navigate("TaxImport")}
-    />
-  );
-}
-
 function SettingsForm({ group, settings }) {
   const { adminApi } = useServices();
   const navigation = useNavigation();
@@ -75,7 +53,7 @@ function SettingsForm({ group, settings }) {
 
   return (
     <FormScreen form={form} title={title}>
-      {group === "tax" && <TaxTableLink />}
+      {group === "tax" && <TaxTableLinks />}
       <FormFields form={form} />
       {triesAddresses && <AddressTrial settings={settings} />}
     </FormScreen>

@@ -1,6 +1,5 @@
 import { formatCount, formatRate } from "@fornovia/domain/format.js";
 import { MAX_TAX_FILE_BYTES } from "@fornovia/domain/limits.js";
-import { useState } from "react";
 import { Button } from "../../../Components/Button.js";
 import { DetailRows } from "../../../Components/DetailRows.js";
 import { Section } from "../../../Components/Layout.js";
@@ -9,22 +8,16 @@ import { Screen } from "../../../Components/Screen.js";
 import { Text } from "../../../Components/Text.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useToast } from "../../../context/ToastContext.js";
-import { useAction } from "../../../hooks/useAction.js";
-import { useFiles } from "../../../hooks/useFiles.js";
+import { useFilePreview } from "../../../hooks/useFilePreview.js";
 
 export function TaxImportScreen({ navigation }) {
   const { adminApi } = useServices();
-  const { pick } = useFiles();
   const toast = useToast();
-  const [{ file, preview, problem }, setReading] = useState({});
-
-  const { run: chooseFile } = useAction(
-    async () => {
-      const chosen = await pick([".csv", ".tsv", ".txt"], MAX_TAX_FILE_BYTES);
-      if (chosen) setReading({ file: chosen, preview: await adminApi.previewTaxFile(chosen) });
-    },
-    ({ message }) => setReading({ problem: message }),
-  );
+  const { file, preview, problem, chooseFile } = useFilePreview({
+    accepted: [".csv", ".tsv", ".txt"],
+    limitBytes: MAX_TAX_FILE_BYTES,
+    previewOf: adminApi.previewTaxFile,
+  });
 
   async function replaceTable() {
     const { imported } = await adminApi.importTaxFile(file);
