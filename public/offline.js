@@ -2,6 +2,7 @@
 /* global RELEASE */
 
 const SLOW_PAGE_MS = 3000;
+const NOT_THE_APP = /^\/(api\/|privacy-policy)/;
 
 self.addEventListener("install", (event) => {
   self.skipWaiting();
@@ -30,7 +31,7 @@ const openFile = async (request) =>
 
 self.addEventListener("fetch", (event) => {
   const { pathname } = new URL(event.request.url);
-  if (pathname.startsWith("/api/")) return;
+  if (NOT_THE_APP.test(pathname)) return;
   if (event.request.mode === "navigate") event.respondWith(openPage(event.request));
   else if (RELEASE.files.includes(pathname)) event.respondWith(openFile(event.request));
 });

@@ -12,6 +12,7 @@ import { adminTaxRatesController } from "./controllers/adminTaxRates.js";
 import { catalogController } from "./controllers/catalog.js";
 import { guestController } from "./controllers/guest.js";
 import { guestDealsController } from "./controllers/guestDeals.js";
+import { phoneAppsController } from "./controllers/phoneApps.js";
 import { webAppController } from "./controllers/webApp.js";
 import { requireCaterer } from "./middleware/authentication.js";
 import { compressLongReplies } from "./middleware/compressLongReplies.js";
@@ -47,5 +48,6 @@ export function createApp(services) {
     adminOperationsController(services),
     refuseUnknownPath,
   );
-  return app.use(webAppController(config), refuseUnknownPath, answerError(log));
+  app.use(phoneAppsController(services), webAppController(config));
+  return app.use(refuseUnknownPath, answerError(log));
 }

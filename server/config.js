@@ -1,4 +1,5 @@
 import path from "node:path";
+import { DEFAULT_APP_ID } from "@fornovia/domain/appLinks.js";
 import { emailSchema } from "@fornovia/domain/people/contact.js";
 import * as v from "valibot";
 import { SetupError } from "./errors.js";
@@ -11,6 +12,11 @@ const folder = v.pipe(
   v.transform((name) => path.resolve(name)),
 );
 const sender = v.pipe(text, v.regex(/^([^<>]*<[^<>\s@]+@[^<>\s@]+>|[^<>\s@]+@[^<>\s@]+)$/));
+const fingerprints = v.pipe(
+  text,
+  v.transform((list) => list.toUpperCase().split(/[\s,]+/)),
+  v.array(v.pipe(text, v.regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/))),
+);
 
 // Each setting's schema, what it must be, and its default if it has one.
 const SETTINGS = {
@@ -26,6 +32,13 @@ const SETTINGS = {
   BACKUPS_KEPT: [wholeNumber(3650), "the number of daily backups to keep", 14],
   WEB_DIR: [folder, "the folder of the built web app", path.join(import.meta.dirname, "../dist")],
   SENTRY_DSN: [url(/^https?:\/\//), "the Sentry address that the app was built with", null],
+  APP_ID: [
+    v.pipe(text, v.regex(/^[\w-]+(\.[\w-]+)+$/)),
+    "the phone app's id, such as com.example.events",
+    DEFAULT_APP_ID,
+  ],
+  APPLE_TEAM_ID: [v.pipe(text, v.regex(/^[A-Z\d]{10}$/)), "ten capitals and digits", null],
+  ANDROID_FINGERPRINTS: [fingerprints, "SHA-256 fingerprints, with commas between them", null],
   LOG_LEVEL: [
     v.picklist(["info", "warn", "error", "silent"]),
     "info, warn, error or silent",
@@ -64,5 +77,8 @@ export const loadServerConfig = (env) => ({
   trustedProxies: read(env, "TRUST_PROXY"),
   webDir: read(env, "WEB_DIR"),
   sentryDsn: read(env, "SENTRY_DSN"),
+  appId: read(env, "APP_ID"),
+  appleTeamId: read(env, "APPLE_TEAM_ID"),
+  androidFingerprints: read(env, "ANDROID_FINGERPRINTS"),
   logLevel: read(env, "LOG_LEVEL"),
 });

@@ -12,6 +12,7 @@ import { CONTACT_FIELDS } from "../../constants/contactFields.js";
 import { useServices, useStores } from "../../context/AppContext.js";
 import { useToast } from "../../context/ToastContext.js";
 import { useOption, useSavedWhileShown } from "../../hooks/useSaved.js";
+import { PrivacyPolicyRow } from "./PrivacyPolicyRow.js";
 import { SentRecord } from "./SentRecord.js";
 
 const SENT_STAYS = "What you have already sent stays with the caterer.";
@@ -110,6 +111,8 @@ export function PrivacyScreen() {
       </Section>
 
       <SentRecord sendings={Object.values(sendings)} />
+
+      <PrivacyPolicyRow />
 
       {crashReports.isAvailable && (
         <Card>
