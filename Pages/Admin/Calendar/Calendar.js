@@ -84,12 +84,20 @@ export function Calendar() {
                 <Awaiting source={source} />
               ))}
           </Section>
-          <Button
-            kind="outline"
-            icon="calendar-sync"
-            label="Show in your own calendar"
-            onPress={() => navigation.navigate("CalendarFeed")}
-          />
+          <Column gap="sm">
+            <Button
+              kind="outline"
+              icon="calendar-import"
+              label="Import a calendar"
+              onPress={() => navigation.navigate("WindowImport")}
+            />
+            <Button
+              kind="outline"
+              icon="calendar-sync"
+              label="Show in your own calendar"
+              onPress={() => navigation.navigate("CalendarFeed")}
+            />
+          </Column>
         </Column>
       </Grid>
     </ScrollingBody>
