@@ -31,7 +31,7 @@ export function FormSheet({
 
   async function remove() {
     if (!(await ask({ ...removal.question, yes: "Delete" }))) return;
-    removal.remove();
+    await removal.remove();
     onClose();
   }
 

@@ -12,6 +12,7 @@ import { Text } from "../../../Components/Text.js";
 import { SearchField } from "../../../Components/form/TextField.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useToast } from "../../../context/ToastContext.js";
+import { useKept } from "../../../hooks/useKept.js";
 import { usePagedSearch } from "../../../hooks/usePagedSearch.js";
 import { TaxRateSheet } from "./TaxRateSheet.js";
 import { describeTaxTable } from "./describeTaxTable.js";
@@ -40,7 +41,7 @@ export function TaxRatesScreen({ navigation }) {
   const { adminApi } = useServices();
   const toast = useToast();
   const { dialog, ask } = useDialog();
-  const [query, setQuery] = useState("");
+  const [query, setQuery] = useKept("query", "");
   const [edited, setEdited] = useState(null);
   const table = usePagedSearch(adminApi.taxRatesQuery, query);
   const hasRates = table.data?.count > 0;
