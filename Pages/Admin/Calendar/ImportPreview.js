@@ -1,6 +1,7 @@
 import { formatCount, formatNumber } from "@fornovia/domain/format.js";
+import { createSearch } from "@fornovia/domain/search.js";
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { Button } from "../../../Components/Button.js";
 import { EmptyState } from "../../../Components/EmptyState.js";
 import { FilterBar } from "../../../Components/FilterBar.js";
@@ -11,10 +12,7 @@ import { Text } from "../../../Components/Text.js";
 import { SearchField } from "../../../Components/form/TextField.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useToast } from "../../../context/ToastContext.js";
-import { useSearch } from "../../../hooks/useSearch.js";
 import { ImportedEvent, changesSomething } from "./ImportedEvent.js";
-
-const textsOf = ({ title }) => [title];
 
 // An event that overlaps a booking is most often that booking, noted by hand.
 const isSuggested = (event) => changesSomething(event) && !event.overlapsWith;
@@ -24,7 +22,10 @@ export function ImportPreview({ file, events, ...frame }) {
   const { adminApi } = useServices();
   const navigation = useNavigation();
   const toast = useToast();
-  const { query, setQuery, matches } = useSearch(events, textsOf);
+  // Not kept, as other searches are: it would hide chosen events of the next file.
+  const [query, setQuery] = useState("");
+  const search = useMemo(() => createSearch(events, ({ title }) => [title]), [events]);
+  const matches = useMemo(() => search(query), [search, query]);
   const [chosen, setChosen] = useState(
     () => new Set(events.filter(isSuggested).map(({ id }) => id)),
   );
