@@ -11,7 +11,7 @@ import { Notice } from "../Notice.js";
 export const Availability = memo(function Availability({ plan, onMove }) {
   const { guestApi, adminApi } = useServices();
   const zip = plan.venuePending ? "" : tidyZip(plan.address.zip);
-  const span = { ...wallSpan(plan), ...(isZip(zip) && { zip }) };
+  const span = { ...wallSpan(plan), ...(isZip(zip) && { zip }), setup: plan.setup };
   const { planKey, inquiryId } = plan;
   // A plan's own booking doesn't count. The caterer has no key, and names it by an inquiry.
   const { data, error, refresh } = useRemote(

@@ -20,7 +20,7 @@ export function SentRecord({ sendings }) {
   return (
     <Section
       title="Sent to the caterer"
-      hint="While you plan, only the event's time, ZIP code and state are checked with us, and we don't keep them."
+      hint="While you plan, only the event's time, ZIP code, state and cooking setup are checked with us, and we don't keep them."
     >
       {sent.slice(0, shown).map(({ id, sentAt, what }) => (
         <Card key={id} gap="xs">

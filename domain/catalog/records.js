@@ -124,7 +124,12 @@ const endsAfterStart = ruleFor(
 export const spanSchema = v.pipe(shape(span), endsAfterStart);
 
 export const windowSchema = v.pipe(
-  shape({ ...span, note: v.nullish(optionalLine(300), ""), closure: flag(false) }),
+  shape({
+    ...span,
+    note: v.nullish(optionalLine(300), ""),
+    closure: flag(false),
+    setup: v.nullish(oneOf(SETUPS, "Choose from the setups."), null),
+  }),
   endsAfterStart,
 );
 

@@ -34,6 +34,10 @@ export const DEFAULT_SETTINGS = {
   baseLatLng: null,
   roadFactor: 1.15,
   concurrentEvents: 1,
+  // How many there are of each setup. Null never runs out.
+  electricSetups: null,
+  gasSetups: null,
+  truckSetups: null,
   setupMinutes: 90,
   packDownMinutes: 30,
   pizzasPerAdult: 0.75,
@@ -49,6 +53,7 @@ export const publicSettings = (settings) =>
 
 const orEmpty = (schema) => v.lazy((input) => (input === "" ? v.string() : schema));
 const minutes = integerBetween(0, 720, "Enter from 0 to 720 minutes.");
+const setups = v.nullable(integerBetween(1, 50, "Enter from 1 to 50, or leave it empty."));
 const pizzas = numberBetween(0, 5, "Enter from 0 to 5 pizzas.");
 
 export const taxRowSchema = shape({
@@ -88,6 +93,9 @@ export const settingsSchema = v.partial(
     taxTableDate: v.nullable(day("Choose a date.")),
     taxRates,
     concurrentEvents: integerBetween(1, 50, "Enter from 1 to 50 events."),
+    electricSetups: setups,
+    gasSetups: setups,
+    truckSetups: setups,
     setupMinutes: minutes,
     packDownMinutes: minutes,
     pizzasPerAdult: pizzas,

@@ -18,7 +18,21 @@ export function isBusy(span, windows, concurrentEvents) {
   return starts.slice(concurrentEvents - 1).some((start, earlier) => start < ends[earlier]);
 }
 
-const later = (instant, minutes) =>
+/**
+ * The windows that leave no room for a span, or none. Where there is room for another event but
+ * not for its `setup`, they are those that have that setup, and each says `takesSetup`.
+ */
+export function windowsInTheWay({ setup, ...span }, windows, settings) {
+  const inside = windows.filter((window) => overlaps(span, window));
+  if (isBusy(span, inside, settings.concurrentEvents)) return inside;
+  const owned = settings[`${setup}Setups`];
+  const alike = inside.filter((window) => window.setup === setup);
+  return owned && isBusy(span, alike, owned)
+    ? alike.map((window) => ({ ...window, takesSetup: true }))
+    : [];
+}
+
+export const later = (instant, minutes) =>
   new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
 
 /** One way, rounded down to a quarter of an hour. An unknown distance takes no time. */

@@ -1,4 +1,5 @@
 import { formatDay, formatInstant, formatTimeRange } from "../format.js";
+import { SETUPS } from "../labels.js";
 import { toWallTime } from "./easternTime.js";
 import { eventTimesOf } from "./eventTime.js";
 
@@ -22,3 +23,8 @@ export function describeWindow(window) {
     ? `${formatDay(firstDay)}, ${formatTimeRange(eventTimesOf(window))}`
     : `${formatInstant(window.start)} – ${formatInstant(window.end)}`;
 }
+
+/** A window that is in the way, with the setup that it has when that is why. */
+export const describeClash = (window) =>
+  `${windowTitle(window)} (${describeWindow(window)})` +
+  (window.takesSetup ? `, which has the ${SETUPS[window.setup].toLowerCase()}` : "");

@@ -1,7 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
-import { freeAlternatives, isBusy, reservedSpan } from "@fornovia/domain/time/availability.js";
+import {
+  driveMinutes,
+  freeAlternatives,
+  isBusy,
+  reservedSpan,
+  windowsInTheWay,
+} from "@fornovia/domain/time/availability.js";
 import { overlaps } from "@fornovia/domain/time/easternTime.js";
 import { eventSpan, eventTimesOf } from "@fornovia/domain/time/eventTime.js";
 import * as fc from "fast-check";
@@ -39,6 +45,36 @@ test("capacity agrees with a minute-by-minute count", () => {
       );
     },
   );
+});
+
+test("whatever is let in, no minute has more events or more of a setup than there are", () => {
+  const withSetup = fc
+    .tuple(spans(40, 20), fc.constantFrom("truck", "gas", null))
+    .map(([span, setup]) => ({ ...span, setup, closure: false }));
+  holds(
+    fc.array(withSetup),
+    between(1, 4),
+    between(1, 2),
+    (wanted, concurrentEvents, truckSetups) => {
+      const settings = { ...DEFAULT_SETTINGS, concurrentEvents, truckSetups };
+      const canBeKept = (windows) =>
+        Array.from({ length: 60 }, (_minute, at) => atMinute(at)).every((minute) => {
+          const running = windows.filter(({ start, end }) => start <= minute && minute < end);
+          const trucks = running.filter(({ setup }) => setup === "truck");
+          return running.length <= concurrentEvents && trucks.length <= truckSetups;
+        });
+      const booked = [];
+      for (const span of wanted) {
+        const isLetIn = windowsInTheWay(span, booked, settings).length === 0;
+        assert.equal(isLetIn, canBeKept([...booked, span]));
+        if (isLetIn) booked.push(span);
+      }
+    },
+  );
+});
+
+test("the drive is at 50 mph, rounded down to a quarter of an hour", () => {
+  assert.deepEqual([null, 12.4, 12.5, 49.9, 50, 257].map(driveMinutes), [0, 0, 15, 45, 60, 300]);
 });
 
 test("there are always two or more suggestions, each free and in the future", () => {

@@ -12,6 +12,9 @@ export const CONTACT = {
   phone: "(404) 555-0188",
 };
 
+/** Five hours' drive from the sample base. */
+export const SAVANNAH = { street: "2 River Street", city: "Savannah", state: "GA", zip: "31401" };
+
 /** In Atlanta, with the sample prices: $1,680 of food and $400 of staff, and 8.9% tax. */
 export const DETAILS_TOTAL_CENTS = 226_512;
 

@@ -174,6 +174,12 @@ export const EDITORS = {
       { name: "end", label: "End", kind: "dateTime", Control: EndField },
       { name: "note", label: "Note", hint: "Guests never see it. Times are Eastern." },
       {
+        name: "setup",
+        label: "Setup that it takes",
+        kind: "select",
+        options: [["", "None"], ...Object.entries(SETUPS)],
+      },
+      {
         name: "closure",
         label: "Closed",
         kind: "toggle",

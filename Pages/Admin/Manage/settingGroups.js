@@ -85,16 +85,24 @@ export const SETTING_GROUPS = {
   },
   kitchen: {
     title: "Capacity and prep",
-    detail: "Events at once, set-up time and pizza counts",
+    detail: "Events at once, ovens, set-up time and pizzas",
     icon: "chef-hat",
     tone: "basil",
     fields: [
       { name: "concurrentEvents", label: "Events you can run at once", kind: "integer" },
       {
+        name: "truckSetups",
+        label: "Pizza trucks",
+        kind: "integer",
+        hint: "Each setup can be at one event at a time. Leave one empty if you never run short of it.",
+      },
+      { name: "gasSetups", label: "Sets of gas ovens", kind: "integer" },
+      { name: "electricSetups", label: "Sets of electric stations", kind: "integer" },
+      {
         name: "setupMinutes",
         label: "Minutes to set up",
         kind: "integer",
-        hint: "A booking blocks this much before the event.",
+        hint: "A booking blocks this much before the event, and the drive each way.",
       },
       { name: "packDownMinutes", label: "Minutes to pack down", kind: "integer" },
       { name: "pizzasPerAdult", label: "Pizzas per adult", kind: "decimal" },

@@ -2,7 +2,7 @@
 import { formatInstant } from "../../format.js";
 import { reservedSpan } from "../../time/availability.js";
 import { eventSpan } from "../../time/eventTime.js";
-import { describeWindow, windowTitle } from "../../time/windows.js";
+import { describeClash, describeWindow } from "../../time/windows.js";
 import { bookedInquiry, contactOf, latestInquiry } from "../deal.js";
 import { IS_BOOKED, after, change, recordPrivately, refuse } from "./outcome.js";
 
@@ -36,10 +36,7 @@ export const reserve =
     const [first, ...others] = needsNoCheck ? [] : clashesWith(reservation);
     if (!first) return after(outcome, change({ reservation }));
     const more = others.length > 0 ? `, and ${others.length} more` : "";
-    return refuse(
-      "clash",
-      `This clashes with "${windowTitle(first)}" (${describeWindow(first)})${more}.`,
-    );
+    return refuse("clash", `This clashes with ${describeClash(first)}${more}.`);
   };
 
 export const mustCoverEvent =

@@ -8,8 +8,9 @@ export const partOfBooking = (what) =>
 
 /** The caterer's edits to reserved times. One that is a deal's changes through that deal. */
 export const createReservations = ({ repo, deals }) => ({
-  save(window) {
-    const { dealId, start, end, note } = window;
+  save(window, before) {
+    const { dealId, start, end, note, setup } = window;
+    if (dealId && setup !== before.setup) throw partOfBooking("setup");
     if (dealId) deals.apply(dealId, { type: "editReservation", start, end, note });
     repo.windows.save(window);
   },

@@ -1,7 +1,11 @@
 import { contactOf, shownInquiry } from "@fornovia/domain/deals/deal.js";
 import { formatGuests, formatTimeRange } from "@fornovia/domain/format.js";
 import { describeVenue } from "@fornovia/domain/plans/facts.js";
-import { freeAlternatives, isBusy, reservedSpan } from "@fornovia/domain/time/availability.js";
+import {
+  freeAlternatives,
+  reservedSpan,
+  windowsInTheWay,
+} from "@fornovia/domain/time/availability.js";
 import { calendarText } from "@fornovia/domain/time/calendarText.js";
 import { windowTitle } from "@fornovia/domain/time/windows.js";
 import { mustExist } from "../../errors.js";
@@ -10,24 +14,22 @@ import { hashSecret, newSecret } from "../secrets.js";
 const FEED_HISTORY_MS = 366 * 86_400_000;
 
 export function createCalendar({ config, repo }) {
-  /** The windows that make a span busy, or none. A deal never clashes with its own time. */
+  /** The windows in the way of a span and its `setup`. A deal never clashes with its own time. */
   function clashes(span, dealId) {
     const windows = repo.windows
       .overlapping(span)
       .filter((window) => !dealId || window.dealId !== dealId);
-    return windows.length > 0 && isBusy(span, windows, repo.settings.read().concurrentEvents)
-      ? windows
-      : [];
+    return windows.length > 0 ? windowsInTheWay(span, windows, repo.settings.read()) : [];
   }
 
   /** Any other time that it offers could be booked, with its set-up, pack-down and drive. */
-  function availability(span, { dealId, distanceMiles, asReserved }) {
+  function availability(span, { dealId, distanceMiles, setup, asReserved }) {
     const now = new Date().toISOString();
     const settings = repo.settings.read();
-    const canBeBooked = (event) =>
-      clashes(reservedSpan(event, distanceMiles, settings), dealId).length === 0;
+    const isClear = (time) => clashes({ ...time, setup }, dealId).length === 0;
+    const canBeBooked = (event) => isClear(reservedSpan(event, distanceMiles, settings));
     if (span.start < now) return { available: false, hasPassed: true, alternatives: [] };
-    const available = asReserved ? canBeBooked(span) : clashes(span, dealId).length === 0;
+    const available = asReserved ? canBeBooked(span) : isClear(span);
     const alternatives = available ? [] : freeAlternatives(span, { isFree: canBeBooked, now });
     return { available, alternatives };
   }
