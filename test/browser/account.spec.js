@@ -102,7 +102,6 @@ test("the mailed link gets the caterer in whatever a stranger does, with a tap a
   await tab.sees("Open Admin");
   await app.sees("Phone inquiry");
 
-  await tab.close();
   await tab.page.goto(link);
   await tab.tap("Sign in");
   await tab.sees("That link is wrong, used or expired");
@@ -156,10 +155,11 @@ test("a booking that couldn't be refreshed isn't shown as confirmed", async ({
   await admin.post(`/admin/inquiries/${inquiryId}/cancel`, {});
   await page.route("**/api/me/*", (route) => route.abort());
   await app.tap(/^Account/);
+  await app.sees("This may be out of date");
   await app.sees("Couldn't check");
   await app.doesNotSee(/^Confirmed$/);
 
   await page.unrouteAll();
-  await page.reload();
+  await app.tap("Try again");
   await app.sees("Cancelled");
 });
