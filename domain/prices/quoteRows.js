@@ -43,13 +43,15 @@ export const quoteRows = (quote) => [
 ];
 
 const TOTAL_LABELS = {
+  from: ["From", "Partial total from"],
   estimate: ["Estimated total", "Partial total"],
   proposal: ["Proposed total", "Proposed total before travel"],
   booking: ["Agreed total", "Agreed total before travel"],
 };
 
 /** Says which price a total is, and whether travel is still missing. */
-export const totalLabel = ({ basis = "estimate", partial }) => TOTAL_LABELS[basis][Number(partial)];
+export const totalLabel = ({ basis = "estimate", isFrom, partial }) =>
+  TOTAL_LABELS[isFrom ? "from" : basis][Number(partial)];
 
 export const describePrice = (price) => `${totalLabel(price)}: ${formatMoney(price.totalCents)}`;
 

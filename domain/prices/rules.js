@@ -56,6 +56,12 @@ const conditionsOf = (rule) => CONDITIONS.filter(({ isSet }) => isSet(rule));
 export const ruleApplies = (rule, plan) =>
   conditionsOf(rule).every(({ fact, holds }) => plan[fact] && holds(rule, plan[fact]));
 
+/** Whether a rule's conditions on this one fact hold. */
+export const ruleAllows = (rule, wanted, value) =>
+  CONDITIONS.every(
+    ({ fact, isSet, holds }) => fact !== wanted || !isSet(rule) || holds(rule, value),
+  );
+
 /** "every event", or "events on Saturdays, with the pizza truck" */
 export function describeReach(rule, packages) {
   const conditions = conditionsOf(rule).map(({ describe }) => describe(rule, packages));
