@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStyles } from "../context/ThemeContext.js";
 import { feelChoice } from "../utils/haptics.js";
 import { Icon } from "./Icon.js";
@@ -86,6 +86,11 @@ export function ChoiceCard({
   );
 }
 
+/** Controls that belong to the card above, and so can't be inside what is pressed. */
+export function ChoiceDrawer({ children }) {
+  return <View style={useStyles(stylesFor).drawer}>{children}</View>;
+}
+
 const stylesFor = ({ color, radius, tint }) =>
   StyleSheet.create({
     card: {
@@ -100,6 +105,17 @@ const stylesFor = ({ color, radius, tint }) =>
       backgroundColor: color.card,
     },
     tile: { flexDirection: "column", justifyContent: "center", gap: 2, padding: 8 },
+    drawer: {
+      marginHorizontal: 12,
+      paddingHorizontal: 12,
+      paddingVertical: 8,
+      borderWidth: 1.5,
+      borderTopWidth: 0,
+      borderBottomLeftRadius: radius.md,
+      borderBottomRightRadius: radius.md,
+      borderColor: color.rule,
+      backgroundColor: color.card,
+    },
     on: { borderColor: color.tomato, backgroundColor: tint("tomato") },
     disabled: { backgroundColor: color.background },
   });

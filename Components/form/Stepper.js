@@ -7,10 +7,10 @@ import { Text } from "../Text.js";
 import { Labelled } from "./Labelled.js";
 import { Input } from "./TextField.js";
 
-/** A whole number, to type or to nudge. Its `value` is the text. */
-export function Stepper({ label, hint, error, value, onChange, step = 1 }) {
+/** A whole number, to type or to nudge. Its `value` is the text, and `name` is what it counts. */
+export function Stepper({ label, name = label, hint, error, value, onChange, step = 1 }) {
   const styles = useStyles(stylesFor);
-  const things = label.toLowerCase();
+  const things = name.toLowerCase();
   const { value: count, problem } = readCount(value);
   const nudge = (by) => () => onChange(String(Math.max(0, count + by)));
   return (
@@ -18,9 +18,11 @@ export function Stepper({ label, hint, error, value, onChange, step = 1 }) {
       <Row wrap spread>
         <Column gap="none" style={styles.words}>
           <Text kind="strong">{label}</Text>
-          <Text kind="small" tone="muted">
-            {hint}
-          </Text>
+          {hint && (
+            <Text kind="small" tone="muted">
+              {hint}
+            </Text>
+          )}
         </Column>
         <Row gap="xs">
           <IconButton
@@ -32,7 +34,7 @@ export function Stepper({ label, hint, error, value, onChange, step = 1 }) {
             onPress={nudge(-step)}
           />
           <Input
-            aria-label={label}
+            aria-label={name}
             inputMode="numeric"
             placeholder="0"
             value={value}

@@ -1,4 +1,3 @@
-import { describeTag } from "@fornovia/domain/catalog/diets.js";
 import { MENU_CATEGORIES } from "@fornovia/domain/labels.js";
 import { memo, useCallback, useMemo, useState } from "react";
 import { Chips } from "../../Components/Chips.js";
@@ -8,7 +7,7 @@ import { Section } from "../../Components/Layout.js";
 import { LongList } from "../../Components/LongList.js";
 import { Awaiting } from "../../Components/Remote.js";
 import { ScrollingBody } from "../../Components/Screen.js";
-import { Text } from "../../Components/Text.js";
+import { DietaryTags } from "../../Components/plan/DietaryTags.js";
 import { MenuOnItsWay } from "../../Components/plan/MenuOnItsWay.js";
 import { labelsInUse } from "../../utils/labelsInUse.js";
 import { toggled } from "../../utils/toggled.js";
@@ -30,11 +29,7 @@ const DishChoice = memo(function DishChoice({ dish, isOn, isFull, onChange }) {
         }))
       }
     >
-      {dish.dietaryTags.length > 0 && (
-        <Text kind="caption" tone="muted">
-          {dish.dietaryTags.map(describeTag).join(" · ")}
-        </Text>
-      )}
+      <DietaryTags tags={dish.dietaryTags} />
     </ChoiceCard>
   );
 });

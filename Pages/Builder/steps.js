@@ -13,7 +13,7 @@ export const STEPS = [
   { name: "Guests", Step: GuestsStep },
   { name: "Package and dishes", Step: FoodStep },
   { name: "Cooking setup", Step: SetupStep },
-  { name: "Service and payment", Step: ServiceStep },
+  { name: "Service and extras", Step: ServiceStep },
   { name: "Allergies and preferences", Step: SharingStep },
 ];
 

@@ -56,6 +56,12 @@ export function addOnsOf(plan, addOns) {
     .map((addOn) => ({ ...addOn, qty: quantities.get(addOn.id) }));
 }
 
+/** The changes that give a plan this many of an add-on. With 0, it is taken out. */
+export const withAddOn = ({ addOns, names }, { id, name }, qty) => ({
+  addOns: [...addOns.filter((chosen) => chosen.id !== id), ...(qty > 0 ? [{ id, qty }] : [])],
+  names: { ...names, [id]: name },
+});
+
 export function suggestStaff(plan) {
   const staff = Math.max(SMALLEST_CREW, Math.ceil(guestCount(plan) / GUESTS_PER_STAFF));
   const hours = Math.ceil(durationMinutes(plan) / 60) + PREPARATION_HOURS;

@@ -10,7 +10,7 @@ import {
 } from "../time/eventTime.js";
 import { shape, validate } from "../validation.js";
 import { TOO_MANY_GUESTS, mapFacts } from "./facts.js";
-import { guestCount, packageOf } from "./plan.js";
+import { guestCount, packageOf, suggestStaff } from "./plan.js";
 
 /** What each of a plan's details must be on its own. `checkPlan` adds the rules between them. */
 export const planSchema = shape(mapFacts(({ schema }) => schema));
@@ -132,6 +132,14 @@ export function checkPlan(details, context) {
     if (problem) problems[field] = problem;
   }
   return problems;
+}
+
+/** Says so when a snapshot has fewer staff hours than are suggested. It never stops an inquiry. */
+export function staffWarning(plan) {
+  const { staffHours } = plan.serviceOptions;
+  const suggested = suggestStaff(plan).staffHours;
+  if (plan.staffIncluded || staffHours >= suggested) return null;
+  return `With ${staffHours} of the ${suggested} staff hours we suggest, guests may wait for their food. Our proposal may add hours.`;
 }
 
 /** What a partner venue may object to. These never stop an inquiry. */

@@ -8,6 +8,7 @@ import { describeReach } from "./rules.js";
 export const OWN_SOURCE = "caterer";
 
 export const addOnSource = ({ id }) => `addOn:${id}`;
+export const isForAddOn = ({ source }) => Boolean(source?.startsWith("addOn:"));
 export const ruleSource = ({ id }) => `rule:${id}`;
 export const packageSource = ({ id }, part) => `package:${id}:${part}`;
 
@@ -119,6 +120,8 @@ function whatItWouldBuy(cents, { adults, children }, { includedGuests, pricePerG
   const orGuests = guests > 0 ? `, or ${formatCount(guests, "more guest")},` : "";
   return `${formatPrice(cents)} more food${orGuests} would take its place.`;
 }
+
+export const topUpOf = ({ lines }) => lines.find(({ kind }) => kind === "minimum");
 
 /** The line that brings the food up to the highest minimum, in a list that is empty without one. */
 export function topUpLines(foodCents, plan, prices) {

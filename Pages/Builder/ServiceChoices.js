@@ -1,0 +1,89 @@
+import { formatCount, formatPrice } from "@fornovia/domain/format.js";
+import { suggestStaff } from "@fornovia/domain/plans/plan.js";
+import { staffWarning } from "@fornovia/domain/plans/planChecks.js";
+import { Button } from "../../Components/Button.js";
+import { Icon } from "../../Components/Icon.js";
+import { Card, Column, Row } from "../../Components/Layout.js";
+import { Notice } from "../../Components/Notice.js";
+import { Text } from "../../Components/Text.js";
+import { Labelled } from "../../Components/form/Labelled.js";
+import { Stepper } from "../../Components/form/Stepper.js";
+import { Toggle } from "../../Components/form/Toggle.js";
+
+const HOURS = "serviceOptions.staffHours";
+
+const rateHint = (cents, unit) => (cents === 0 ? "No charge" : `${formatPrice(cents)} ${unit}`);
+
+function IncludedStaff({ packageName }) {
+  return (
+    <Row>
+      <Column gap="none" grow>
+        <Text kind="strong">Staff included</Text>
+        <Text kind="small" tone="muted">
+          The price of {packageName} covers our crew.
+        </Text>
+      </Column>
+      <Icon name="check-circle" tone="basil" />
+    </Row>
+  );
+}
+
+function StaffHours({ review: { priceList, problems, snapshot }, counts, onHours }) {
+  const settings = priceList.data?.settings;
+  const suggestion = suggestStaff(snapshot);
+  const { staffHours } = snapshot.serviceOptions;
+  const warning = staffWarning(snapshot);
+
+  function takeSuggestion() {
+    counts.forget(HOURS);
+    onHours(null);
+  }
+
+  return (
+    <Labelled error={problems[HOURS]}>
+      <Stepper
+        label="Staff hours"
+        hint={settings && rateHint(settings.staffHourlyCents, "an hour")}
+        {...counts.field(HOURS, staffHours, onHours)}
+      />
+      <Row wrap spread>
+        <Text kind="small" tone="muted">
+          We suggest {suggestion.staff} staff × {formatCount(suggestion.hours, "hour")}.
+        </Text>
+        {(staffHours !== suggestion.staffHours || counts.problems[HOURS]) && (
+          <Button kind="quiet" label="Use that" onPress={takeSuggestion} />
+        )}
+      </Row>
+      {warning && <Notice tone="crust" text={warning} />}
+    </Labelled>
+  );
+}
+
+export function ServiceChoices({ plan, review, counts, onChange }) {
+  const { priceList, problems, snapshot } = review;
+  const settings = priceList.data?.settings;
+  const changeService = (changes) =>
+    onChange({ serviceOptions: { ...plan.serviceOptions, ...changes } });
+  // Hours that were mistyped under another package must still be put right.
+  const asksForHours = !snapshot.staffIncluded || problems[HOURS] || counts.problems[HOURS];
+
+  return (
+    <Card>
+      {asksForHours ? (
+        <StaffHours
+          review={review}
+          counts={counts}
+          onHours={(staffHours) => changeService({ staffHours })}
+        />
+      ) : (
+        <IncludedStaff packageName={snapshot.packageName} />
+      )}
+      <Toggle
+        label="Plates and utensils"
+        hint={settings && rateHint(settings.disposablesCentsPerGuest, "a guest")}
+        value={snapshot.serviceOptions.disposables}
+        onChange={(disposables) => changeService({ disposables })}
+      />
+    </Card>
+  );
+}
