@@ -19,6 +19,7 @@ export const STATUS_TONES = {
   withdrawn: "muted",
   closed: "muted",
   gone: "tomato",
+  ended: "muted",
 };
 
 export const EVENT_ICONS = {

@@ -22,6 +22,7 @@ export const createAccountApi = (http) => ({
   remove: () => http.delete("/me"),
   sessionsQuery: () => ownListQuery(http, "sessions"),
   eventsQuery: () => ownListQuery(http, "events"),
+  eventLink: (id) => http.post(`/me/events/${id}/link`),
   documentsQuery: () => ownListQuery(http, "documents"),
   documentQuery: (id) => ({
     queryKey: ["me", "document", id],

@@ -1,3 +1,5 @@
+import { download } from "./transfers.js";
+
 const withKey = (planKey) => ({ headers: { "X-Plan-Key": planKey } });
 
 export const createGuestApi = (http) => ({
@@ -17,6 +19,17 @@ export const createGuestApi = (http) => ({
   /** `action` is messages, accept or withdraw. */
   act: (action, { inquiryId, ...body }, planKey) =>
     http.post(`/inquiries/${inquiryId}/${action}`, body, withKey(planKey)),
+
+  makeLink: ({ inquiryId, planKey }, canAct) =>
+    http.post(`/inquiries/${inquiryId}/links`, { canAct }, withKey(planKey)),
+
+  endLinks: ({ inquiryId, planKey }) =>
+    http.delete(`/inquiries/${inquiryId}/links`, withKey(planKey)),
+
+  proposalFileQuery: ({ id, fileUrl }, planKey) => ({
+    queryKey: ["proposalFile", id],
+    queryFn: () => download(http, { url: fileUrl.replace(/^\/api/, ""), ...withKey(planKey) }),
+  }),
 
   /** Each key's deal with its `inquiries`, or null for a key that the server doesn't know. */
   async deals(planKeys) {

@@ -25,6 +25,7 @@ export function createServices({ apiUrl, storage, ...adapters }) {
     accountApi: createAccountApi(http),
     adminApi: createAdminApi(http, queryClient),
     deviceRecords: createDeviceRecords(storage),
+    tabRecords: adapters.tabStorage && createDeviceRecords(adapters.tabStorage),
     reminders: createReminders(adapters.notifier),
     connectLive: (options) => connectLive(new URL(apiUrl).origin, options),
     resolveUrl: (path) => new URL(path, apiUrl).href,

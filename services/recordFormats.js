@@ -75,6 +75,8 @@ export const RECORD_SCHEMAS = {
       body: v.object({}),
     }),
   ]),
+  // Under the plan's id: the entries of its timeline that were read here, and an unsent message.
+  conversations: v.partial(v.object({ readIds: v.array(text), typed: text })),
   // That an inquiry went from this device, for the Privacy screen.
   sendings: v.object({ id: text, sentAt: instant }),
   preferences: v.object({ id: text, kind: v.picklist(PREFERENCE_KINDS), text }),

@@ -1,3 +1,5 @@
+import { selectDossier } from "./selectors.js";
+
 const MAX_PLACES = 100;
 const LISTS = ["menu", "packages", "add-ons", "price-rules", "partners", "settings"];
 
@@ -8,6 +10,11 @@ export function createCatalogStore({ guestApi, queryClient }, saved) {
   const copyOf = (name) => saved.getState().cache[name];
   const keep = (name, data) =>
     saved.put("cache", name, { data, updatedAt: new Date().toISOString() });
+
+  const isOfAVisit = (zip) =>
+    Object.values(saved.getState().plans).some(
+      ({ id, isVisit }) => isVisit && selectDossier(saved.getState(), id).plan.address.zip === zip,
+    );
 
   const listQuery = (name) => ({
     queryKey: ["catalog", name],
@@ -24,6 +31,8 @@ export function createCatalogStore({ guestApi, queryClient }, saved) {
     queryKey: ["place", zip, state],
     async queryFn() {
       const place = await guestApi.checkAddress({ zip, state });
+      // Even the ZIP code of a visit's venue mustn't stay behind.
+      if (isOfAVisit(zip)) return place;
       const keys = [placeKey({ zip, state }), placeKey({ zip, state: place.state })];
       const others = Object.entries(copyOf("places")?.data ?? {})
         .filter(([key]) => !keys.includes(key))

@@ -14,7 +14,7 @@ function hasAllOf(view, earlier) {
 }
 
 /** Keeps each sent plan's view of its deal fresh, with only its key to go by. */
-export function createFollowing({ guestApi }, saved, plans) {
+export function createFollowing({ guestApi }, { saved, plans, conversations }) {
   const viewOf = (planId) => saved.getState().deals[planId];
 
   /** A command can arrive although it seemed to fail. */
@@ -31,18 +31,21 @@ export function createFollowing({ guestApi }, saved, plans) {
   }
 
   /** A `setback` says that the server has lost the deal ("gone") or its latest part ("older"). */
-  function takeIn(planId, fresh, knownWhenAsked) {
+  function takeIn({ id: planId, planKey }, fresh, knownWhenAsked) {
     const dossier = selectDossier(saved.getState(), planId);
+    if (dossier?.plan.planKey !== planKey) return;
     const known = viewOf(planId);
-    const hasLost = dossier?.deal && !hasAllOf(fresh, dossier.deal);
+    const hasLost = dossier.deal && !hasAllOf(fresh, dossier.deal);
     // A reply that was overtaken by a newer one has lost nothing.
-    if (!dossier || (hasLost && known !== knownWhenAsked) || !(fresh || hasLost)) return;
+    if ((hasLost && known !== knownWhenAsked) || !(fresh || hasLost)) return;
+    if (!fresh && dossier.plan.isLinked) return void plans.forgetDeal(planId);
 
     const lastingSetback = hasLost ? "older" : dossier.deal?.setback;
     const view = fresh ? { ...fresh, setback: lastingSetback } : { ...known, setback: "gone" };
     if (JSON.stringify(view) !== JSON.stringify(known)) saved.put("deals", planId, view);
-    if (hasLost) plans.keepAsEdits(dossier.plan);
+    if (hasLost && !dossier.isReadOnly) plans.keepAsEdits(dossier.plan);
     if (fresh) dropArrived(dossier, fresh);
+    if (fresh?.canAct) conversations.begin(planId, fresh, known);
     // An edit that the deal has caught up with is no longer an edit.
     if (dossier.overview.hasUnsentEdits && viewOf(planId) !== known) {
       plans.keepAsEdits(plans.find(planId));
@@ -54,7 +57,7 @@ export function createFollowing({ guestApi }, saved, plans) {
     const known = followed.map(({ id }) => viewOf(id));
     try {
       const views = await guestApi.deals(followed.map(({ planKey }) => planKey));
-      followed.forEach(({ id }, at) => takeIn(id, views[at], known[at]));
+      followed.forEach((plan, at) => takeIn(plan, views[at], known[at]));
     } catch (error) {
       if (error.code !== "too_large" || followed.length === 1) throw error;
       for (const plan of followed) await fetchViews([plan]);
@@ -82,5 +85,5 @@ export function createFollowing({ guestApi }, saved, plans) {
     if (setback === "older") saved.put("deals", planId, view);
   }
 
-  return { refresh, fetchViews, dismissSetback };
+  return { refresh, fetchViews, takeIn, dismissSetback };
 }

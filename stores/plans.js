@@ -1,4 +1,5 @@
 import { changedPlan, duplicatePlan, newPlan } from "@fornovia/domain/plans/plan.js";
+import { blankChoices, rebased } from "@fornovia/domain/plans/unsentEdits.js";
 import { selectDossier, sentChoices } from "./selectors.js";
 
 export function createPlansStore({ device }, saved) {
@@ -39,12 +40,29 @@ export function createPlansStore({ device }, saved) {
     return put({ ...changedPlan(find(id), changes), updatedAt: new Date().toISOString() });
   }
 
+  /** Leaves nothing of the deal in a plan whose link has ended, only the guest's own unsent edits. */
+  function forgetDeal(planId) {
+    const sends = dossierOf(planId).commands.filter(({ type }) => type === "send");
+    sends.forEach(takeBack);
+    put(rebased(find(planId), blankChoices()));
+    return saved.drop("deals", planId);
+  }
+
+  /** Moves a visit from the tab's storage to the device's. */
+  function keep(planId) {
+    put({ ...find(planId), isVisit: false });
+    return saved.refile(planId);
+  }
+
   // Commands go first, so that an interruption can't leave one to send for a deleted plan.
   function remove(planId) {
     for (const { id } of dossierOf(planId)?.commands ?? []) saved.drop("commands", id);
     for (const { id, sentAt, ...sending } of Object.values(saved.getState().sendings)) {
-      if (sending.planId === planId) saved.put("sendings", id, { id, sentAt });
+      if (sending.planId !== planId) continue;
+      if (find(planId)?.isVisit) saved.drop("sendings", id);
+      else saved.put("sendings", id, { id, sentAt });
     }
+    saved.drop("conversations", planId);
     saved.drop("deals", planId);
     return saved.drop("plans", planId);
   }
@@ -53,6 +71,8 @@ export function createPlansStore({ device }, saved) {
     find,
     update,
     remove,
+    keep,
+    forgetDeal,
     keepAsEdits,
     takeBack,
     takeBackFailed,

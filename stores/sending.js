@@ -15,7 +15,7 @@ const notSaved = (type) =>
   `This device couldn't save your ${type === "send" ? "inquiry" : "reply"}, so it wasn't sent. Free some space and try again.`;
 
 /** What the guest tells the caterer. Each command is saved first, and sent behind the screens. */
-export function createSendingStore(services, { saved, plans, following }) {
+export function createSendingStore(services, { saved, plans, following, conversations }) {
   const { guestApi } = services;
   const dossierOf = (planId) => selectDossier(saved.getState(), planId);
   const find = (id) => saved.getState().commands[id];
@@ -58,11 +58,12 @@ export function createSendingStore(services, { saved, plans, following }) {
 
   async function enqueue(planId, type, body) {
     const { plan, commands } = dossierOf(planId);
-    const follows = commands.at(-1) ?? saved.getState().deals[planId]?.timeline.at(-1);
+    // Both, since a refused command stays last in the outbox while others come and go.
+    const follows = [commands.at(-1)?.id, saved.getState().deals[planId]?.timeline.at(-1)?.id];
     const command = {
       // Made from its content, so that two tabs which send at the same moment send it once.
       id: uuidFromName(
-        JSON.stringify([plan.planKey, follows?.id, type, body], withoutTime),
+        JSON.stringify([plan.planKey, follows, type, body], withoutTime),
         uuidFromName.URL,
       ),
       planId,
@@ -102,8 +103,20 @@ export function createSendingStore(services, { saved, plans, following }) {
     return true;
   }
 
+  function takeOut(command) {
+    const { id, planId, type, body } = command;
+    if (!find(id)) return undefined;
+    if (body.text) conversations.addToTyped(planId, body.text);
+    return type === "send" ? plans.takeBack(command) : remove(id);
+  }
+
   const reply = (type) => async (planId, body) => {
-    await enqueue(planId, type, { ...body, inquiryId: dossierOf(planId).deal.inquiries[0].id });
+    const { deal, commands } = dossierOf(planId);
+    await enqueue(planId, type, { ...body, inquiryId: deal.inquiries[0].id });
+    // A new yes or withdrawal makes the refusal of an earlier one old news.
+    for (const earlier of commands) {
+      if (type !== "message" && earlier.type === type && earlier.failure) takeOut(earlier);
+    }
     outbox.resume();
   };
 
@@ -115,9 +128,9 @@ export function createSendingStore(services, { saved, plans, following }) {
     accept: reply("accept"),
     withdraw: reply("withdraw"),
 
-    /** Takes a command out of the outbox. What a version changed stays, as unsent edits. */
+    /** Takes a command out of the outbox. Its changes stay as unsent edits, and its words as typed. */
     async drop(command) {
-      await (command.type === "send" ? plans.takeBack(command) : remove(command.id));
+      await takeOut(command);
       outbox.flush();
     },
   };

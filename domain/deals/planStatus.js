@@ -14,6 +14,7 @@ export const PLAN_STATUSES = {
   withdrawn: "Withdrawn",
   closed: "Closed",
   gone: "No longer on file",
+  ended: "Link ended",
 };
 
 function dealStatus(deal) {
@@ -26,7 +27,8 @@ function dealStatus(deal) {
 }
 
 /** What a plan's chip says, from its view of the deal and the version in its outbox, if any. */
-export function planStatus({ deal, isGone, send }) {
+export function planStatus({ deal, isGone, hasEnded, send }) {
+  if (hasEnded) return "ended";
   if (send?.state === "pending") return "pending";
   if (isGone) return "gone";
   if (send) return "not_sent";

@@ -2,7 +2,7 @@
 // the base is the guest's own, and is laid over the deal as it stands, whatever has changed there.
 import { currentInquiry } from "../deals/deal.js";
 import { preferencesWith, standingNeeds } from "../deals/dietaryNeeds.js";
-import { choicesFrom, planDetails } from "./plan.js";
+import { choicesFrom, newPlan, planDetails } from "./plan.js";
 
 const asText = (value) => JSON.stringify(value);
 const keyOf = (item) => item.id ?? asText(item);
@@ -36,6 +36,9 @@ export const choicesOfVersion = ({ plan, contact = null }) => ({
   sharedPrefIds: [],
   contact,
 });
+
+/** The base of a plan from a link, before it has a view of its deal and once it has none. */
+export const blankChoices = () => choicesOfVersion({ plan: newPlan({}) });
 
 /** Where a revision starts: the deal as it stands, with its one address and its dietary needs. */
 export function choicesOfDeal(deal, { plan } = currentInquiry(deal)) {

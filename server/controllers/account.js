@@ -1,4 +1,6 @@
+import { proposalState } from "@fornovia/domain/deals/deal.js";
 import { emailOnlySchema, verificationSchema } from "@fornovia/domain/people/signIn.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { Router } from "express";
 import { mustExist, parse } from "../errors.js";
 import { requireUser, tokenOf } from "../middleware/authentication.js";
@@ -9,12 +11,13 @@ import { sendDocument } from "./http.js";
 const CODES_PER_CLIENT = 150;
 const CODES_PER_ADDRESS = 5;
 const TRIES_PER_CLIENT = 300;
+const LINKS_PER_ADDRESS = 60;
 
 const emailIn = (request) => parse(emailOnlySchema, request.body).email;
 const withoutAdminIds = ({ dealId, inquiryId, ...record }) => record;
 
 export function accountController(services) {
-  const { repo, accounts, uploads } = services;
+  const { repo, accounts, keys, uploads } = services;
   const router = Router();
   const signedIn = requireUser(services);
 
@@ -55,11 +58,36 @@ export function accountController(services) {
     response.sendStatus(204);
   });
 
-  for (const name of ["events", "documents"]) {
-    router.get(`/me/${name}`, signedIn, (request, response) => {
-      response.json(repo[name].ofCustomer(request.user.email).map(withoutAdminIds));
-    });
+  router.get("/me/events", signedIn, ({ user }, response) => {
+    const events = repo.events.ofCustomer(user.email);
+    response.json(
+      events.map((event) => ({ ...withoutAdminIds(event), hasPlan: Boolean(event.dealId) })),
+    );
+  });
+
+  router.post(
+    "/me/events/:id/link",
+    signedIn,
+    limitRate("links", LINKS_PER_ADDRESS, { keyGenerator: ({ user }) => user.email }),
+    ({ params, user }, response) => {
+      const deal = repo.deals.find(repo.events.find(params.id)?.dealId ?? null);
+      const { id } = mustExist(deal?.email === user.email && deal, "event");
+      response.status(201).json({ url: keys.linkForAddress(id) });
+    },
+  );
+
+  function proposalStateOf({ id, dealId }) {
+    const deal = dealId && repo.deals.find(dealId);
+    const proposal = deal?.proposals.find(({ documentId }) => documentId === id);
+    return proposal ? proposalState(deal, proposal, easternDay(Date.now())) : null;
   }
+
+  router.get("/me/documents", signedIn, ({ user }, response) => {
+    const documents = repo.documents.ofCustomer(user.email);
+    response.json(
+      documents.map((one) => ({ ...withoutAdminIds(one), proposalState: proposalStateOf(one) })),
+    );
+  });
 
   function readableDocument({ params, user }) {
     const document = repo.documents.find(params.id);

@@ -1,3 +1,4 @@
+import { dealLink } from "@fornovia/domain/deals/links.js";
 import { MAX_SHARED_LINKS } from "@fornovia/domain/limits.js";
 import { ApiError, conflict } from "../../errors.js";
 import { hashSecret, newSecret } from "../secrets.js";
@@ -27,7 +28,7 @@ export function createKeys({ config, repo, live }) {
   function addLink(link) {
     const secret = newSecret();
     repo.keys.addLink({ ...link, keyHash: hashSecret(secret) });
-    return `${config.publicUrl}/open#${secret}`;
+    return dealLink(config.publicUrl, secret);
   }
 
   function share({ dealId, viaAddress }, { canAct }) {
