@@ -7,24 +7,19 @@ import { readUpload } from "../middleware/readUpload.js";
 import { recordRoutes } from "./recordRoutes.js";
 
 export function adminCustomersController({ repo, customers, documents, linkedEvents }) {
-  const uploadDocument = [
-    readUpload(MAX_DOCUMENT_BYTES),
-    ({ body, file }, response) => {
+  const upload = {
+    read: readUpload(MAX_DOCUMENT_BYTES),
+    bringsOtherFile: ({ file }, document) => !documents.holds(document, file.path),
+    add({ body, file }) {
       const dealId =
         typeof body.inquiryId === "string" ? repo.deals.findInquiry(body.inquiryId)?.dealId : null;
-      response.status(201).json(documents.add(parse(documentSchema, body), file.path, { dealId }));
+      return documents.add(parse(documentSchema, body), file.path, { dealId });
     },
-  ];
+  };
 
   return Router()
     .use(recordRoutes(repo, "events", { schema: linkedEventSchema, ...linkedEvents }))
-    .use(
-      recordRoutes(repo, "documents", {
-        schema: documentSchema,
-        ...documents,
-        create: uploadDocument,
-      }),
-    )
+    .use(recordRoutes(repo, "documents", { schema: documentSchema, ...documents, upload }))
     .post("/admin/customers/count", (request, response) => {
       response.json(customers.count(parse(emailOnlySchema, request.body).email));
     })

@@ -1,12 +1,17 @@
 import { randomUUID } from "node:crypto";
+import { requestIdSchema } from "@fornovia/domain/deals/requests.js";
+import { shape } from "@fornovia/domain/validation.js";
 import { Router } from "express";
+import * as v from "valibot";
 import { mustExist, parse, refuseConflicts } from "../errors.js";
+
+const repeatableSchema = shape({ requestId: v.nullish(requestIdSchema) });
 
 /**
  * List, create, edit and delete for one of the caterer's tables. `list`, `save` and `remove`
- * take the place of the table's own, and `create` that of the POST handlers.
+ * take the place of the table's own. Records that come with a file have an `upload`.
  */
-export function recordRoutes(repo, name, { schema, ...custom }) {
+export function recordRoutes(repo, name, { schema, upload, ...custom }) {
   const table = repo[name];
   const path = `/admin/${name.replace(/[A-Z]/g, "-$&").toLowerCase()}`;
   const {
@@ -21,12 +26,25 @@ export function recordRoutes(repo, name, { schema, ...custom }) {
     repo.transaction(() => save(record, before));
     return table.find(record.id);
   }
-  const create =
-    custom.create ?? ((request, response) => response.status(201).json(saveChecked(request.body)));
+
+  /** A repeated `requestId` adds nothing. With another file, its record takes the first one's place. */
+  function createOnce(request, response) {
+    const { requestId } = parse(repeatableSchema, request.body);
+    const first = table.find(repo.requests.recordIdOf(requestId));
+    if (first && !upload?.bringsOtherFile(request, first)) return response.json(first);
+
+    const record = repo.transaction(() => {
+      const added = upload ? upload.add(request) : saveChecked(request.body);
+      if (requestId) repo.requests.note(requestId, added.id);
+      return added;
+    });
+    if (first) remove(first);
+    response.status(201).json(record);
+  }
 
   return Router()
     .get(path, (request, response) => response.json(list(request)))
-    .post(path, create)
+    .post(path, upload?.read ?? [], createOnce)
     .get(`${path}/:id`, (request, response) => response.json(existing(request)))
     .patch(`${path}/:id`, (request, response) => {
       const before = existing(request);

@@ -7,6 +7,7 @@ import { eventsRepository } from "./events.js";
 import { inboxRepository } from "./inbox.js";
 import { keysRepository } from "./keys.js";
 import { mailRepository } from "./mail.js";
+import { requestsRepository } from "./requests.js";
 import { settingsRepository } from "./settings.js";
 import { storageRepository } from "./storage.js";
 import { taxRatesRepository } from "./taxRates.js";
@@ -26,6 +27,7 @@ export function createRepository(db) {
     inbox: inboxRepository(db),
     keys: keysRepository(db),
     mail: mailRepository(db),
+    requests: requestsRepository(db),
     settings: settingsRepository(db),
     storage: storageRepository(db),
     taxRates: taxRatesRepository(db),

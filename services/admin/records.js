@@ -1,10 +1,20 @@
 const pathOf = (table, id) => `/${table}/${encodeURIComponent(id)}`;
 
-export const recordCalls = ({ ask, query, write }) => ({
-  recordsQuery: (table, params) => query(`/${table}`, params),
-  recordQuery: (table, id) => query(pathOf(table, id)),
-  createRecord: (table, record) => write("post", `/${table}`, record),
-  updateRecord: (table, id, changes) => write("patch", pathOf(table, id), changes),
-  removeRecord: (table, id) => write("delete", pathOf(table, id)),
-  uploadPhoto: (file) => ask("/photos", { file }),
-});
+export function recordCalls({ ask, query, write }) {
+  const updateRecord = (table, id, edit) => write("patch", pathOf(table, id), edit);
+
+  /** An earlier try may have made the record, which then lacks whatever was edited since. */
+  async function createRecord(table, values, { requestId, isRepeat, edit: { file, ...edit } }) {
+    const record = await write("post", `/${table}`, { ...values, requestId });
+    return isRepeat ? updateRecord(table, record.id, edit) : record;
+  }
+
+  return {
+    recordsQuery: (table, params) => query(`/${table}`, params),
+    recordQuery: (table, id) => query(pathOf(table, id)),
+    createRecord,
+    updateRecord,
+    removeRecord: (table, id) => write("delete", pathOf(table, id)),
+    uploadPhoto: (file) => ask("/photos", { file }),
+  };
+}

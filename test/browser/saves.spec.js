@@ -4,6 +4,16 @@ import { expect, test } from "./fixtures.js";
 
 test.use({ serviceWorkers: "block" });
 
+/** The server gets the request. Playwright's own routes would pass an upload on without its file. */
+async function loseNextReply(page, urlPattern) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send("Fetch.enable", { patterns: [{ urlPattern, requestStage: "Response" }] });
+  browser.once("Fetch.requestPaused", async ({ requestId }) => {
+    await browser.send("Fetch.failRequest", { requestId, errorReason: "ConnectionReset" });
+    await browser.send("Fetch.disable");
+  });
+}
+
 /** Another value that is as good as this one, be it a number, a name, an email or an address. */
 function varied(value) {
   if (value.street) return { ...value, street: varied(value.street) };
@@ -103,3 +113,25 @@ for (const [address, opener, field] of [
     await expect.poll(async () => JSON.stringify(await api.get(path))).toContain("Typed before");
   });
 }
+
+test("a document that is corrected after a lost reply is saved and mailed once", async ({
+  caterer: app,
+  page,
+  server,
+}) => {
+  await page.goto("/admin/documents/new?inquiry=park");
+  await app.fill({ Title: "Depsoit" });
+  await app.choose("Invoice");
+  await app.pickFile("Choose a PDF", Buffer.from("%PDF-1.7"));
+  await loseNextReply(page, "*/api/admin/documents");
+  await app.tap("Save");
+  await app.sees("We can't reach the server");
+  await app.fill({ Title: "Deposit" });
+  await app.tap("Save");
+  await app.sees("Saved.");
+  expect(
+    server.query(
+      "SELECT title, subject FROM documents JOIN mail ON documentId = documents.id WHERE title LIKE 'Dep__it'",
+    ),
+  ).toEqual([{ title: "Deposit", subject: "A new document for you: Depsoit" }]);
+});

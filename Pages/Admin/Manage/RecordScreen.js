@@ -41,10 +41,10 @@ function RecordForm({ table, record, extras }) {
       ? { fields: [upload, ...fields], check: withFile(schema) }
       : { fields, schema }),
     initial: { ...NEW_RECORD, ...record },
-    async save(values, { edit }) {
+    async save(values, attempt) {
       await (record.id
-        ? adminApi.updateRecord(table, record.id, edit)
-        : adminApi.createRecord(table, { ...extras, ...values }));
+        ? adminApi.updateRecord(table, record.id, attempt.edit)
+        : adminApi.createRecord(table, { ...extras, ...values }, attempt));
       toast("Saved.");
     },
     onSaved: () => navigation.goBack(),

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { closeSync, openSync, readSync } from "node:fs";
+import { closeSync, openSync, readFileSync, readSync } from "node:fs";
 import { badInput } from "../../errors.js";
 import { documentFile } from "./uploads.js";
 
@@ -42,6 +42,9 @@ export function createDocuments({ repo, erasure, mailQueue, notices, uploads }) 
     return repo.documents.find(id);
   }
 
+  const holds = ({ id }, file) =>
+    readFileSync(uploads.pathOf(documentFile(id))).equals(readFileSync(file));
+
   function save(document, before) {
     repo.documents.save({ ...document, dealId: dealIdFor(document, document.dealId) });
     if (document.customerEmail !== before.customerEmail) {
@@ -59,5 +62,5 @@ export function createDocuments({ repo, erasure, mailQueue, notices, uploads }) 
     erasure.finish();
   }
 
-  return { add, save, readdress, remove };
+  return { add, holds, save, readdress, remove };
 }
