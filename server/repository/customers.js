@@ -34,6 +34,9 @@ export function customersRepository(db) {
     dropUnsentDealMail: runEach(db, [
       "DELETE FROM mail WHERE dealId = @dealId AND audience = 'customer' AND state != 'sent'",
     ]),
+    dropUnsentDocumentMail: runEach(db, [
+      "DELETE FROM mail WHERE documentId = @documentId AND state != 'sent'",
+    ]),
     readdressDocument: runEach(db, [
       "UPDATE documents SET customerEmail = @email WHERE id = @documentId",
       `${READDRESS_MAIL} documentId = @documentId`,

@@ -140,3 +140,13 @@ test("a document that is sent again with another file takes the first one's plac
   );
   assert.equal(String(await admin.get(`/documents/${id}/file`)), `${PDF} right`);
 });
+
+test("a document that is given another address is mailed there, once", async () => {
+  const fields = { ...INVOICE, customerEmail: "typo@example.test" };
+  const { id } = await admin.upload("/admin/documents", PDF, fields);
+  await server.mailTo("typo@example.test", /A new document/);
+  const move = () => admin.patch(`/admin/documents/${id}`, { customerEmail: "right@example.test" });
+  await move().then(move);
+  await server.mailTo("right@example.test", /A new document for you: Invoice/);
+  assert.equal(server.query("SELECT 1 FROM mail WHERE recipient = 'right@example.test'").length, 1);
+});

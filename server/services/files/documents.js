@@ -45,11 +45,13 @@ export function createDocuments({ repo, erasure, mailQueue, notices, uploads }) 
   const holds = ({ id }, file) =>
     readFileSync(uploads.pathOf(documentFile(id))).equals(readFileSync(file));
 
-  function save(document, before) {
-    repo.documents.save({ ...document, dealId: dealIdFor(document, document.dealId) });
-    if (document.customerEmail !== before.customerEmail) {
-      readdress(document.id, document.customerEmail);
-    }
+  function save(edited, before) {
+    const document = { ...edited, dealId: dealIdFor(edited, edited.dealId) };
+    repo.documents.save(document);
+    if (document.customerEmail === before.customerEmail) return;
+    // A mail that still waits was written for the other customer, and may open their deal.
+    repo.customers.dropUnsentDocumentMail({ documentId: document.id });
+    notices.documentLinked(document);
   }
 
   function readdress(documentId, email) {
