@@ -72,8 +72,9 @@ const countRows = () => server.query(`SELECT ${COUNTS}`);
 /** A request that this route takes, about a deal of its own that has a proposal. */
 async function requestFor(route, day) {
   const requestId = randomUUID();
-  if (route === "/admin/documents")
+  if (route === "/admin/documents") {
     return () => admin.upload(route, PDF, { ...INVOICE, requestId });
+  }
   if (LISTS.includes(route)) {
     const [{ inquiryId, ...record }] = await admin.get(route);
     return () => admin.post(route, { ...record, requestId });
