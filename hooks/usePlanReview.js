@@ -1,4 +1,5 @@
 import { priceListFor } from "@fornovia/domain/deals/deal.js";
+import { noticeWarnings } from "@fornovia/domain/plans/notice.js";
 import { packageOf, planDetails, snapshotPlan } from "@fornovia/domain/plans/plan.js";
 import { checkPlan, venueWarnings } from "@fornovia/domain/plans/planChecks.js";
 import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
@@ -30,7 +31,8 @@ export function usePlanReview(plan, { sharedPreferences, deal }) {
   const place = usePlace(details.address).data;
 
   const now = new Date().toISOString();
-  const source = usePriceListFor(deal, useToday());
+  const today = useToday();
+  const source = usePriceListFor(deal, today);
   const priceList = source.data;
   const offered = priceList ?? NOTHING_OFFERED;
   const chosenPackage = packageOf(plan, offered.packages);
@@ -47,16 +49,17 @@ export function usePlanReview(plan, { sharedPreferences, deal }) {
     priceWith,
     snapshot: snapshotPlan(details, offered),
     problems: checkPlan(details, { ...offered, now, nameOf: (id) => plan.names[id] }),
-    warnings: venueWarnings(plan, partner),
+    warnings: { ...noticeWarnings(plan, offered, today), ...venueWarnings(plan, partner) },
     estimate: chosenPackage ? priceWith(chosenPackage) : null,
   };
 }
 
-/** The same for one of this device's plans. */
+/** The same for one of this device's plans. Its `isOwn` tells it from one that is taken by phone. */
 export function useOwnPlanReview(plan) {
   const deal = useSaved((state) => selectDossier(state, plan.id)?.deal);
-  return usePlanReview(plan, {
+  const review = usePlanReview(plan, {
     sharedPreferences: useSharedPreferences(plan),
     deal: deal?.isFromFormat1 ? null : deal,
   });
+  return { ...review, isOwn: true };
 }

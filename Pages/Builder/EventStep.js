@@ -4,6 +4,7 @@ import { addMinutes, durationMinutes } from "@fornovia/domain/time/eventTime.js"
 import { ChoiceTile } from "../../Components/ChoiceCard.js";
 import { Icon } from "../../Components/Icon.js";
 import { Column, Grid } from "../../Components/Layout.js";
+import { Notice } from "../../Components/Notice.js";
 import { ScrollingBody } from "../../Components/Screen.js";
 import { DateField } from "../../Components/form/DateField.js";
 import { TextField } from "../../Components/form/TextField.js";
@@ -12,7 +13,8 @@ import { Availability } from "../../Components/plan/Availability.js";
 import { EVENT_ICONS } from "../../constants/looks.js";
 import { useSteady } from "../../hooks/useSteady.js";
 
-export function EventStep({ plan, review: { problems }, onChange }) {
+export function EventStep({ plan, review, onChange }) {
+  const { problems, warnings } = review;
   const moveStart = useSteady((startTime) =>
     onChange({ startTime, endTime: addMinutes(startTime, durationMinutes(plan)) }),
   );
@@ -40,6 +42,7 @@ export function EventStep({ plan, review: { problems }, onChange }) {
           error={plan.date && problems.date}
           onChange={(date) => onChange({ date })}
         />
+        {warnings.date && <Notice tone="crust" icon="clock-outline" text={warnings.date} />}
         <Grid least={170}>
           <TimeField
             label="Start time (Eastern)"

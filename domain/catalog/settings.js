@@ -26,6 +26,7 @@ const PUBLIC_DEFAULTS = {
   stateBaseRate: 0.04,
   taxTravel: false,
   taxTableDate: null,
+  noticeDays: 3,
 };
 
 export const DEFAULT_SETTINGS = {
@@ -92,6 +93,7 @@ export const settingsSchema = v.partial(
     taxTravel: flag(),
     taxTableDate: v.nullable(day("Choose a date.")),
     taxRates,
+    noticeDays: integerBetween(0, 365, "Enter from 0 to 365 days."),
     concurrentEvents: integerBetween(1, 50, "Enter from 1 to 50 events."),
     electricSetups: setups,
     gasSetups: setups,

@@ -105,6 +105,12 @@ export const SETTING_GROUPS = {
         hint: "A booking blocks this much before the event, and the drive each way.",
       },
       { name: "packDownMinutes", label: "Minutes to pack down", kind: "integer" },
+      {
+        name: "noticeDays",
+        label: "Days of notice you need",
+        kind: "integer",
+        hint: "A guest who chooses a nearer date is told so, and can still ask.",
+      },
       { name: "pizzasPerAdult", label: "Pizzas per adult", kind: "decimal" },
       { name: "pizzasPerChild", label: "Pizzas per child", kind: "decimal" },
       { name: "sparePizzaRate", label: "Spare pizzas", kind: "percent" },
