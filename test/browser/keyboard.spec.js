@@ -25,9 +25,10 @@ function watchFocus() {
   const CONTROLS =
     "a, button, input, select, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]";
   const nameOf = (element) => element.ariaLabel ?? element.textContent;
+  // Tab scrolls a strip by itself, so its arrows are only for a mouse.
   const isOffered = (element) =>
     element.checkVisibility({ visibilityProperty: true }) &&
-    !element.matches(":disabled, [aria-disabled=true]");
+    !element.matches(":disabled, [aria-disabled=true], [aria-label^='Scroll ']");
   const offered = new Set();
   const reached = [];
   let first;
