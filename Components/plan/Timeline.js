@@ -20,11 +20,11 @@ const LOOKS = {
 };
 
 // Every entry but a message has a title on its first line.
-function Words({ kind, text }) {
+function Words({ kind, text, isNew }) {
   const styles = useStyles(stylesFor);
   if (kind === "message") {
     return (
-      <View style={styles.bubble}>
+      <View style={[styles.bubble, isNew && styles.fresh]}>
         <Text selectable>{text}</Text>
       </View>
     );
@@ -42,18 +42,26 @@ function Words({ kind, text }) {
   );
 }
 
-/** A deal's entries, newest first. `names` says what to call the guest and the caterer. */
+/**
+ * A deal's entries, newest first. `names` says what to call the guest and the caterer. An entry may
+ * also say that it `isNew`, and have a `ref` for its view.
+ */
 export function Timeline({ entries, names }) {
   const [shown, setShown] = useState(FIRST_SHOWN);
   return (
     <Card>
       {entries
-        .map((entry, place) => (
-          <Row key={place} top role="article">
+        .map(({ ref, ...entry }, place) => (
+          <Row key={place} ref={ref} top role="article">
             <IconTile {...LOOKS[entry.kind]} size={36} />
             <Column gap="none" grow>
               <Words {...entry} />
               <Text kind="small" tone="muted">
+                {entry.isNew && (
+                  <Text kind="label" tone="tomato">
+                    New ·{" "}
+                  </Text>
+                )}
                 {entry.note ?? `${names[entry.actor]} · ${formatInstant(entry.at)}`}
               </Text>
             </Column>
@@ -68,7 +76,7 @@ export function Timeline({ entries, names }) {
   );
 }
 
-const stylesFor = ({ color, radius, space }) =>
+const stylesFor = ({ color, radius, space, tint }) =>
   StyleSheet.create({
     bubble: {
       alignSelf: "flex-start",
@@ -79,4 +87,5 @@ const stylesFor = ({ color, radius, space }) =>
       borderRadius: radius.md,
       backgroundColor: color.background,
     },
+    fresh: { backgroundColor: tint("tomato") },
   });

@@ -12,9 +12,12 @@ import {
 } from "@fornovia/domain/deals/requests.js";
 import { shape } from "@fornovia/domain/validation.js";
 import { Router } from "express";
+import * as v from "valibot";
 import { badInput, parse, refuseConflicts } from "../errors.js";
 import { inquiryDetail } from "../services/deals/inquiryDetail.js";
 import { inquiryIn, sendReceipt } from "./http.js";
+
+const readingSchema = shape({ through: v.optional(v.string("Name the message by its id.")) });
 
 /** What the caterer does to a deal. Any of its inquiries names it. */
 export function adminDealsController(services) {
@@ -65,7 +68,7 @@ export function adminDealsController(services) {
     .post("/admin/inquiries/:id/hold", act(holdSchema, hold))
     .delete("/admin/inquiries/:id/hold", command("releaseHold"))
     .post("/admin/inquiries/:id/messages", act(withRequestId(messageSchema), write))
-    .post("/admin/inquiries/:id/read", command("markRead"))
+    .post("/admin/inquiries/:id/read", act(readingSchema, messages.markRead))
     .put("/admin/inquiries/:id/notes", act(notesSchema, saveNotes))
     .put("/admin/inquiries/:id/email", act(addressMoveSchema, moveAddress))
     .post("/admin/inquiries/:id/dietary-needs/remove", command("removeNeed", needSchema))

@@ -10,16 +10,14 @@ export function timelineRepository(db) {
       @inquiryId, @proposalId, @requestId)`);
   const selectOfDeal = db.prepare("SELECT * FROM timeline WHERE dealId = ? ORDER BY sequence");
   const selectRequest = db.prepare("SELECT 1 FROM timeline WHERE dealId = ? AND requestId = ?");
-  const selectMessageTimes = db
-    .prepare(
-      "SELECT at FROM timeline WHERE dealId = ? AND actor = ? AND kind = 'message' ORDER BY sequence",
-    )
-    .pluck();
+  const selectMessages = db.prepare(
+    "SELECT id, at FROM timeline WHERE dealId = ? AND actor = ? AND kind = 'message' ORDER BY sequence",
+  );
 
   return {
     add: (entry) => insert.run(toRow({ ...DEFAULTS, ...entry, id: randomUUID() })),
     ofDeal: (dealId) => selectOfDeal.all(dealId).map(fromRow),
     hasRequest: (dealId, requestId) => Boolean(selectRequest.get(dealId, requestId)),
-    messageTimes: (dealId, actor) => selectMessageTimes.all(dealId, actor),
+    messagesOf: (dealId, actor) => selectMessages.all(dealId, actor),
   };
 }

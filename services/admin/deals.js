@@ -14,6 +14,8 @@ export const dealCalls = ({ ask, file, query, write }) => ({
   setStatus: (id, change) => write("patch", pathOf(id), change),
   confirm: (id, options) => write("post", pathOf(id, "/confirm"), options),
   cancelBooking: (id, options) => write("post", pathOf(id, "/cancel"), options),
+  writeMessage: (id, message) => write("post", pathOf(id, "/messages"), message),
+  markRead: (id, through) => write("post", pathOf(id, "/read"), { through }),
   saveNotes: (id, notes) => write("put", pathOf(id, "/notes"), notes),
   correctEmail: (id, email) => write("put", pathOf(id, "/email"), email),
   removeNeed: (id, text) => write("post", pathOf(id, "/dietary-needs/remove"), { text }),

@@ -54,6 +54,7 @@ export function InboxRow({ item, isOpen, onOpen }) {
       </Text>
       <Row wrap gap="xs">
         <Badge status={status} label={INQUIRY_STATUSES[status]} />
+        {item.unreadCount > 0 && <Badge tone="tomato" label={`${item.unreadCount} unread`} />}
         {revisionOf && <Badge tone="sky" label="Revision" />}
         {change && <Badge tone="basil" label="Has a booking" />}
         {hasMailProblem && <Badge tone="tomato" label="Mail not sent" />}

@@ -8,9 +8,9 @@ import { Text } from "../../../Components/Text.js";
 import { ChangeList } from "../../../Components/plan/ChangeList.js";
 import { PlanFacts } from "../../../Components/plan/PlanFacts.js";
 import { QuoteCard } from "../../../Components/plan/QuoteCard.js";
-import { Timeline } from "../../../Components/plan/Timeline.js";
 import { ClashNotice } from "./ClashNotice.js";
 import { ContactCard } from "./ContactCard.js";
+import { Conversation } from "./Conversation.js";
 import { DietaryNeeds } from "./DietaryNeeds.js";
 import { MailProblems } from "./MailProblems.js";
 import { Paperwork } from "./Paperwork.js";
@@ -54,6 +54,7 @@ export function InquiryDetail({ inquiry, action, onOpen }) {
       </Column>
       <Changes inquiry={inquiry} onOpen={onOpen} />
       <ContactCard inquiry={inquiry} />
+      <Conversation key={deal.id} inquiry={inquiry} />
       <DietaryNeeds inquiry={inquiry} />
       <PlanFacts plan={plan} preferences={preferencesWith([], plan)} />
       <Section title="Price">
@@ -62,9 +63,6 @@ export function InquiryDetail({ inquiry, action, onOpen }) {
       <PrivateNotes inquiry={inquiry} />
       <Paperwork inquiry={inquiry} />
       <Versions inquiry={inquiry} onOpen={onOpen} />
-      <Section title="Timeline">
-        <Timeline entries={deal.timeline} names={{ guest: "Guest", caterer: "You" }} />
-      </Section>
     </>
   );
 }

@@ -62,14 +62,13 @@ export function close(outcome, { reason }, { now }) {
     inquiryId: id,
     status,
     closedReason: deal.closedReason,
-    unreadCount: deal.unreadCount,
     proposalId: standingProposal(deal)?.id,
     heldUntil: deal.reservation?.heldUntil,
   };
   return after(
     outcome,
     closeAs(reason, message, now),
-    change({ beforeClosing, unreadCount: 0 }),
+    change({ beforeClosing }),
     !deal.closedReason && record("caterer", "stage", "Inquiry closed"),
     recordPrivately(`Marked as ${CLOSED_REASONS[reason].toLowerCase()}`),
   );
@@ -79,14 +78,13 @@ export function close(outcome, { reason }, { now }) {
 export function undoClose(outcome, _command, world) {
   const { deal } = outcome;
   if (!deal.closedReason || !deal.beforeClosing) return outcome;
-  const { inquiryId, status, closedReason, unreadCount, proposalId, heldUntil } =
-    deal.beforeClosing;
+  const { inquiryId, status, closedReason, proposalId, heldUntil } = deal.beforeClosing;
   const latest = latestInquiry(deal);
   const isRevisedSince = latest.id !== inquiryId;
   const reopens = isRevisedSince || !closedReason;
   const restored = after(
     outcome,
-    change({ closedReason: reopens ? null : closedReason, unreadCount, beforeClosing: null }),
+    change({ closedReason: reopens ? null : closedReason, beforeClosing: null }),
     changeInquiry(latest.id, { status: isRevisedSince ? "new" : status }),
     proposalId && changeProposal(proposalId, { endedAt: null }),
     reopens && record("caterer", "stage", "Inquiry reopened"),

@@ -1,15 +1,13 @@
 import { latestInquiry } from "../deal.js";
 import { after, change, changeInquiry, record, tell } from "./outcome.js";
 
-/** Puts someone's words, if there are any, on the timeline. The caterer reads before answering. */
+/** Puts someone's words, if there are any, on the timeline. */
 export const say = (actor, text) => (outcome) => {
   if (!text) return outcome;
-  const { closedReason, unreadCount } = outcome.deal;
-  const isUnread = actor === "guest" && closedReason !== "junk";
   return after(
     outcome,
     record(actor, "message", text),
-    change({ unreadCount: isUnread ? unreadCount + 1 : 0 }),
+    actor === "guest" && change({ unreadCount: outcome.deal.unreadCount + 1 }),
   );
 };
 
@@ -35,4 +33,6 @@ export function message(outcome, { actor, text }) {
   );
 }
 
-export const markRead = (outcome) => after(outcome, change({ unreadCount: 0 }));
+/** The guest's last `unseenCount` messages came after what the caterer was shown, so they stay unread. */
+export const markRead = (outcome, { unseenCount }) =>
+  after(outcome, change({ unreadCount: Math.min(outcome.deal.unreadCount, unseenCount) }));

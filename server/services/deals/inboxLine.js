@@ -35,7 +35,7 @@ export function inboxLineOf(deal) {
     ...figuresOf(deal, shownInquiry(deal)),
     change: change && figuresOf(deal, change),
     hasBooking: Boolean(deal.booking),
-    unreadCount: deal.unreadCount,
+    unreadCount: deal.closedReason === "junk" ? 0 : deal.unreadCount,
   };
   return { dealId: deal.id, inquiryId: id, stage, status, searchText: searchTextOf(deal), item };
 }
