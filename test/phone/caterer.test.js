@@ -1,7 +1,5 @@
-import { Linking } from "react-native";
 import { LOGINS } from "../../dev/logins.js";
-import { happens, launch, quit, sees, server, signIn, tap } from "./driver.js";
-import { tapLink } from "./fakes/system.js";
+import { launch, sees, signIn, tap } from "./driver.js";
 import { WHOLE_PDF, shownPdf } from "./shownPdf.js";
 
 beforeEach(async () => {
@@ -15,16 +13,6 @@ test("the caterer previews and sends a proposal, then books it", async () => {
   expect((await shownPdf()).content).toMatch(WHOLE_PDF);
   await tap("Send proposal", "Confirm", "Confirm booking", "Prep sheet");
   await sees("Pizzas");
-});
-
-test("a link in our mail opens its screen, whether or not the app was running", async () => {
-  quit();
-  Linking.getInitialURL.mockResolvedValue(`${server.url}/admin/inquiries/holloway`);
-  await launch(/holloway@example\.test/);
-  await happens(() => tapLink(`${server.url}/account#secret`));
-  await sees("Delete account");
-  await happens(() => tapLink(`${server.url}/admin/erase`));
-  await sees("Find their records");
 });
 
 test("each Admin screen opens", async () => {

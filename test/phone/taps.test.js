@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
 import { happens, launch, sees, tap, testOn } from "./driver.js";
+import { pressBack } from "./fakes/system.js";
 
 const touch = (label, timestamp) =>
   happens(() =>
@@ -28,7 +28,7 @@ test("a double tap goes one step, and every tap on a stepper counts", async () =
 
 testOn("android", "Back goes one step in the Builder, and leaves it from the first", async () => {
   for (const words of ["Street address", "Event and date", "No plans yet"]) {
-    await happens(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    await happens(pressBack);
     await sees(words);
   }
 });
