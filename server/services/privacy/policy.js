@@ -15,7 +15,7 @@ export const policySections = (
   ],
   "What stays on your device": [
     "Your plans, contact details, favorite foods, interests, dietary needs and important dates are saved on your device.",
-    "A calendar file that you import is read on your device, and isn't sent to us. The app never reads your calendar.",
+    "A calendar file that you import into My Celebrations is read on your device, and isn't sent to us. The app never reads your calendar.",
     "Your phone schedules reminders by itself. A paired Apple Watch gets each recent plan's event type, date and status.",
   ],
   "What we receive": [
