@@ -10,7 +10,7 @@ const selectFollowedKeys = (state) => selectFollowedPlans(state).map(({ planKey 
 /** Holds a live connection while there is a sent plan or an inbox to keep fresh. */
 export function useLiveUpdates() {
   const { connectLive, queryClient } = useServices();
-  const { following, resume } = useStores();
+  const { following, resume, session } = useStores();
   const { user, isCaterer } = useSession();
   const token = isCaterer ? user.token : undefined;
   const planKeys = useSaved(useShallow(selectFollowedKeys));
@@ -22,7 +22,8 @@ export function useLiveUpdates() {
       planKeys,
       onPlanChanged: following.refresh,
       onAdminChanged: () => queryClient.invalidateQueries(),
+      onRoleChanged: session.refreshRole,
       onReconnect: resume,
     });
-  }, [connectLive, following, planKeys, queryClient, resume, token]);
+  }, [connectLive, following, planKeys, queryClient, resume, session, token]);
 }

@@ -3,6 +3,7 @@ import { accountController } from "./controllers/account.js";
 import { adminCalendarController } from "./controllers/adminCalendar.js";
 import { adminCalendarImportController } from "./controllers/adminCalendarImport.js";
 import { adminCatalogController } from "./controllers/adminCatalog.js";
+import { adminColleaguesController } from "./controllers/adminColleagues.js";
 import { adminCustomersController } from "./controllers/adminCustomers.js";
 import { adminDealsController } from "./controllers/adminDeals.js";
 import { adminInquiriesController } from "./controllers/adminInquiries.js";
@@ -43,6 +44,7 @@ export function createApp(services) {
     adminCalendarImportController(services),
     adminCatalogController(services),
     adminCustomersController(services),
+    adminColleaguesController(services),
     adminSettingsController(services),
     adminTaxRatesController(services),
     adminOperationsController(services),

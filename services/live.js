@@ -3,7 +3,7 @@ import { io } from "socket.io-client";
 /** Listens for changes to these plans and, with a caterer's token, to Admin. Returns its stop. */
 export function connectLive(
   origin,
-  { token, planKeys, onPlanChanged, onAdminChanged, onReconnect },
+  { token, planKeys, onPlanChanged, onAdminChanged, onRoleChanged, onReconnect },
 ) {
   const socket = io(origin, {
     auth: { token },
@@ -16,5 +16,6 @@ export function connectLive(
   socket.io.on("reconnect", onReconnect);
   socket.on("plan:changed", ({ dealId }) => onPlanChanged(dealId));
   socket.on("admin:changed", onAdminChanged);
+  socket.on("role:changed", onRoleChanged);
   return () => void socket.close();
 }

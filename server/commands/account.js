@@ -1,6 +1,6 @@
 import { emailSchema } from "@fornovia/domain/people/contact.js";
 import { SetupError, mustExist, parse } from "../errors.js";
-import { refuseLastCaterer } from "../services/people/accounts.js";
+import { revokeCaterer } from "../services/people/colleagues.js";
 import { openExisting, runCommand } from "./runCommand.js";
 
 const ACTIONS = {
@@ -10,8 +10,7 @@ const ACTIONS = {
   },
   revoke(repo, email) {
     mustExist(repo.accounts.catererEmails().includes(email), "caterer");
-    refuseLastCaterer(repo, email);
-    repo.accounts.setRole(email, "customer");
+    revokeCaterer(repo, email);
     return `${email} is no longer a caterer.`;
   },
   "sign-out"(repo, email) {

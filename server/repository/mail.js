@@ -43,6 +43,9 @@ export function mailRepository(db) {
     WHERE (id = @id OR state = 'queued')
       AND recipient = (SELECT recipient FROM mail WHERE id = @id AND state != 'sent')`);
   const removeUnsent = db.prepare("DELETE FROM mail WHERE id = ? AND state != 'sent'");
+  const removeUnsentToCaterer = db.prepare(
+    "DELETE FROM mail WHERE recipient = ? AND audience = 'caterer' AND state != 'sent'",
+  );
 
   return {
     add: (mail) =>
@@ -64,5 +67,6 @@ export function mailRepository(db) {
     makeAllDue: () => hurryAll.run(),
     requeue: (id) => requeue.run({ id }).changes > 0,
     discard: (id) => removeUnsent.run(id).changes === 1,
+    discardForCaterer: (email) => removeUnsentToCaterer.run(email),
   };
 }

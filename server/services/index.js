@@ -18,6 +18,7 @@ import { createNotices } from "./mail/notices.js";
 import { createBackups } from "./operations/backups.js";
 import { createErasure } from "./operations/erasure.js";
 import { createAccounts } from "./people/accounts.js";
+import { createColleagues } from "./people/colleagues.js";
 import { createCustomers } from "./people/customers.js";
 import { createPlaces } from "./prices/places.js";
 import { createSettings } from "./prices/settings.js";
@@ -35,6 +36,7 @@ const FACTORIES = {
   mailQueue: createMailQueue,
   notices: createNotices,
   accounts: createAccounts,
+  colleagues: createColleagues,
   places: createPlaces,
   settings: createSettings,
   taxTable: createTaxTable,

@@ -28,19 +28,21 @@ export function createLive({ repo }) {
   });
 
   // The role is read for every event, so a sign-out or a revoked role takes effect at once.
-  function tellCaterers() {
+  function tellUsers(event, hears) {
     for (const id of io.sockets.adapter.rooms.get(SIGNED_IN) ?? []) {
       const socket = io.sockets.sockets.get(id);
-      if (repo.accounts.liveSession(socket.data.tokenHash)?.role === "caterer") {
-        socket.emit("admin:changed");
-      }
+      const user = repo.accounts.liveSession(socket.data.tokenHash);
+      if (user && hears(user)) socket.emit(event);
     }
   }
+
+  const tellCaterers = () => tellUsers("admin:changed", ({ role }) => role === "caterer");
 
   return {
     attach: (httpServer) => io.attach(httpServer),
     close: () => io.close(),
     tellCaterers,
+    tellOfRole: (email) => tellUsers("role:changed", (user) => user.email === email),
     tellGuests(dealId) {
       const rooms = repo.keys.hashesOf(dealId);
       // With no rooms named, it would go to every socket.

@@ -1,18 +1,11 @@
-import { conflict } from "../../errors.js";
 import { ifThereIsRoom } from "../../fullDisk.js";
 import { hashSecret, newSecret } from "../secrets.js";
+import { revokeCaterer } from "./colleagues.js";
 import { createSignIn } from "./signIn.js";
 
 const DAY_MS = 86_400_000;
 const LONGEST_SESSION_MS = 30 * DAY_MS;
 const LONGEST_IDLE_MS = 14 * DAY_MS;
-
-export function refuseLastCaterer(repo, email) {
-  const caterers = repo.accounts.catererEmails();
-  if (caterers.length === 1 && caterers[0] === email) {
-    throw conflict("last_caterer", "This is the only caterer account, so it can't be removed.");
-  }
-}
 
 export function createAccounts(services) {
   const { repo, notices } = services;
@@ -44,7 +37,7 @@ export function createAccounts(services) {
 
   const remove = (email) =>
     repo.transaction(() => {
-      refuseLastCaterer(repo, email);
+      revokeCaterer(repo, email);
       repo.accounts.remove(email);
       notices.accountDeleted(email);
     });
