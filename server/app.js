@@ -7,6 +7,7 @@ import { adminColleaguesController } from "./controllers/adminColleagues.js";
 import { adminCustomersController } from "./controllers/adminCustomers.js";
 import { adminDealsController } from "./controllers/adminDeals.js";
 import { adminInquiriesController } from "./controllers/adminInquiries.js";
+import { adminKitchenController } from "./controllers/adminKitchen.js";
 import { adminOperationsController } from "./controllers/adminOperations.js";
 import { adminSettingsController } from "./controllers/adminSettings.js";
 import { adminTaxRatesController } from "./controllers/adminTaxRates.js";
@@ -40,6 +41,7 @@ export function createApp(services) {
     accountController(services),
     adminInquiriesController(services),
     adminDealsController(services),
+    adminKitchenController(services),
     adminCalendarController(services),
     adminCalendarImportController(services),
     adminCatalogController(services),

@@ -2,7 +2,7 @@ import { blankContact, moveAddress } from "./commands/address.js";
 import { cancel, confirm } from "./commands/booking.js";
 import { close, undoClose, withdraw } from "./commands/closing.js";
 import { markRead, message } from "./commands/messages.js";
-import { removeNeed, saveNotes } from "./commands/notes.js";
+import { removeNeed, saveCrewNote, saveNotes } from "./commands/notes.js";
 import { SUPERSEDED, begin, isRefusal } from "./commands/outcome.js";
 import { accept, propose } from "./commands/proposals.js";
 import { receive } from "./commands/receive.js";
@@ -25,6 +25,7 @@ const COMMANDS = {
   receive,
   releaseHold,
   removeNeed,
+  saveCrewNote,
   saveNotes,
   setStatus,
   undoClose,

@@ -1,13 +1,11 @@
 import { pipeline } from "node:stream/promises";
-import { prepSheet } from "@fornovia/domain/deals/prepSheet.js";
 import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
 import { optionalLine, shape, textThat } from "@fornovia/domain/validation.js";
 import { Router } from "express";
 import * as v from "valibot";
-import { mustExist, parse } from "../errors.js";
+import { parse } from "../errors.js";
 import { inquiryDetail } from "../services/deals/inquiryDetail.js";
 import { exportInquiries } from "../services/deals/inquiryExport.js";
-import { renderPrepSheet } from "../services/pdf/prepSheetPdf.js";
 import { availabilityFor } from "./availability.js";
 import { inquiryIn } from "./http.js";
 
@@ -24,12 +22,6 @@ const pageSchema = shape({
 export function adminInquiriesController(services) {
   const { repo, inbox } = services;
 
-  function prepSheetFor(request) {
-    const deal = repo.deals.find(inquiryIn(repo, request).dealId);
-    mustExist(deal.booking, "booking");
-    return prepSheet(deal, repo.settings.read());
-  }
-
   return Router()
     .get("/admin/overview", (_request, response) => response.json(inbox.overview()))
     .get("/admin/inquiries", (request, response) =>
@@ -44,11 +36,5 @@ export function adminInquiriesController(services) {
     .get("/admin/inquiries/:id/availability", (request, response) => {
       const { dealId } = inquiryIn(repo, request);
       response.json(availabilityFor(services, request, { dealId, asReserved: true }));
-    })
-    .get("/admin/inquiries/:id/prep-sheet", (request, response) =>
-      response.json(prepSheetFor(request)),
-    )
-    .get("/admin/inquiries/:id/prep-sheet.pdf", async (request, response) => {
-      response.type("pdf").send(await renderPrepSheet(prepSheetFor(request)));
     });
 }

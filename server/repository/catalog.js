@@ -21,9 +21,18 @@ export function catalogRepositories(db) {
     addOns: catalogTable(db, "addOns"),
     priceRules: catalogTable(db, "priceRules"),
   };
+  const selectTags = db
+    .prepare(
+      ["menuItems", "addOns", "tagsOfDeleted"]
+        .map((table) => `SELECT dietaryTags FROM ${table} WHERE id = @id`)
+        .join(" UNION ALL "),
+    )
+    .pluck();
 
   return {
     ...priced,
+    /** A dish's or add-on's tags as they are today, or were last. Null if they were never kept. */
+    tagsOf: (id) => JSON.parse(selectTags.get({ id }) ?? "null"),
     partners: catalogTable(db, "partners", "name COLLATE NOCASE"),
     /** All that a new plan can choose from and is priced by. */
     offered: () =>

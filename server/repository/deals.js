@@ -49,7 +49,7 @@ function dealWriter(db) {
     UPDATE deals SET email = @email, requestedEmail = @requestedEmail,
       correctedEmails = @correctedEmails, closedReason = @closedReason,
       beforeClosing = @beforeClosing, dietaryNeeds = @dietaryNeeds, notes = @notes,
-      unreadCount = @unreadCount
+      crewNote = @crewNote, unreadCount = @unreadCount
     WHERE id = @id`);
   const insertInquiry = db.prepare(`
     INSERT INTO inquiries VALUES (NULL, @id, @submissionId, @dealId, @revisionOf, @source, @status,
@@ -109,6 +109,9 @@ export function dealsRepository(db) {
     "SELECT status, message, changedAt FROM statusChanges WHERE inquiryId = ? ORDER BY rowid",
   );
   const selectIds = db.prepare("SELECT id FROM deals ORDER BY rowid").pluck();
+  const selectBookedIds = db
+    .prepare("SELECT dealId FROM bookings WHERE date BETWEEN @from AND @to LIMIT @limit")
+    .pluck();
 
   return {
     find: dealReader(db),
@@ -116,6 +119,7 @@ export function dealsRepository(db) {
     save: dealWriter(db),
     addEmpty: (deal) => insert.run(deal),
     ids: () => selectIds.all(),
+    bookedIds: (days, limit) => selectBookedIds.all({ ...days, limit }),
     statusChangesOf: (inquiryId) => selectChanges.all(inquiryId),
     findInquiry: (id) => fromRow(selectInquiry.get(id)),
     findSubmission: (submissionId) => fromRow(selectBySubmission.get(submissionId)),

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
-import { pizzasNeeded } from "@fornovia/domain/deals/prepSheet.js";
 import { formatMoney } from "@fornovia/domain/format.js";
+import { pizzasNeeded } from "@fornovia/domain/kitchen/soldItems.js";
 import { roadMiles } from "@fornovia/domain/prices/distance.js";
 import { applyRate, sumLines } from "@fornovia/domain/prices/money.js";
 import { estimatePlan, travelFee } from "@fornovia/domain/prices/pricing.js";

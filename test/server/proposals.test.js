@@ -86,6 +86,6 @@ test("a booking's prep sheet has its times, pizzas and dietary needs", async () 
   await admin.post(`${path}/confirm`, { force: true });
   assert.match(
     await pdfText(await admin.get(`${path}/prep-sheet.pdf`)),
-    /Arrive 3:30 PM Serve 5:00 PM Guests 70 Pizzas 54 Dietary needs Nut allergy .*7 Quince Street.*Margherita/,
+    /Nut allergy .*Arrive 3:30 PM Serve 5:00 PM Guests 70 Pizzas 54 .*7 Quince Street.*Margherita/,
   );
 });
