@@ -1,6 +1,7 @@
 import { bookedInquiry, contactOf, referenceOf, waitingChange } from "../deals/deal.js";
 import { describeNeed } from "../deals/dietaryNeeds.js";
 import { formatCount, formatDay, formatTime } from "../format.js";
+import { describeVenue } from "../plans/facts.js";
 import { guestCount } from "../plans/plan.js";
 import { dishRows, planRows } from "../plans/summaries.js";
 import { driveMinutes, later } from "../time/availability.js";
@@ -17,6 +18,8 @@ export const CHANGE_IS_WAITING =
 
 // The calendar reserves nothing for a short drive, but the crew still has to make it.
 const SHORTEST_DRIVE_MINUTES = 15;
+
+const SAID_ELSEWHERE = ["Date", "Venue", "Dishes", "Add-ons", "Service", "Payment", "Notes"];
 
 function timeFigure(label, instant, eventDay) {
   const { date, time } = toWallTime(instant);
@@ -59,7 +62,8 @@ export function prepSheet(deal, kitchen) {
     ],
     details: [
       { label: "Contact", value: [name, phone].filter(Boolean).join(", ") },
-      ...planRows(plan, { without: ["Date", "Dishes", "Add-ons", "Service", "Payment", "Notes"] }),
+      ...planRows(plan, { without: SAID_ELSEWHERE }),
+      { label: "Venue", value: describeVenue(plan) },
       { label: "Drive", value: describeDrive(quote.distanceMiles) },
     ],
     sold,

@@ -42,6 +42,14 @@ export function drawRule({ pdf }, space) {
   pdf.y = y + space;
 }
 
+/** Plainer than the stationery's banner, to leave room and ink for the work. */
+export function drawMasthead({ pdf, write }, title, subtitle) {
+  write(title, { font: "display", size: 22, y: 32 });
+  write(subtitle, { font: "bold", size: 13 });
+  pdf.rect(MARGIN, pdf.y + 4, WIDTH, 2).fill(INK.tomato);
+  pdf.y += 16;
+}
+
 export function drawFigures({ pdf, write, heightOf, makeRoom }, figures) {
   const width = (WIDTH + TILE_GAP) / figures.length - TILE_GAP;
   const labelHeight = Math.max(...figures.map(({ label }) => heightOf(label, { ...SMALL, width })));

@@ -2,12 +2,21 @@ import { formatDay, formatInstant, formatLongDay } from "@fornovia/domain/format
 import { describeDays } from "@fornovia/domain/kitchen/kitchenSheet.js";
 import { CHANGE_IS_WAITING } from "@fornovia/domain/kitchen/prepSheet.js";
 import { heavyJob } from "../heavyJobs/heavyJob.js";
-import { SMALL, WARNING, drawColumns, drawFigures, drawRule, drawSold } from "./crewSheetParts.js";
+import {
+  SMALL,
+  WARNING,
+  drawColumns,
+  drawFigures,
+  drawMasthead,
+  drawRule,
+  drawSold,
+} from "./crewSheetParts.js";
 import { INK, MARGIN, WIDTH, renderPdf } from "./stationery.js";
 
 const HALF = WIDTH / 2 - 10;
 const LEFT = { x: MARGIN, width: HALF };
 const RIGHT = { x: MARGIN + WIDTH - HALF, width: HALF };
+const LABEL_WIDTH = 50;
 const TITLE = { font: "display", size: 14, color: INK.tomato };
 
 // Of two copies on a kitchen wall, the footer tells which is the later.
@@ -18,10 +27,21 @@ const needsText = (needs, none) =>
     ? [needs.map((need) => `• ${need}`).join("\n"), { ...WARNING, color: INK.text }]
     : [none, { color: INK.muted }];
 
+const labelledIn = ({ x, width }, { label, value } = {}) => [
+  { x, width: LABEL_WIDTH, texts: [[label, { color: INK.muted }]] },
+  { x: x + LABEL_WIDTH, width: width - LABEL_WIDTH, texts: [[value]] },
+];
+
+function drawDetails(pen, rows) {
+  for (let at = 0; at < rows.length; at += 2) {
+    drawColumns(pen, [...labelledIn(LEFT, rows[at]), ...labelledIn(RIGHT, rows[at + 1])]);
+  }
+}
+
 export const drawPrepSheet = (sheet, now) =>
   renderPdf(footer(`Prep sheet ${sheet.reference}`, now), (pen) => {
     const { dietaryNeeds, guestNotes, crewNote } = sheet;
-    pen.banner(sheet.title, `Prep sheet for ${formatLongDay(sheet.date)}`);
+    drawMasthead(pen, sheet.title, `Prep sheet for ${formatLongDay(sheet.date)}`);
     if (sheet.hasWaitingChange) pen.paragraph(CHANGE_IS_WAITING, { font: "bold" });
     drawColumns(pen, [
       {
@@ -38,7 +58,7 @@ export const drawPrepSheet = (sheet, now) =>
     pen.pdf.y += 10;
     drawFigures(pen, [sheet.departure, ...sheet.figures]);
     pen.pdf.y += 10;
-    pen.rows(sheet.details);
+    drawDetails(pen, sheet.details);
     drawSold(pen, sheet.sold);
   });
 
@@ -62,7 +82,7 @@ function drawEvent(pen, { title, date, times, size, dietaryNeeds, notes, hasWait
 
 export const drawKitchenSheet = (sheet, now) =>
   renderPdf(footer("Kitchen sheet", now), (pen) => {
-    pen.banner("Kitchen sheet", describeDays(sheet));
+    drawMasthead(pen, "Kitchen sheet", describeDays(sheet));
     drawFigures(pen, sheet.figures);
     pen.heading(sheet.events.length > 0 ? "Events and dietary needs" : "Nothing is booked then");
     for (const event of sheet.events) drawEvent(pen, event);
