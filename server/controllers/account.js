@@ -1,19 +1,15 @@
 import { proposalState } from "@fornovia/domain/deals/deal.js";
-import { emailOnlySchema, verificationSchema } from "@fornovia/domain/people/signIn.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { Router } from "express";
-import { mustExist, parse } from "../errors.js";
+import { mustExist } from "../errors.js";
 import { requireUser, tokenOf } from "../middleware/authentication.js";
 import { limitRate } from "../middleware/rateLimits.js";
 import { sendDocument } from "./http.js";
+import { signInController } from "./signIn.js";
 
 // In ten minutes.
-const CODES_PER_CLIENT = 150;
-const CODES_PER_ADDRESS = 5;
-const TRIES_PER_CLIENT = 300;
 const LINKS_PER_ADDRESS = 60;
 
-const emailIn = (request) => parse(emailOnlySchema, request.body).email;
 const withoutAdminIds = ({ dealId, inquiryId, ...record }) => record;
 
 export function accountController(services) {
@@ -21,25 +17,7 @@ export function accountController(services) {
   const router = Router();
   const signedIn = requireUser(services);
 
-  router.post(
-    "/auth/request-code",
-    limitRate("sign-in codes", CODES_PER_CLIENT),
-    limitRate("sign-in codes", CODES_PER_ADDRESS, { keyGenerator: emailIn }),
-    async (request, response) => {
-      await accounts.sendCode(emailIn(request));
-      response.sendStatus(204);
-    },
-  );
-
-  router.post(
-    "/auth/verify",
-    limitRate("sign-in tries", TRIES_PER_CLIENT),
-    async (request, response) => {
-      const user = await accounts.verify(parse(verificationSchema, request.body));
-      accounts.signOut(tokenOf(request));
-      response.json(user);
-    },
-  );
+  router.use(signInController(services));
 
   router.post("/auth/sign-out", signedIn, (request, response) => {
     if (request.body.everywhere === true) repo.accounts.endSessionsOf(request.user.email);

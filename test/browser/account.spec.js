@@ -81,8 +81,8 @@ test("the mailed link gets the caterer in whatever a stranger does, with a tap a
   server,
 }) => {
   const email = LOGINS.caterer;
-  await server.api.post("/auth/request-code", { email });
   for (const code of "abcde") {
+    await server.api.post("/auth/request-code", { email });
     await server.api.call("POST", "/auth/verify", { email, code });
   }
   await app.page.goto("/admin");

@@ -116,6 +116,7 @@ test("a stranger who uses up an address's tries and codes can't keep its owner o
 
   await assert.rejects(api.post("/auth/request-code", { email }), {
     status: 429,
+    code: "already_mailed",
   });
   await assert.rejects(verify(email, await server.latestCode(email)), {
     status: 429,
@@ -123,6 +124,16 @@ test("a stranger who uses up an address's tries and codes can't keep its owner o
   });
   assert.equal((await open(ownLink)).email, email);
   assert.equal((await open(await server.latestLink(email))).email, email);
+});
+
+test("codes that couldn't be mailed don't stop the next one", async () => {
+  const email = "unlucky@example.test";
+  await server.stopMail();
+  for (let codes = 0; codes < 6; codes++) {
+    await assert.rejects(api.post("/auth/request-code", { email }), { status: 503 });
+  }
+  await server.startMail();
+  assert.equal((await verify(email, await codeFor(email))).email, email);
 });
 
 test("signing out ends one session, or all of them", async () => {
