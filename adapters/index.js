@@ -7,6 +7,7 @@ import { openedLinks } from "./openedLinks";
 import { otherTabs } from "./otherTabs";
 import { sessionVault, signInVault } from "./sessionVault";
 import { storage } from "./storage.js";
+import { tabStorage } from "./tabStorage";
 import { createWatchLink } from "./watchLink";
 
 // An import without an extension lets the bundler take the platform's own file.
@@ -22,5 +23,6 @@ export const createAdapters = ({ apiUrl, sentryDsn }) => ({
   sessionVault,
   signInVault,
   storage,
+  tabStorage,
   watchLink: createWatchLink(),
 });
