@@ -6,10 +6,12 @@ import { Text } from "../../Components/Text.js";
 import { Touch } from "../../Components/Touch.js";
 import { useStyles } from "../../context/ThemeContext.js";
 import { RemindersPanel, WatchPanel } from "./DevicePanels.js";
+import { GuestsPanel } from "./GuestsPanel.js";
 import { MailPanel, ServerPanel } from "./ServerPanels.js";
 
 const PANELS = {
   Server: ServerPanel,
+  Guests: GuestsPanel,
   Mail: MailPanel,
   Reminders: RemindersPanel,
   Watch: WatchPanel,

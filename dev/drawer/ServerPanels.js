@@ -1,3 +1,5 @@
+import { keyInDealLink } from "@fornovia/domain/deals/links.js";
+import { Linking } from "react-native";
 import { Button } from "../../Components/Button.js";
 import { Chips } from "../../Components/Chips.js";
 import { Card, Row, Section } from "../../Components/Layout.js";
@@ -92,6 +94,13 @@ export function MailPanel() {
       <Text kind="small" selectable>
         {text}
       </Text>
+      {keyInDealLink(text) && (
+        <Button
+          kind="outline"
+          label="Open its link"
+          onPress={() => Linking.openURL(text.trim().split("\n").at(-1))}
+        />
+      )}
     </Card>
   ));
 }

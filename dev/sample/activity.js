@@ -3,7 +3,9 @@ import { newPlan, planDetails, venueChoices } from "@fornovia/domain/plans/plan.
 import { addDays, weekdayOf } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay, toInstant } from "@fornovia/domain/time/easternTime.js";
 import { LOGINS } from "../logins.js";
+import { seedConversations } from "./conversations.js";
 import { ADD_ONS, PRICE_RULES } from "./extras.js";
+import { sampleKeyOf } from "./guests.js";
 import { PARTNERS } from "./partners.js";
 
 const DISHES = {
@@ -32,16 +34,21 @@ const DISHES = {
   ],
 };
 
-// Id, name, event, venue, adults, package, weeks ahead, days since asking, and status.
+// Id, name, event, venue, adults, package, weeks ahead, days since asking, and the first answer.
 // prettier-ignore
 const INQUIRIES = [
   ["okafor", "Adaeze Okafor", "wedding", "oconee-bend-pavilion", 140, "tavolata", -12, 140, "confirmed"],
   ["lindqvist", "Per Lindqvist", "corporate", "magnolia-kiln-house", 180, "festa", -4, 104, "confirmed"],
   ["reyes", "Camila Reyes", "private", "the-glass-fig", 45, "festa", 0, 75, "confirmed"],
-  ["nguyen", "Zoë Nguyễn", "wedding", "tre-colline-vineyard", 120, "gran-festa", 14, 66, "confirmed"],
+  ["nguyen", "Zoë Nguyễn", "wedding", "tre-colline-vineyard", 120, "gran-festa", 14, 66, "new"],
   ["whitlock", "Grant Whitlock", "private", "heron-moss-courtyard", 60, "classico", 14, 40, "declined"],
   ["park", "Min-jun Park", "film", "backlot-nine", 260, "festa", 6, 33, "confirmed"],
-  ["abernathy", "June Abernathy", "wedding", "foxglove-meadow-farm", 160, "gran-festa", 22, 12, "proposal_sent"],
+  ["abernathy", "June Abernathy", "wedding", "foxglove-meadow-farm", 160, "gran-festa", 22, 12, "new"],
+  ["castellano", "Renata Castellano", "private", "heron-moss-courtyard", 70, "festa", 19, 23, "new"],
+  ["mbeki", "Thandiwe Mbeki", "corporate", "magnolia-kiln-house", 150, "festa", 11, 8, "new"],
+  ["fairbanks", "Owen Fairbanks", "wedding", "oconee-bend-pavilion", 90, "tavolata", 20, 50, "confirmed"],
+  ["sato", "Emi Sato", "private", "the-glass-fig", 45, "classico", 8, 15, "new"],
+  ["varga", "Ilona Varga", "rehearsal", "larkspur-carriage-hall", 55, "festa", 12, 58, "confirmed"],
   ["desai", "Priya Desai", "rehearsal", "larkspur-carriage-hall", 60, "tavolata", 17, 6, "reviewing"],
   ["holloway", "Marcus Holloway", "corporate", "juniper-roof-garden", 85, "festa", 9, 4, "reviewing"],
   ["bell", "Tamsin Bell", "private", "the-millrace-terrace", 50, "classico", 2, 2, "new"],
@@ -70,21 +77,24 @@ const WINDOWS = [
   ["Oven relining", 4, "00:00", 4, "00:00", true],
 ];
 
-export async function seedActivity({ repo, calendar, deals, inquiries, proposals }) {
+const instantOf = (daysAgo) => new Date(Date.now() - daysAgo * 86_400_000).toISOString();
+
+export async function seedActivity(services) {
+  const { repo, calendar, deals, inquiries } = services;
   ADD_ONS.forEach(repo.addOns.save);
   PRICE_RULES.forEach(repo.priceRules.save);
   const today = easternDay(Date.now());
   const saturdayIn = (weeks) => addDays(today, 6 - weekdayOf(today) + 7 * weeks);
 
   function receive(id, request, planKey, daysAgo) {
-    const now = new Date(Date.now() - daysAgo * 86_400_000).toISOString();
+    const now = instantOf(daysAgo);
     return inquiries.receive({ ...request, submissionId: `sample-${id}` }, { id, planKey, now })
       .inquiry;
   }
-  const apply = ({ id, dealId }, command) => deals.apply(dealId, { inquiryId: id, ...command });
-  const keyOf = (id) => id.padEnd(32, "-sample");
+  const apply = ({ id, dealId }, command, daysAgo = 0) =>
+    deals.apply(dealId, { inquiryId: id, ...command }, instantOf(daysAgo));
 
-  function revise(id, changes, planKey, daysAgo) {
+  function revise(id, changes, daysAgo, planKey = sampleKeyOf(id)) {
     const { contact, plan } = repo.deals.findInquiry(id);
     return receive(
       `${id}-revision`,
@@ -115,28 +125,16 @@ export async function seedActivity({ repo, calendar, deals, inquiries, proposals
     const inquiry = receive(
       id,
       { contact: { name, email, phone: `(404) 555-01${10 + at}` }, plan },
-      keyOf(id),
+      sampleKeyOf(id),
       daysAgo,
     );
 
-    if (status === "proposal_sent" || email === LOGINS.customer) {
-      const lines = [
-        ...inquiry.estimate.lines,
-        { label: "Early booking discount", qty: 1, unitCents: -25_000 },
-      ];
-      await proposals.send(inquiry, {
-        proposalId: `sample-proposal-${id}`,
-        lines,
-        note: "Congratulations! We would love to cook for you.",
-      });
-    }
-    if (!["new", "proposal_sent"].includes(status)) {
-      apply(inquiry, { type: "setStatus", status, message: "" });
-    }
+    if (status !== "new") apply(inquiry, { type: "setStatus", status, message: "" }, daysAgo - 1);
   }
 
-  revise("desai", { adults: 90 }, keyOf("desai"), 1);
-  apply(revise("reyes", { adults: 52 }, null, 3), {
+  await seedConversations(services, revise);
+  revise("desai", { adults: 90 }, 1);
+  apply(revise("reyes", { adults: 52 }, 3, null), {
     type: "confirm",
     message: "Final head count noted.",
   });

@@ -9,11 +9,10 @@ import { renderProposal } from "../pdf/proposalPdf.js";
 
 export function createProposals({ repo, deals, uploads }) {
   /** `changes` are laid over the estimate as it stands. Nothing is saved. */
-  async function compose({ id, dealId }, changes) {
+  async function compose({ id, dealId }, changes, now = new Date().toISOString()) {
     const deal = repo.deals.find(dealId);
     const inquiry = findInquiry(deal, id);
     const settings = repo.settings.read();
-    const now = new Date().toISOString();
     const today = easternDay(now);
     const { value: draft, fields } = checkProposal(
       { ...draftProposal(inquiry, settings, today), ...changes },
@@ -37,7 +36,7 @@ export function createProposals({ repo, deals, uploads }) {
     return { pdf, inquiryId: id, version, draft, note, validUntil, quote, createdAt: now };
   }
 
-  function file({ dealId, plan }, proposal, latestInquiryId) {
+  function file({ dealId, plan }, proposal, latestInquiryId, now) {
     repo.documents.save({
       id: proposal.documentId,
       dealId,
@@ -47,20 +46,20 @@ export function createProposals({ repo, deals, uploads }) {
       kind: "proposal",
       createdAt: proposal.createdAt,
     });
-    deals.apply(dealId, { type: "propose", proposal, latestInquiryId });
+    deals.apply(dealId, { type: "propose", proposal, latestInquiryId }, now);
   }
 
   /** A repeat of a `proposalId` sends nothing more, even while the first is still being drawn. */
-  async function send(inquiry, { proposalId = randomUUID(), latestInquiryId, ...changes }) {
+  async function send(inquiry, { proposalId = randomUUID(), latestInquiryId, ...changes }, now) {
     const id = parse(requestIdSchema, proposalId);
     const find = () => repo.deals.find(inquiry.dealId).proposals.find((sent) => sent.id === id);
     if (find()) return find();
 
-    const { pdf, ...composed } = await compose(inquiry, changes);
+    const { pdf, ...composed } = await compose(inquiry, changes, now);
     if (find()) return find();
     const proposal = { ...composed, id, documentId: randomUUID() };
     await uploads.store(documentFile(proposal.documentId), pdf, () =>
-      file(inquiry, proposal, latestInquiryId),
+      file(inquiry, proposal, latestInquiryId, now),
     );
     return find();
   }
