@@ -3,13 +3,17 @@ import {
   addDays,
   addMonths,
   daysInMonth,
+  monthOf,
   splitDay,
   weekdayOf,
 } from "@fornovia/domain/time/calendarDay.js";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStyles } from "../context/ThemeContext.js";
 import { IconButton } from "./Button.js";
+import { Icon } from "./Icon.js";
 import { Row } from "./Layout.js";
+import { MonthChoices } from "./MonthChoices.js";
 import { Text } from "./Text.js";
 import { Touch } from "./Touch.js";
 
@@ -31,52 +35,87 @@ function Day({ date, isChosen, isDisabled, mark, onPress }) {
   );
 }
 
-/** One month of days to choose from. `markOf(date)` may give words, which a dot stands for. */
-export function MonthGrid({ month, onMonth, chosen, onChoose, earliest = "", markOf }) {
+function Days({ month, chosen, onChoose, earliest, markOf }) {
   const styles = useStyles(stylesFor);
   const first = `${month}-01`;
   const parts = splitDay(first);
   const days = Array.from({ length: daysInMonth(parts.year, parts.month) }, (_day, at) =>
     addDays(first, at),
   );
-  const turner = (months, label, icon) => (
-    <IconButton
-      repeats
-      label={label}
-      icon={icon}
-      disabled={`${addMonths(month, months)}-31` < earliest}
-      onPress={() => onMonth(addMonths(month, months))}
-    />
+  return (
+    <>
+      {WEEKDAY_NAMES.map((name) => (
+        <Text key={name} aria-hidden kind="caption" tone="muted" centered style={styles.cell}>
+          {name.slice(0, 2)}
+        </Text>
+      ))}
+      <View style={{ width: `${weekdayOf(first) * CELL_PERCENT}%` }} />
+      {days.map((date, at) => (
+        <Day
+          key={at}
+          date={date}
+          isChosen={date === chosen}
+          isDisabled={date < earliest}
+          mark={markOf?.(date)}
+          onPress={onChoose}
+        />
+      ))}
+    </>
   );
+}
+
+/**
+ * One month of days to choose from. Its name opens the year's months, to jump to another.
+ * `markOf(date)` may give words, which a dot stands for.
+ */
+export function MonthGrid({ month, onMonth, earliest = "", ...choice }) {
+  const styles = useStyles(stylesFor);
+  const [isJumping, setIsJumping] = useState(false);
+  const firstMonth = monthOf(earliest);
+
+  function turner(months, label, icon) {
+    const turned = addMonths(month, months);
+    return (
+      <IconButton
+        repeats
+        label={label}
+        icon={icon}
+        disabled={months < 0 && month <= firstMonth}
+        onPress={() => onMonth(turned < firstMonth ? firstMonth : turned)}
+      />
+    );
+  }
+
+  function jumpTo(chosen) {
+    onMonth(chosen);
+    setIsJumping(false);
+  }
 
   return (
     <View style={styles.calendar}>
       <Row gap="none">
         {turner(-12, "Previous year", "chevron-double-left")}
-        {turner(-1, "Previous month", "chevron-left")}
-        <Text kind="strong" aria-live="polite" centered grow>
-          {formatMonth(month)}
-        </Text>
-        {turner(1, "Next month", "chevron-right")}
+        {!isJumping && turner(-1, "Previous month", "chevron-left")}
+        <Touch
+          aria-label={`Choose a month: ${formatMonth(month)}`}
+          aria-expanded={isJumping}
+          onPress={() => setIsJumping(!isJumping)}
+          style={styles.name}
+        >
+          <Text kind="strong" tone="tomato" aria-live="polite" centered>
+            {isJumping ? splitDay(month).year : formatMonth(month)}
+          </Text>
+          <Icon name="chevron-down" tone="tomato" size={18} />
+        </Touch>
+        {!isJumping && turner(1, "Next month", "chevron-right")}
         {turner(12, "Next year", "chevron-double-right")}
       </Row>
       <Row gap="none" wrap style={styles.weeks}>
-        {WEEKDAY_NAMES.map((name) => (
-          <Text key={name} aria-hidden kind="caption" tone="muted" centered style={styles.cell}>
-            {name.slice(0, 2)}
-          </Text>
-        ))}
-        <View style={{ width: `${weekdayOf(first) * CELL_PERCENT}%` }} />
-        {days.map((date, at) => (
-          <Day
-            key={at}
-            date={date}
-            isChosen={date === chosen}
-            isDisabled={date < earliest}
-            mark={markOf?.(date)}
-            onPress={onChoose}
-          />
-        ))}
+        {isJumping ? (
+          <MonthChoices shown={month} earliest={earliest} onChoose={jumpTo} />
+        ) : (
+          <Days month={month} earliest={earliest} {...choice} />
+        )}
       </Row>
     </View>
   );
@@ -88,6 +127,7 @@ const stylesFor = ({ color, radius, space, touch }) =>
   StyleSheet.create({
     // Seven days of 44 points need part of the gutter on the narrowest phones.
     calendar: { marginHorizontal: -10 },
+    name: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "center" },
     // Always room for six weeks, so that the arrows stay under the thumb.
     weeks: { minHeight: 6.8 * touch },
     cell: { width: `${CELL_PERCENT}%`, minWidth: 0, paddingVertical: space.sm },

@@ -41,7 +41,9 @@ export function drive(page) {
 
     async pickDate(date) {
       await app.tap(/^Date:/);
-      while (!(await seen(page, formatMonth(date)).isVisible())) await app.tap("Next month");
+      await app.tap(/^Choose a month/);
+      while (!(await control(formatMonth(date)).isVisible())) await app.tap("Next year");
+      await app.tap(formatMonth(date));
       await app.tap(formatLongDay(date));
     },
 
