@@ -1,17 +1,33 @@
 import { EVENT_TYPES } from "@fornovia/domain/labels.js";
 import { suggestTitle } from "@fornovia/domain/plans/plan.js";
 import { addMinutes, durationMinutes } from "@fornovia/domain/time/eventTime.js";
+import { useState } from "react";
+import { Button } from "../../Components/Button.js";
 import { ChoiceTile } from "../../Components/ChoiceCard.js";
 import { Icon } from "../../Components/Icon.js";
-import { Column, Grid } from "../../Components/Layout.js";
+import { Column, Grid, Row } from "../../Components/Layout.js";
 import { Notice } from "../../Components/Notice.js";
 import { ScrollingBody } from "../../Components/Screen.js";
 import { DateField } from "../../Components/form/DateField.js";
 import { TextField } from "../../Components/form/TextField.js";
 import { TimeField } from "../../Components/form/TimeField.js";
+import { AskUsDirectly } from "../../Components/plan/AskUsDirectly.js";
 import { Availability } from "../../Components/plan/Availability.js";
 import { EVENT_ICONS } from "../../constants/looks.js";
 import { useSteady } from "../../hooks/useSteady.js";
+
+function NoDateYet({ snapshot, onSkip }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return isOpen ? (
+    <AskUsDirectly reason="noDate" plan={snapshot}>
+      <Button grow kind="outline" label="Plan the rest, and see a price" onPress={onSkip} />
+    </AskUsDirectly>
+  ) : (
+    <Row>
+      <Button kind="quiet" label="No date yet?" onPress={() => setIsOpen(true)} />
+    </Row>
+  );
+}
 
 export function EventStep({ plan, review, onChange }) {
   const { problems, warnings } = review;
@@ -42,6 +58,9 @@ export function EventStep({ plan, review, onChange }) {
           error={plan.date && problems.date}
           onChange={(date) => onChange({ date })}
         />
+        {review.isOwn && plan.date === "" && (
+          <NoDateYet snapshot={review.snapshot} onSkip={() => onChange({ step: plan.step + 1 })} />
+        )}
         {warnings.date && <Notice tone="crust" icon="clock-outline" text={warnings.date} />}
         <Grid least={170}>
           <TimeField

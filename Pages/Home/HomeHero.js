@@ -1,4 +1,3 @@
-import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../Components/Button.js";
@@ -8,7 +7,7 @@ import { EmberGradient, OvenTruck } from "../../Components/Hero.js";
 import { Column, Row } from "../../Components/Layout.js";
 import { Text } from "../../Components/Text.js";
 import { useStyles } from "../../context/ThemeContext.js";
-import { useCatalog } from "../../hooks/useCatalog.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { useStartPlan } from "../../hooks/useStartPlan.js";
 
@@ -25,7 +24,7 @@ export function HomeHero() {
   const styles = useStyles(stylesFor);
   const isWide = useIsWide();
   const startPlan = useStartPlan();
-  const { businessName } = useCatalog("settings").data ?? DEFAULT_SETTINGS;
+  const { businessName } = useBusiness();
 
   return (
     <EmberGradient style={styles.hero}>
