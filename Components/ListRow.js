@@ -6,7 +6,17 @@ import { Text } from "./Text.js";
 import { Touch } from "./Touch.js";
 
 /** A card with a tinted icon. `action` sits beside the pressable part, in place of its chevron. */
-export function ListRow({ title, detail, icon, tone, leading, action, onPress, children }) {
+export function ListRow({
+  title,
+  detail,
+  detailLines,
+  icon,
+  tone,
+  leading,
+  action,
+  onPress,
+  children,
+}) {
   const styles = useStyles(stylesFor);
   const Main = onPress ? Touch : View;
   return (
@@ -16,7 +26,7 @@ export function ListRow({ title, detail, icon, tone, leading, action, onPress, c
         <Column gap="none" grow>
           <Text kind="strong">{title}</Text>
           {detail ? (
-            <Text kind="small" tone="muted">
+            <Text kind="small" tone="muted" numberOfLines={detailLines}>
               {detail}
             </Text>
           ) : null}

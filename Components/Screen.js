@@ -6,7 +6,7 @@ import { BackHeader } from "./Header.js";
 import { StaleBar } from "./StaleBar.js";
 
 /** Content that scrolls. `top` runs edge to edge above it. */
-export function ScrollingBody({ width, top, children }) {
+export function ScrollingBody({ width, top, children, ...scrolling }) {
   const styles = useStyles(stylesFor);
   const { bottom } = useSafeAreaInsets();
   return (
@@ -14,6 +14,7 @@ export function ScrollingBody({ width, top, children }) {
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottom }}
+      {...scrolling}
     >
       {top}
       <Centered width={width} style={styles.body}>

@@ -22,14 +22,14 @@ function describeDifference(cents) {
   return `${formatMoney(Math.abs(cents))} ${cents > 0 ? "more" : "less"}`;
 }
 
-function Total({ label, cents, tone, lines }) {
+function Total({ label, amount, tone, lines }) {
   return (
     <Column accessible gap="none">
       <Text kind="label" tone="muted">
         {label}
       </Text>
       <Text kind="figure" tone={tone}>
-        {formatMoney(cents)}
+        {amount}
       </Text>
       <Text kind="small" tone="muted">
         {lines.join("\n")}
@@ -48,19 +48,21 @@ function Totals({ from, price, review: { snapshot, estimate }, isReady }) {
       <Grid least={120} gap="md">
         <Total
           label={totalLabel(price)}
-          cents={price.totalCents}
+          amount={formatMoney(price.totalCents)}
           lines={[formatGuests(from.plan)]}
         />
-        {isReady && (
+        {isReady ? (
           <Total
             label={estimate.partial ? "New total before travel" : "New total"}
-            cents={estimate.totalCents}
+            amount={formatMoney(estimate.totalCents)}
             tone="tomato"
             lines={[
               describeDifference(estimate.totalCents - price.totalCents),
               ...followingChanges.map(formatChange),
             ]}
           />
+        ) : (
+          <Total label="New total" amount="–" tone="muted" lines={["Enter the new count"]} />
         )}
       </Grid>
     </Card>

@@ -24,7 +24,7 @@ export function MissingPlanScreen() {
       <EmptyState
         icon="notebook-outline"
         title="That plan isn't on this device"
-        hint="Plans stay on the device where they were made."
+        hint="To open it here, use the link in our mail, or Share on the device that has it."
       >
         <Button
           label="See your plans"

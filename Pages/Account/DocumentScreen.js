@@ -6,14 +6,8 @@ import { useServices } from "../../context/AppContext.js";
 import { useFiles } from "../../hooks/useFiles.js";
 import { useRemoteOnce } from "../../hooks/useRemote.js";
 
-export function DocumentScreen({ route }) {
-  const { accountApi } = useServices();
+export function DocumentFrame({ title, bytes }) {
   const { shareLabel, sharePdf } = useFiles();
-  const { id } = route.params;
-  const document = useRemoteOnce(accountApi.documentQuery(id));
-  if (!document.data) return <AwaitingScreen title="Document" source={document} />;
-
-  const { title, bytes } = document.data;
   return (
     <Frame
       title={title}
@@ -22,4 +16,11 @@ export function DocumentScreen({ route }) {
       <PdfView bytes={bytes} />
     </Frame>
   );
+}
+
+export function DocumentScreen({ route }) {
+  const { accountApi } = useServices();
+  const document = useRemoteOnce(accountApi.documentQuery(route.params.id));
+  if (!document.data) return <AwaitingScreen title="Document" source={document} />;
+  return <DocumentFrame {...document.data} />;
 }

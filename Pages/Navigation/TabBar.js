@@ -6,15 +6,17 @@ import { Text } from "../../Components/Text.js";
 import { Touch } from "../../Components/Touch.js";
 import { RAIL_WIDTH } from "../../constants/theme.js";
 import { useStyles } from "../../context/ThemeContext.js";
+import { useSaved } from "../../hooks/useSaved.js";
 import { useSession } from "../../hooks/useSession.js";
+import { selectUnreadCount } from "../../stores/selectors.js";
 import { TABS } from "./routes.js";
 
-const Tab = memo(function Tab({ name, isCurrent, isRail, onOpen }) {
+const Tab = memo(function Tab({ name, unreadCount, isCurrent, isRail, onOpen }) {
   const styles = useStyles(stylesFor);
   return (
     <Touch
       role="tab"
-      aria-label={name}
+      aria-label={unreadCount > 0 ? `${name}, ${unreadCount} unread` : name}
       aria-selected={isCurrent}
       onPress={() => onOpen(name)}
       style={[styles.tab, !isRail && styles.shared]}
@@ -22,6 +24,13 @@ const Tab = memo(function Tab({ name, isCurrent, isRail, onOpen }) {
       <View style={[styles.disc, isCurrent && styles.current]}>
         <Icon name={TABS[name].icon} tone={isCurrent ? "onPaper" : "onTomato"} />
       </View>
+      {unreadCount > 0 && (
+        <View style={styles.count}>
+          <Text kind="caption" tone="onPaper" maxFontSizeMultiplier={1}>
+            {unreadCount > 9 ? "9+" : unreadCount}
+          </Text>
+        </View>
+      )}
       <Text kind="caption" tone="onTomato" numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {name}
       </Text>
@@ -32,6 +41,7 @@ const Tab = memo(function Tab({ name, isCurrent, isRail, onOpen }) {
 export function TabBar({ state, navigation, insets, isRail }) {
   const styles = useStyles(stylesFor);
   const { isCaterer } = useSession();
+  const unreadCounts = { Plans: useSaved(selectUnreadCount) };
   const current = state.routes[state.index].name;
   const names = Object.keys(TABS).filter((name) => name !== "Admin" || isCaterer);
 
@@ -54,6 +64,7 @@ export function TabBar({ state, navigation, insets, isRail }) {
           <Tab
             key={name}
             name={name}
+            unreadCount={unreadCounts[name]}
             isCurrent={name === current}
             isRail={isRail}
             onOpen={navigation.navigate}
@@ -80,6 +91,19 @@ const stylesFor = ({ color, radius, shadow, space }) =>
       justifyContent: "center",
       borderRadius: radius.round,
       overflow: "hidden",
+    },
+    count: {
+      position: "absolute",
+      top: 1,
+      left: "50%",
+      marginLeft: 11,
+      minWidth: 21,
+      paddingHorizontal: 3,
+      alignItems: "center",
+      borderRadius: radius.round,
+      borderWidth: 2,
+      borderColor: color.tomatoFill,
+      backgroundColor: color.paper,
     },
     current: { backgroundColor: color.paper },
   });

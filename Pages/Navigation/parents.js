@@ -6,12 +6,17 @@ const CALENDAR = { name: "Admin", params: { section: "calendar" } };
 const MANAGE = { name: "Admin", params: { section: "manage" } };
 const SALES_TAX = { name: "Settings", params: { group: "tax" } };
 
+const plan = ({ planId }) => ({ name: "Plan", params: { planId } });
 const inquiry = (id) => ({ name: "Inquiry", params: { id } });
 
 const PARENTS = {
   Builder: () => ({ name: "Plans" }),
   Estimate: ({ planId }) => ({ name: "Builder", params: { planId } }),
   Plan: () => ({ name: "Plans" }),
+  Messages: plan,
+  YourProposal: plan,
+  ProposalDocument: (params) => ({ name: "YourProposal", params }),
+  OpenLink: () => ({ name: "Plans" }),
   Partner: () => ({ name: "Partners" }),
   CalendarImport: () => ({ name: "Celebrations" }),
   Document: () => ({ name: "Account" }),

@@ -24,8 +24,13 @@ import { MoreScreen } from "../More/MoreScreen.js";
 import { PrivacyScreen } from "../More/PrivacyScreen.js";
 import { PartnerScreen } from "../Partners/PartnerScreen.js";
 import { PartnersScreen } from "../Partners/PartnersScreen.js";
+import { MessagesScreen } from "../Plans/Messages/MessagesScreen.js";
+import { OpenLinkScreen } from "../Plans/OpenLinkScreen.js";
 import { PlanScreen } from "../Plans/PlanScreen.js";
 import { PlansScreen } from "../Plans/PlansScreen.js";
+import { ProposalDocumentScreen } from "../Plans/Proposal/ProposalDocumentScreen.js";
+import { YourProposalScreen } from "../Plans/Proposal/YourProposalScreen.js";
+import { unlessReadOnly, withDeal, withProposal } from "../Plans/dealGates.js";
 import { forCaterer, withPlan, withUser } from "./gates.js";
 
 export const SCREENS = {
@@ -33,9 +38,13 @@ export const SCREENS = {
   Plans: PlansScreen,
   Partners: PartnersScreen,
   More: MoreScreen,
-  Builder: BuilderScreen,
-  Estimate: withPlan(EstimateScreen),
+  Builder: unlessReadOnly(BuilderScreen),
+  Estimate: unlessReadOnly(withPlan(EstimateScreen)),
   Plan: withPlan(PlanScreen),
+  Messages: withDeal(MessagesScreen),
+  YourProposal: withProposal(YourProposalScreen),
+  ProposalDocument: withProposal(ProposalDocumentScreen),
+  OpenLink: OpenLinkScreen,
   Partner: PartnerScreen,
   Celebrations: CelebrationsScreen,
   CalendarImport: CalendarImportScreen,

@@ -1,15 +1,16 @@
-import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
 import { versionName } from "@fornovia/domain/deals/changes.js";
+import { isMessage } from "@fornovia/domain/deals/conversation.js";
 import { describePrice } from "@fornovia/domain/prices/quoteRows.js";
 import { Section } from "../../Components/Layout.js";
 import { Timeline } from "../../Components/plan/Timeline.js";
-import { useCatalog } from "../../hooks/useCatalog.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
 
 const STATES = { pending: "Waiting to send", failed: "Not sent" };
 
-/** The deal's timeline, and after it what is still in the outbox. */
+/** The deal's timeline without its messages, and after it the versions in the outbox. */
 export function PlanHistory({ dossier: { deal, commands } }) {
-  const { businessName } = useCatalog("settings").data ?? DEFAULT_SETTINGS;
+  const { businessName } = useBusiness();
+  const happenings = deal?.timeline.filter((entry) => !isMessage(entry)) ?? [];
   const unsent = commands
     .filter(({ type }) => type === "send")
     .map(({ state, body }, at) => ({
@@ -20,7 +21,7 @@ export function PlanHistory({ dossier: { deal, commands } }) {
   return (
     <Section title="History">
       <Timeline
-        entries={[...(deal?.timeline ?? []), ...unsent]}
+        entries={[...happenings, ...unsent]}
         names={{ guest: "You", caterer: businessName }}
       />
     </Section>

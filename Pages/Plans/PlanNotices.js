@@ -57,11 +57,26 @@ function Setback({ planId, isGone }) {
   );
 }
 
+export function VisitNotice({ planId }) {
+  const { plans } = useStores();
+  return (
+    <Notice
+      icon="incognito"
+      title="Open in this tab only"
+      text="Nothing of this plan is saved in this browser. If the device is yours, keep it here."
+    >
+      <Button kind="outline" label="Keep on this device" onPress={() => plans.keep(planId)} />
+    </Notice>
+  );
+}
+
 /** Wherever the caterer's side differs from what the guest may think it is. */
-export function PlanNotices({ dossier: { plan, deal, status, overview }, onEdit }) {
+export function PlanNotices({ dossier: { plan, deal, status, overview, isReadOnly }, onEdit }) {
   return (
     <>
-      {(status === "gone" || deal?.setback) && <Setback planId={plan.id} isGone={!deal} />}
+      {(status === "gone" || deal?.setback) && !isReadOnly && (
+        <Setback planId={plan.id} isGone={!deal} />
+      )}
       {overview.hasUnsentEdits && <UnsentEdits planId={plan.id} onEdit={onEdit} />}
       {deal?.requestedEmail && (
         <Notice

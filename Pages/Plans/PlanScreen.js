@@ -1,27 +1,34 @@
 import { quoteOf, shownInquiry } from "@fornovia/domain/deals/deal.js";
 import { preferencesWith } from "@fornovia/domain/deals/dietaryNeeds.js";
+import { nextStepOf } from "@fornovia/domain/deals/nextStep.js";
 import { describeVenue } from "@fornovia/domain/plans/facts.js";
-import { useState } from "react";
 import { AddToCalendar } from "../../Components/AddToCalendar.js";
 import { Button } from "../../Components/Button.js";
-import { Column, Row, Section } from "../../Components/Layout.js";
+import { Column, Grid, Row, Section } from "../../Components/Layout.js";
 import { Screen } from "../../Components/Screen.js";
 import { Text } from "../../Components/Text.js";
-import { GuestCountSheet } from "../../Components/plan/GuestCountSheet.js";
 import { PlanFacts } from "../../Components/plan/PlanFacts.js";
 import { PlanBadges } from "../../Components/plan/PlanRow.js";
 import { QuoteCard, TotalBanner } from "../../Components/plan/QuoteCard.js";
 import { SharePrice } from "../../Components/plan/SharePrice.js";
 import { useStores } from "../../context/AppContext.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
 import { useSaved } from "../../hooks/useSaved.js";
+import { useToday } from "../../hooks/useToday.js";
 import { selectDossier } from "../../stores/selectors.js";
 import { BuilderScreen } from "../Builder/BuilderScreen.js";
 import { stepAtFault } from "../Builder/steps.js";
+import { DealRows } from "./DealRows.js";
+import { EndedLinkScreen } from "./EndedLinkScreen.js";
+import { NextStep } from "./NextStep.js";
+import { PlanChores } from "./PlanChores.js";
 import { PlanHistory } from "./PlanHistory.js";
-import { LatestNews } from "./PlanNews.js";
-import { PlanNotices } from "./PlanNotices.js";
+import { PlanNotices, VisitNotice } from "./PlanNotices.js";
+import { SharePlan } from "./SharePlan.js";
+import { Unsent } from "./Unsent.js";
 import { WaitingChange } from "./WaitingChange.js";
-import { usePlanActions } from "./usePlanActions.js";
+import { NEXT_STEPS } from "./nextStepWords.js";
+import { useDealActions } from "./useDealActions.js";
 
 /** The version to show, with its price: the booking, or else the latest that was sent. */
 function versionShown({ deal, send }) {
@@ -32,17 +39,38 @@ function versionShown({ deal, send }) {
   return { plan, preferences, seenTotalCents, ...(!deal.isFromFormat1 && quoteOf(deal)) };
 }
 
-export function PlanScreen(props) {
-  const { plan, navigation } = props;
-  const { plans, sending } = useStores();
-  const [isCounting, setIsCounting] = useState(false);
-  const dossier = useSaved((state) => selectDossier(state, plan.id));
-  const { duplicate, remove, dialog } = usePlanActions(plan.id);
-  // A plan that was never sent has nothing to show but its steps.
-  if (dossier.status === "draft") return <BuilderScreen {...props} />;
+function Heading({ dossier: { deal, overview } }) {
+  return (
+    <Column gap="sm">
+      <Text kind="title" level={2}>
+        {overview.title}
+      </Text>
+      <Row wrap gap="xs" role="group" aria-label="Status">
+        <PlanBadges {...overview} />
+        {deal?.reference && (
+          <Text kind="small" tone="muted" selectable>
+            Reference {deal.reference}
+          </Text>
+        )}
+      </Row>
+    </Column>
+  );
+}
 
-  const { deal, overview } = dossier;
+function SentPlan({ dossier, navigation }) {
+  const { plan, deal, commands, decision, isReadOnly, overview } = dossier;
+  const { plans } = useStores();
+  const { actions, sheet } = useDealActions(dossier);
+  const today = useToday();
+  const isWide = useIsWide();
   const shown = versionShown(dossier);
+  // While a decision is on its way, what comes next isn't known, and no other can be taken.
+  const step = deal && !decision && NEXT_STEPS[nextStepOf(deal, today)](deal);
+  const canDecide = step && !isReadOnly && !deal.closedReason;
+  const isBookedAhead = deal?.booking && shown.plan.date >= today;
+  const count = canDecide && isBookedAhead && actions.count;
+  const mainAction = actions[step?.action];
+  const history = shown && !isReadOnly && <PlanHistory dossier={dossier} />;
 
   function edit() {
     const fields = dossier.send?.failure?.fields;
@@ -50,61 +78,84 @@ export function PlanScreen(props) {
     navigation.navigate("Builder", { planId: plan.id });
   }
 
+  const share = deal ? <SharePlan planId={plan.id} shown={shown} /> : <SharePrice {...shown} />;
   const footer = (
-    <Row>
-      <Button kind="outline" label="Duplicate" onPress={duplicate} />
-      <Button grow label="Revise inquiry" onPress={edit} />
+    <Row wrap>
+      <Button
+        grow
+        kind={mainAction ? "outline" : "primary"}
+        label="Revise inquiry"
+        onPress={edit}
+      />
+      {mainAction && <Button grow {...mainAction} />}
     </Row>
   );
 
   return (
-    <Screen title="Your plan" footer={footer} action={shown?.quote && <SharePrice {...shown} />}>
-      <Column gap="sm">
-        <Text kind="title" level={2}>
-          {overview.title}
-        </Text>
-        <Row wrap gap="xs" role="group" aria-label="Status">
-          <PlanBadges {...overview} />
-          {deal?.reference && (
-            <Text kind="small" tone="muted" selectable>
-              Reference {deal.reference}
-            </Text>
+    <Screen
+      title={isReadOnly ? "Shared plan" : "Your plan"}
+      width="page"
+      footer={!isReadOnly && footer}
+      action={!isReadOnly && shown && share}
+    >
+      <Heading dossier={dossier} />
+      <Grid least={420} gap="lg">
+        <Column gap="lg">
+          <Column gap="sm">
+            {commands.map((command) => (
+              <Unsent key={command.id} command={command} dossier={dossier} onEdit={edit} />
+            ))}
+            {step && <NextStep deal={deal} step={step} />}
+            <PlanNotices dossier={dossier} onEdit={edit} />
+          </Column>
+          {overview.hasWaitingChange && (
+            <WaitingChange dossier={dossier}>
+              {canDecide && <Button kind="outline" {...actions.withdrawChange} />}
+            </WaitingChange>
           )}
-        </Row>
-      </Column>
-      <LatestNews dossier={dossier} onEdit={edit} />
-      <PlanNotices dossier={dossier} onEdit={edit} />
-      {overview.hasWaitingChange && <WaitingChange dossier={dossier} />}
-      {deal?.booking && (
-        <AddToCalendar event={{ ...shown.plan, id: plan.id, venue: describeVenue(shown.plan) }} />
-      )}
-      {deal?.booking && !deal.isFromFormat1 && !dossier.send && (
-        <Button kind="outline" label="Update guest count" onPress={() => setIsCounting(true)} />
-      )}
-      {isCounting && deal && (
-        <GuestCountSheet
-          deal={deal}
-          saveLabel="Send new count"
-          save={(version) => sending.submitCount(plan.id, version)}
-          onClose={() => setIsCounting(false)}
-        />
-      )}
-      {shown && (
-        <>
-          <PlanFacts plan={shown.plan} preferences={shown.preferences} />
-          <Section title="Price">
-            {shown.quote ? <QuoteCard {...shown} /> : <TotalBanner price={deal.price} />}
-          </Section>
-          <PlanHistory dossier={dossier} />
-        </>
-      )}
-      <Button
-        kind="quiet"
-        icon="trash-can-outline"
-        label="Delete plan"
-        onPress={() => remove(navigation.goBack)}
-      />
-      {dialog}
+          {deal?.canAct && (
+            <DealRows dossier={dossier}>
+              {count && count !== mainAction && (
+                <Button kind="outline" icon="account-group-outline" {...count} />
+              )}
+            </DealRows>
+          )}
+          {plan.isVisit && <VisitNotice planId={plan.id} />}
+          {isWide && history}
+        </Column>
+        {shown && (
+          <Column gap="lg">
+            <PlanFacts plan={shown.plan} preferences={shown.preferences} />
+            {deal?.booking && (
+              <AddToCalendar
+                event={{ ...shown.plan, id: plan.id, venue: describeVenue(shown.plan) }}
+              />
+            )}
+            <Section title="Price">
+              {shown.quote ? <QuoteCard {...shown} /> : <TotalBanner price={deal.price} />}
+            </Section>
+            {!isWide && history}
+          </Column>
+        )}
+      </Grid>
+      <PlanChores plan={plan}>
+        {canDecide && (!deal.booking || isBookedAhead) && (
+          <Button
+            kind="quiet"
+            icon="cancel"
+            {...(deal.booking ? actions.askToCancel : actions.withdrawInquiry)}
+          />
+        )}
+      </PlanChores>
+      {sheet}
     </Screen>
   );
+}
+
+export function PlanScreen(props) {
+  const dossier = useSaved((state) => selectDossier(state, props.plan.id));
+  if (dossier.hasEnded) return <EndedLinkScreen dossier={dossier} />;
+  // A plan that was never sent has nothing to show but its steps.
+  if (dossier.status === "draft") return <BuilderScreen {...props} />;
+  return <SentPlan dossier={dossier} navigation={props.navigation} />;
 }

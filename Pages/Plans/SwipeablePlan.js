@@ -12,16 +12,18 @@ function PlanMenu({ overview, onClose }) {
   const { duplicate, remove, dialog } = usePlanActions(overview.id);
   return (
     <Sheet title={overview.title} onClose={onClose}>
-      <ListRow
-        icon="content-copy"
-        tone="sky"
-        title="Duplicate"
-        detail="The same plan, for another date"
-        onPress={() => {
-          onClose();
-          duplicate();
-        }}
-      />
+      {duplicate && (
+        <ListRow
+          icon="content-copy"
+          tone="sky"
+          title="Duplicate"
+          detail="The same plan, for another date"
+          onPress={() => {
+            onClose();
+            duplicate();
+          }}
+        />
+      )}
       <ListRow
         icon="trash-can-outline"
         title="Delete"
@@ -37,15 +39,17 @@ function SwipeActions({ planId, onDone }) {
   const { duplicate, remove, dialog } = usePlanActions(planId);
   return (
     <>
-      <Button
-        grow
-        kind="outline"
-        label="Duplicate"
-        onPress={() => {
-          onDone();
-          duplicate();
-        }}
-      />
+      {duplicate && (
+        <Button
+          grow
+          kind="outline"
+          label="Duplicate"
+          onPress={() => {
+            onDone();
+            duplicate();
+          }}
+        />
+      )}
       <Button grow label="Delete" onPress={() => remove(onDone)} />
       {dialog}
     </>

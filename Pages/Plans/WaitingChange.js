@@ -6,15 +6,19 @@ import { Text } from "../../Components/Text.js";
 import { ChangeList } from "../../Components/plan/ChangeList.js";
 
 /** What the guest has asked to change in a booking, beside the booking and never in its place. */
-export function WaitingChange({ dossier: { deal, send } }) {
+export function WaitingChange({ dossier: { deal, send }, children }) {
   const change = send?.body ?? waitingChange(deal);
   return (
-    <Section title="Your change" hint="Your booking stays as it is until we confirm this.">
+    <Section
+      title={deal.canAct ? "Your change" : "A change"}
+      hint="The booking stays as it is until we confirm this."
+    >
       <ChangeList changes={planChanges(bookedInquiry(deal).plan, change.plan)}>
         <Text tone="muted">
           {describePrice(send ? change.estimate : priceOf(deal, change))}, with this change
         </Text>
       </ChangeList>
+      {children}
     </Section>
   );
 }

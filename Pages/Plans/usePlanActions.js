@@ -2,20 +2,24 @@ import { useNavigation } from "@react-navigation/native";
 import { useDialog } from "../../Components/Dialog.js";
 import { useStores } from "../../context/AppContext.js";
 import { useToast } from "../../context/ToastContext.js";
+import { useSaved } from "../../hooks/useSaved.js";
 import { selectDossier } from "../../stores/selectors.js";
 
-function consequencesFor({ deal, commands, send }) {
+function consequencesFor({ plan, deal, commands, send }) {
   const doubt = commands.some(({ mayHaveArrived }) => mayHaveArrived)
     ? ", though it may already have arrived"
     : "";
   return [
     commands.length > 0 && `Its unsent ${send ? "inquiry" : "reply"} is cancelled${doubt}.`,
-    deal && "What you have already sent stays with the caterer.",
+    deal?.canAct && "What you have already sent stays with the caterer.",
+    deal && plan.isLinked && "Its link opens it again.",
   ].filter(Boolean);
 }
 
+/** There is no `duplicate` for a plan that is only being looked at: its copy would stay behind. */
 export function usePlanActions(planId) {
-  const { plans, saved } = useStores();
+  const { plans } = useStores();
+  const dossier = useSaved((state) => selectDossier(state, planId));
   const navigation = useNavigation();
   const toast = useToast();
   const { dialog, ask } = useDialog();
@@ -26,15 +30,14 @@ export function usePlanActions(planId) {
   }
 
   async function remove(beforeRemoving) {
-    const text = [
-      "This removes the plan from this device.",
-      ...consequencesFor(selectDossier(saved.getState(), planId)),
-    ].join(" ");
-    if (!(await ask({ title: "Delete this plan?", text, yes: "Delete" }))) return;
+    const [verb, done] = dossier.plan.isLinked ? ["Remove", "removed"] : ["Delete", "deleted"];
+    const text = ["This removes the plan from this device.", ...consequencesFor(dossier)].join(" ");
+    if (!(await ask({ title: `${verb} this plan?`, text, yes: verb }))) return;
     beforeRemoving?.();
     plans.remove(planId);
-    toast("Plan deleted.");
+    toast(`Plan ${done}.`);
   }
 
-  return { duplicate, remove, dialog };
+  const isOwn = dossier && !dossier.isReadOnly && !dossier.plan.isVisit;
+  return { duplicate: isOwn ? duplicate : undefined, remove, dialog };
 }

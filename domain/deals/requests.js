@@ -89,7 +89,7 @@ export const messageSchema = shape({
 
 export const acceptanceSchema = shape({ proposalId: v.string("Name the proposal by its id.") });
 
-export const withdrawalSchema = shape({ text: message });
+export const withdrawalSchema = shape({ text: message, latestInquiryId: inquiryId });
 
 export const linkSchema = shape({ canAct: v.boolean("Say whether the link can act.") });
 

@@ -9,6 +9,17 @@ import { drive } from "./driver.js";
 // The browser itself logs every refused or failed request, which many tests cause on purpose.
 const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection|Refused to execute script)/;
 
+function collectErrors(context, errors) {
+  context.on("weberror", (failure) => errors.push(failure.error().message));
+  context.on(
+    "console",
+    (message) =>
+      message.type() === "error" &&
+      !NETWORK_NOISE.test(message.text()) &&
+      errors.push(message.text()),
+  );
+}
+
 /** Runs the release build on the real server, and fails on any error that the page logs. */
 export const test = base.extend({
   serverOptions: [{ copyOf: SAMPLE_DATA }, { option: true }],
@@ -23,19 +34,24 @@ export const test = base.extend({
 
   async pageErrors({ context }, provide) {
     const errors = [];
-    context.on("weberror", (failure) => errors.push(failure.error().message));
-    context.on(
-      "console",
-      (message) =>
-        message.type() === "error" &&
-        !NETWORK_NOISE.test(message.text()) &&
-        errors.push(message.text()),
-    );
+    collectErrors(context, errors);
     await provide(errors);
     expect(errors).toEqual([]);
   },
 
   app: ({ page, pageErrors }, provide) => provide({ ...drive(page), pageErrors }),
+
+  /** Each call gives the app in another browser, which shares nothing with the first. */
+  async anotherDevice({ browser, pageErrors }, provide) {
+    const contexts = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      collectErrors(context, pageErrors);
+      return drive(await context.newPage());
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
 
   async caterer({ app, server }, provide) {
     const api = await server.signIn();

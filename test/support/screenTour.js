@@ -1,7 +1,9 @@
 // Every screen of the app, for the accessibility walk, the benchmarks and the screenshots.
+import { blankChoices } from "@fornovia/domain/plans/unsentEdits.js";
 import { addDays, splitDay } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { LOGINS } from "../../dev/logins.js";
+import { sampleKeyOf } from "../../dev/sample/guests.js";
 import { deviceDump, somePlan } from "./deviceDump.js";
 import { CONTACT, sendInquiry } from "./examples.js";
 import { seen } from "./seen.js";
@@ -28,6 +30,11 @@ export const TOUR = {
     ...STEP_TEXTS.map((text, step) => [`builder-${step + 1}`, `/plans/step-${step}/edit`, text]),
     ["estimate", "/plans/step-6/estimate", "Estimated total"],
     ["plan", "/plans/sent", "We have your inquiry"],
+    ["plan-proposed", "/plans/abernathy", "Your proposal is ready"],
+    ["your-proposal", "/plans/abernathy/proposals/2", "Changed since proposal 1"],
+    ["proposal-pdf", "/plans/abernathy/proposals/2/pdf", "Page 1. Fornovia"],
+    ["messages", "/plans/abernathy/messages", "gravel pad"],
+    ["plan-by-link", `/open#${sampleKeyOf("nguyen")}`, "Your event is booked"],
     ["celebrations", "/celebrations", "Plan this celebration"],
     ["calendar-import", "/celebrations/import", "Choose a calendar file"],
     ["privacy", "/privacy", "Saved on this device"],
@@ -40,7 +47,7 @@ export const TOUR = {
     ["inbox-split", "/admin?inquiry=desai-revision", "Reviewing"],
     ["inquiry", "/admin/inquiries/bell", "Clashes with your calendar"],
     ["booking", "/admin/inquiries/nguyen", "Prep sheet"],
-    ["proposal", "/admin/inquiries/abernathy/proposal", "Early booking discount"],
+    ["proposal", "/admin/inquiries/abernathy-revision/proposal", "Early booking discount"],
     ["prep-sheet", "/admin/inquiries/nguyen/prep-sheet", "Pizzas"],
     ["phone-inquiry", "/admin/phone?revises=nguyen", "Available"],
     ["calendar", "/admin?section=calendar", "Reserve a time"],
@@ -63,11 +70,19 @@ export const TOUR = {
   ],
 };
 
-/** The device of a guest who has sent one plan, has a draft on each step, and keeps some dates. */
+/** The device of a guest who has sent two plans, has a draft on each step, and keeps some dates. */
 async function guestStorage(server) {
   const sent = somePlan("sent");
   const { deal, history } = await sendInquiry(server, {}, { planKey: sent.planKey });
   const view = { ...(await deal()), inquiries: await history() };
+  const base = blankChoices();
+  const proposed = {
+    ...somePlan("abernathy", { ...base, base }),
+    planKey: sampleKeyOf("abernathy"),
+  };
+  const { deals, histories } = await server.api.post("/inquiries/follow", {
+    planKeys: [proposed.planKey],
+  });
   const { month, day } = splitDay(addDays(easternDay(Date.now()), 40));
   return deviceDump({
     plans: [
@@ -81,8 +96,10 @@ async function guestStorage(server) {
         }),
       ),
       somePlan("sent"),
+      proposed,
     ],
-    deals: { [sent.id]: view },
+    deals: { sent: view, abernathy: { ...deals[0], inquiries: histories[0] } },
+    conversations: { abernathy: { readIds: [] } },
     contacts: [CONTACT],
     preferences: [
       { id: "burrata", kind: "food", text: "Burrata" },
