@@ -16,7 +16,7 @@ import { PrivacyPolicyRow } from "./PrivacyPolicyRow.js";
 import { SentRecord } from "./SentRecord.js";
 
 const SENT_STAYS = "What you have already sent stays with the caterer.";
-const UNSENT_GOES = `Unsent inquiries are cancelled. ${SENT_STAYS}`;
+const UNSENT_GOES = `Unsent inquiries and messages are cancelled. ${SENT_STAYS}`;
 
 const sizeOf = (records) => Object.keys(records).length;
 
@@ -26,6 +26,7 @@ export function PrivacyScreen() {
   const { plans, preferences, dates, contacts, sendings, unreadableCount } = useSavedWhileShown(
     (state) => state,
   );
+  const visitCount = Object.values(plans).filter(({ isVisit }) => isVisit).length;
   const sendsCrashReports = useOption("crashReports");
   const [isEditingContact, setIsEditingContact] = useState(false);
   const { dialog, ask } = useDialog();
@@ -60,7 +61,7 @@ export function PrivacyScreen() {
     <Screen title="Privacy">
       <Section
         title="Saved on this device"
-        hint="None of it leaves unless you send it with an inquiry."
+        hint="None of it leaves unless you send it to us, or share it."
       >
         <ListRow
           icon="account-outline"
@@ -82,7 +83,7 @@ export function PrivacyScreen() {
           icon="notebook-outline"
           tone="sky"
           title={formatCount(sizeOf(plans), "plan")}
-          detail="With their history"
+          detail={`With their messages and history${visitCount > 0 ? `. ${visitCount} only in this tab` : ""}`}
           action={eraseButton(sizeOf(plans), "all plans", personal.erasePlans, UNSENT_GOES)}
         />
         <ListRow

@@ -39,6 +39,11 @@ export function SentRecord({ sendings }) {
         <Button kind="quiet" label="Show more" onPress={() => setShown(shown * 2)} />
       )}
       {sent.length === 0 && <Text>This device has no record of sending an inquiry.</Text>}
+      <Text kind="small" tone="muted">
+        We also keep each message, yes and withdrawal that you send. They show in the plan's
+        Messages, to you and to anyone with a link that can act. End those links under the plan's
+        Share.
+      </Text>
     </Section>
   );
 }
