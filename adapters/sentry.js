@@ -14,7 +14,7 @@ const SAFE_PARTS = [
 ];
 
 const placeInCode = ({ filename, function: name, lineno, colno, in_app }) => ({
-  filename: filename?.split("?")[0],
+  filename: filename?.split(/[?#]/)[0],
   function: name,
   lineno,
   colno,
