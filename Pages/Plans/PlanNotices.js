@@ -77,7 +77,7 @@ export function PlanNotices({ dossier: { plan, deal, status, overview, isReadOnl
       {(status === "gone" || deal?.setback) && !isReadOnly && (
         <Setback planId={plan.id} isGone={!deal} />
       )}
-      {overview.hasUnsentEdits && <UnsentEdits planId={plan.id} onEdit={onEdit} />}
+      {overview.hasUnsentEdits && !isReadOnly && <UnsentEdits planId={plan.id} onEdit={onEdit} />}
       {deal?.requestedEmail && (
         <Notice
           text={`You asked us to write to ${deal.requestedEmail}. Until we approve that, our mail goes to ${deal.email}.`}

@@ -68,7 +68,7 @@ export function Unsent({ command, dossier, onEdit }) {
       text={reasonUnsent(command, dossier)}
       detail={body.text ? <Text selectable>“{body.text}”</Text> : null}
     >
-      {!dossier.hasEnded && (
+      {!dossier.isReadOnly && (
         <UnsentActions command={command}>
           {isFailed && type === "send" && <Button kind="outline" label="Edit" onPress={onEdit} />}
         </UnsentActions>
