@@ -21,7 +21,7 @@ export const policySections = (
     "Your phone schedules reminders by itself. A paired Apple Watch gets each recent plan's event type, date and status.",
   ],
   "What we receive": [
-    "While you plan, the app sends the event's date, times, ZIP code and state, to check availability, travel and tax. We don't store them.",
+    "While you plan, the app sends the event's date, times, ZIP code, state and cooking setup, to check availability, travel and tax. We don't store them.",
     "An inquiry gives us your name, email address and phone number, and the plan with its venue, address and notes.",
     "It includes only the preferences, dietary needs and dates that you choose to share. A date goes without its year.",
     "Each plan has a random key, which the app sends to get news of that plan.",
