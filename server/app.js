@@ -6,6 +6,7 @@ import { adminCatalogController } from "./controllers/adminCatalog.js";
 import { adminColleaguesController } from "./controllers/adminColleagues.js";
 import { adminCustomersController } from "./controllers/adminCustomers.js";
 import { adminDealsController } from "./controllers/adminDeals.js";
+import { adminInboxController } from "./controllers/adminInbox.js";
 import { adminInquiriesController } from "./controllers/adminInquiries.js";
 import { adminKitchenController } from "./controllers/adminKitchen.js";
 import { adminOperationsController } from "./controllers/adminOperations.js";
@@ -39,6 +40,7 @@ export function createApp(services) {
     guestController(services),
     guestDealsController(services),
     accountController(services),
+    adminInboxController(services),
     adminInquiriesController(services),
     adminDealsController(services),
     adminKitchenController(services),

@@ -25,6 +25,9 @@ export const isReplaced = (deal, inquiry) =>
   !isBooked(deal, inquiry) &&
   (inquiry.id !== latestInquiry(deal).id || inquiry.status === "confirmed");
 
+/** True while a deal is closed as lost or junk, and it is known how it stood before. */
+export const canUndoClose = (deal) => Boolean(deal.closedReason && deal.beforeClosing);
+
 /** Short enough to read out on the phone. */
 export const referenceOf = ({ id }) => id.slice(0, 6).toUpperCase();
 
@@ -55,14 +58,23 @@ export function proposalState(deal, proposal, today) {
   return proposal.validUntil < today ? "expired" : "open";
 }
 
-export function stageOf(deal) {
-  if (deal.booking) return "booked";
-  if (deal.closedReason) return "closed";
-  const latest = latestInquiry(deal);
-  if (latest.status !== "proposal_sent") return latest.status;
+/** The standing proposal, unless the plan has been revised since. */
+export function currentProposal(deal) {
   const proposal = standingProposal(deal);
-  return proposal?.acceptedAt && proposal.inquiryId === latest.id ? "accepted" : "proposed";
+  return proposal?.inquiryId === currentInquiry(deal).id ? proposal : null;
 }
+
+/** The stage of what is being agreed now. A booking's change goes through the stages again. */
+export function stepOf(deal) {
+  if (deal.closedReason) return "closed";
+  const { status } = currentInquiry(deal);
+  if (status === "new" || status === "reviewing") return status;
+  const proposal = currentProposal(deal);
+  if (proposal?.acceptedAt) return "accepted";
+  return status === "confirmed" ? "booked" : "proposed";
+}
+
+export const stageOf = (deal) => (deal.booking ? "booked" : stepOf(deal));
 
 /** The `{basis, quote}` that confirming an inquiry would agree to. */
 export function offerFor(deal, inquiry) {

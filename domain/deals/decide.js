@@ -8,6 +8,7 @@ import { accept, propose } from "./commands/proposals.js";
 import { receive } from "./commands/receive.js";
 import { editReservation, hold, releaseHold } from "./commands/reservation.js";
 import { setStatus } from "./commands/status.js";
+import { tick, untick } from "./commands/ticks.js";
 import { latestInquiry } from "./deal.js";
 
 const COMMANDS = {
@@ -28,7 +29,9 @@ const COMMANDS = {
   saveCrewNote,
   saveNotes,
   setStatus,
+  tick,
   undoClose,
+  untick,
   withdraw,
 };
 

@@ -1,6 +1,14 @@
 // What each reader gets of a deal. A guest gets only the fields that are named here.
 import { pick } from "../pick.js";
-import { contactOf, isBooked, priceOf, proposalFor, referenceOf, stageOf } from "./deal.js";
+import {
+  canUndoClose,
+  contactOf,
+  isBooked,
+  priceOf,
+  proposalFor,
+  referenceOf,
+  stageOf,
+} from "./deal.js";
 
 const ENTRY = ["id", "at", "actor", "kind", "text", "inquiryId", "proposalId", "requestId"];
 const INQUIRY = ["id", "revisionOf", "source", "status", "estimate", "createdAt"];
@@ -78,6 +86,7 @@ export function catererView(deal, timeline) {
   return {
     ...view,
     ...pick(deal, ["closedReason", "reservation", "notes", "unreadCount"]),
+    canUndoClose: canUndoClose(deal),
     timeline: timeline.map((entry) => pick(entry, [...ENTRY, "isPrivate"])),
     inquiries: view.inquiries.map((version, at) => ({
       ...version,

@@ -51,6 +51,7 @@ const eventLines = (event, now) => [
   `DTSTAMP:${compact(now)}`,
   ...timeLines(event),
   `SUMMARY:${escapeText(event.title)}`,
+  event.isTentative && "STATUS:TENTATIVE",
   event.location && `LOCATION:${escapeText(event.location)}`,
   event.description && `DESCRIPTION:${escapeText(event.description)}`,
   event.repeatRule && `RRULE:${event.repeatRule}`,

@@ -1,6 +1,6 @@
 import { formatDay, formatInstant, formatTimeRange } from "../format.js";
 import { SETUPS } from "../labels.js";
-import { toWallTime } from "./easternTime.js";
+import { easternDay, toWallTime } from "./easternTime.js";
 import { eventTimesOf } from "./eventTime.js";
 
 /** The first and last Eastern days that a window covers. One that ends at midnight spares the next. */
@@ -12,7 +12,16 @@ export const daysOf = ({ start, end }) => ({
 export const isAllDay = ({ start, end }) =>
   [start, end].every((instant) => toWallTime(instant).time === "00:00");
 
-export const windowTitle = ({ note, closure }) => note || (closure ? "Closed" : "Reserved");
+export const windowTitle = ({ note, closure, heldUntil }) =>
+  (heldUntil ? "Hold: " : "") + (note || (closure ? "Closed" : "Reserved"));
+
+export const describeHeldUntil = (until) => `Held until ${formatDay(easternDay(until))}`;
+
+export const PLAN_HAS_MOVED = "The plan has since moved to another time.";
+
+/** What more there is to say of a window that is a hold. */
+export const describeHold = ({ heldUntil, hasMoved }) =>
+  heldUntil && `${describeHeldUntil(heldUntil)}.${hasMoved ? ` ${PLAN_HAS_MOVED}` : ""}`;
 
 export function describeWindow(window) {
   const { firstDay, lastDay } = daysOf(window);

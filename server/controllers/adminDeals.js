@@ -1,3 +1,4 @@
+import { checklistItemSchema, tickSchema } from "@fornovia/domain/deals/checklist.js";
 import {
   addressMoveSchema,
   cancellationSchema,
@@ -16,12 +17,15 @@ import * as v from "valibot";
 import { badInput, parse, refuseConflicts } from "../errors.js";
 import { inquiryDetail } from "../services/deals/inquiryDetail.js";
 import { inquiryIn, sendReceipt } from "./http.js";
+import { recordRoutes } from "./recordRoutes.js";
 
+const withLatestSeen = ({ entries }) =>
+  shape({ ...entries, latestInquiryId: confirmationSchema.entries.latestInquiryId });
 const readingSchema = shape({ through: v.optional(v.string("Name the message by its id.")) });
 
 /** What the caterer does to a deal. Any of its inquiries names it. */
 export function adminDealsController(services) {
-  const { repo, deals, inquiries, mailQueue, messages, proposals } = services;
+  const { repo, checklists, deals, inquiries, mailQueue, messages, proposals } = services;
 
   /** A handler that acts on a checked body, and answers with the inquiry as it then is. */
   const act = (schema, apply) => (request, response) => {
@@ -57,18 +61,26 @@ export function adminDealsController(services) {
 
   const write = (dealId, values) => messages.send(dealId, { ...values, actor: "caterer" });
 
+  const tick = (dealId, values, { params, body }) =>
+    checklists.tick(dealId, params.itemId, { ...values, startedFrom: body.startedFrom });
+  const untick = (dealId, _values, { params: { itemId } }) =>
+    deals.apply(dealId, { type: "untick", itemId });
+
   return Router()
+    .use(recordRoutes(repo, "checklistItems", { schema: checklistItemSchema, ...checklists }))
     .post("/admin/inquiries", (request, response) =>
       sendReceipt(response, inquiries.receive(request.body)),
     )
     .patch("/admin/inquiries/:id", command("setStatus", statusChangeSchema))
     .post("/admin/inquiries/:id/confirm", command("confirm", confirmationSchema))
     .post("/admin/inquiries/:id/cancel", command("cancel", cancellationSchema))
-    .post("/admin/inquiries/:id/close", command("close", closingSchema))
-    .post("/admin/inquiries/:id/hold", act(holdSchema, hold))
+    .post("/admin/inquiries/:id/close", command("close", withLatestSeen(closingSchema)))
+    .post("/admin/inquiries/:id/hold", act(withLatestSeen(holdSchema), hold))
     .delete("/admin/inquiries/:id/hold", command("releaseHold"))
     .post("/admin/inquiries/:id/messages", act(withRequestId(messageSchema), write))
     .post("/admin/inquiries/:id/read", act(readingSchema, messages.markRead))
+    .put("/admin/inquiries/:id/checklist/:itemId", act(tickSchema, tick))
+    .delete("/admin/inquiries/:id/checklist/:itemId", act(shape({}), untick))
     .put("/admin/inquiries/:id/notes", act(notesSchema, saveNotes))
     .put("/admin/inquiries/:id/email", act(addressMoveSchema, moveAddress))
     .post("/admin/inquiries/:id/dietary-needs/remove", command("removeNeed", needSchema))

@@ -5,7 +5,7 @@ import { NOT_LAPSED } from "./windows.js";
 
 const { toRow, fromRow } = rowCodec({
   json: [
-    ...["beforeClosing", "correctedEmails", "dietaryNeeds"],
+    ...["beforeClosing", "correctedEmails", "dietaryNeeds", "ticks"],
     ...["contact", "plan", "estimate", "draft", "quote"],
   ],
   flags: ["hasPaperwork", "isStale"],
@@ -14,7 +14,8 @@ const { toRow, fromRow } = rowCodec({
 function dealReader(db) {
   const selectDeal = db.prepare(`
     SELECT *, EXISTS (SELECT 1 FROM documents WHERE dealId = deals.id)
-      OR EXISTS (SELECT 1 FROM linkedEvents WHERE dealId = deals.id) AS hasPaperwork
+      OR EXISTS (SELECT 1 FROM linkedEvents WHERE dealId = deals.id) AS hasPaperwork,
+      (SELECT status FROM linkedEvents WHERE dealId = deals.id) AS eventStatus
     FROM deals WHERE id = ?`);
   const selectInquiries = db.prepare(`
     SELECT *, coalesce(
@@ -28,7 +29,8 @@ function dealReader(db) {
     FROM proposals WHERE dealId = ? ORDER BY version`);
   const selectBooking = db.prepare("SELECT * FROM bookings WHERE dealId = ?");
   const selectReservation = db.prepare(`
-    SELECT start, "end", note, setup, heldUntil FROM windows WHERE dealId = ? AND ${NOT_LAPSED}`);
+    SELECT start, "end", note, setup, heldUntil, heldInquiryId
+    FROM windows WHERE dealId = ? AND ${NOT_LAPSED}`);
 
   return (id) => {
     const deal = fromRow(selectDeal.get(id));
@@ -49,7 +51,7 @@ function dealWriter(db) {
     UPDATE deals SET email = @email, requestedEmail = @requestedEmail,
       correctedEmails = @correctedEmails, closedReason = @closedReason,
       beforeClosing = @beforeClosing, dietaryNeeds = @dietaryNeeds, notes = @notes,
-      crewNote = @crewNote, unreadCount = @unreadCount
+      crewNote = @crewNote, unreadCount = @unreadCount, ticks = @ticks
     WHERE id = @id`);
   const insertInquiry = db.prepare(`
     INSERT INTO inquiries VALUES (NULL, @id, @submissionId, @dealId, @revisionOf, @source, @status,
@@ -68,10 +70,11 @@ function dealWriter(db) {
     INSERT OR REPLACE INTO bookings VALUES (@dealId, @inquiryId, @proposalId, @date, @bookedAt, @quote)`);
   const deleteBooking = db.prepare("DELETE FROM bookings WHERE dealId = @dealId");
   const upsertWindow = db.prepare(`
-    INSERT INTO windows (id, start, "end", note, closure, dealId, heldUntil, setup)
-    VALUES (@id, @start, @end, @note, 0, @dealId, @heldUntil, @setup)
+    INSERT INTO windows (id, start, "end", note, closure, dealId, heldUntil, heldInquiryId, setup)
+    VALUES (@id, @start, @end, @note, 0, @dealId, @heldUntil, @heldInquiryId, @setup)
     ON CONFLICT DO UPDATE
-    SET start = @start, "end" = @end, note = @note, heldUntil = @heldUntil, setup = @setup`);
+    SET start = @start, "end" = @end, note = @note, heldUntil = @heldUntil,
+      heldInquiryId = @heldInquiryId, setup = @setup`);
   const deleteWindow = db.prepare("DELETE FROM windows WHERE dealId = @dealId");
 
   return (deal, before, now) => {
@@ -93,8 +96,10 @@ function dealWriter(db) {
       if (booking) run(upsertBooking, { ...booking, date: bookedInquiry(deal).plan.date });
       else run(deleteBooking);
     }
-    if (reservation !== before.reservation) {
-      run(reservation ? upsertWindow : deleteWindow, { ...reservation, id: randomUUID() });
+    // A lapsed hold reads as none, but its row still names the guest.
+    if (!reservation) run(deleteWindow);
+    if (reservation && reservation !== before.reservation) {
+      run(upsertWindow, { ...reservation, id: randomUUID() });
     }
   };
 }

@@ -10,6 +10,8 @@ import { mailRepository } from "./mail.js";
 import { requestsRepository } from "./requests.js";
 import { settingsRepository } from "./settings.js";
 import { storageRepository } from "./storage.js";
+import { recordTable } from "./table.js";
+import { tasksRepository } from "./tasks.js";
 import { taxRatesRepository } from "./taxRates.js";
 import { timelineRepository } from "./timeline.js";
 import { windowsRepository } from "./windows.js";
@@ -20,6 +22,9 @@ export function createRepository(db) {
   return {
     ...catalogRepositories(db),
     accounts: accountsRepository(db),
+    checklistItems: recordTable(db, "checklistItems", {
+      order: "countedFrom, iif(countedFrom = 'booking', days, -days), rowid",
+    }),
     customers: customersRepository(db),
     deals: dealsRepository(db),
     documents: documentsRepository(db),
@@ -30,6 +35,7 @@ export function createRepository(db) {
     requests: requestsRepository(db),
     settings: settingsRepository(db),
     storage: storageRepository(db),
+    tasks: tasksRepository(db),
     taxRates: taxRatesRepository(db),
     timeline: timelineRepository(db),
     windows: windowsRepository(db),

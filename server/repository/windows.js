@@ -5,10 +5,11 @@ export const NOT_LAPSED = "(heldUntil IS NULL OR heldUntil > now())";
 export function windowsRepository(db) {
   const table = recordTable(db, "windows", {
     select: `
-      SELECT windows.*, coalesce(bookings.inquiryId, inbox.inquiryId) AS inquiryId
+      SELECT windows.*, coalesce(bookings.inquiryId, inbox.inquiryId) AS inquiryId,
+        item ->> 'name' AS customerName, item ->> '$.hold.hasMoved' AS hasMoved
       FROM (SELECT * FROM windows WHERE ${NOT_LAPSED}) AS windows
       LEFT JOIN bookings USING (dealId) LEFT JOIN inbox USING (dealId)`,
-    flags: ["closure"],
+    flags: ["closure", "hasMoved"],
     order: "start",
   });
   const selectSecret = db.prepare("SELECT secret FROM calendarFeed").pluck();

@@ -1,5 +1,7 @@
 import { createLive } from "../socket/live.js";
 import { createCalendarImport } from "./calendarImport/calendarImport.js";
+import { createChecklists } from "./deals/checklists.js";
+import { createClosings } from "./deals/closings.js";
 import { createDealEvents } from "./deals/dealEvents.js";
 import { createDeals } from "./deals/deals.js";
 import { createInbox } from "./deals/inbox.js";
@@ -47,6 +49,8 @@ const FACTORIES = {
   deals: createDeals,
   inquiries: createInquiries,
   messages: createMessages,
+  closings: createClosings,
+  checklists: createChecklists,
   reservations: createReservations,
   proposals: createProposals,
   documents: createDocuments,

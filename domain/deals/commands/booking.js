@@ -3,6 +3,7 @@ import { describePrice } from "../../prices/quoteRows.js";
 import { easternDay } from "../../time/easternTime.js";
 import { eventSpan } from "../../time/eventTime.js";
 import {
+  bookedInquiry,
   findInquiry,
   isAnswered,
   isBooked,
@@ -25,6 +26,12 @@ function overruledBy(deal, inquiry) {
   return latest.id !== inquiry.id && !isAnswered(latest) && !isBooked(deal, inquiry) && latest;
 }
 
+const arrangementOf = ({ plan: { date, address, setup } }) =>
+  [date, address?.street, address?.zip, setup].join();
+
+const movesBooking = (deal, inquiry) =>
+  deal.booking && arrangementOf(bookedInquiry(deal)) !== arrangementOf(inquiry);
+
 /** What the caterer should know before confirming. None of it stops them. */
 export function confirmWarnings(deal, inquiry, now) {
   const { validUntil } = proposalFor(deal, inquiry) ?? {};
@@ -34,6 +41,9 @@ export function confirmWarnings(deal, inquiry, now) {
       `Its proposal has expired. It was valid until ${formatLongDay(validUntil)}.`,
     offerFor(deal, inquiry).quote.partial && "The price doesn't count travel yet.",
     overruledBy(deal, inquiry) && "A later revision is waiting. Confirming this one declines it.",
+    deal.ticks.length > 0 &&
+      movesBooking(deal, inquiry) &&
+      "The date, place or setup changes, so look again at what is ticked on the checklist.",
   ].filter(Boolean);
 }
 

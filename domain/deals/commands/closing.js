@@ -1,5 +1,6 @@
 import { CLOSED_REASONS } from "../../labels.js";
-import { latestInquiry, standingProposal, waitingChange } from "../deal.js";
+import { canUndoClose, latestInquiry, standingProposal, waitingChange } from "../deal.js";
+import { holdOf } from "../holds.js";
 import { say } from "./messages.js";
 import {
   IS_BOOKED,
@@ -63,7 +64,8 @@ export function close(outcome, { reason }, { now }) {
     status,
     closedReason: deal.closedReason,
     proposalId: standingProposal(deal)?.id,
-    heldUntil: deal.reservation?.heldUntil,
+    heldUntil: holdOf(deal)?.hasMoved === false ? deal.reservation.heldUntil : null,
+    eventStatus: deal.eventStatus,
   };
   return after(
     outcome,
@@ -74,10 +76,10 @@ export function close(outcome, { reason }, { now }) {
   );
 }
 
-/** Puts back what `close` changed. A hold comes back only if its time is still free. */
+/** Puts back what `close` changed. A hold comes back only if its time is still wanted and free. */
 export function undoClose(outcome, _command, world) {
   const { deal } = outcome;
-  if (!deal.closedReason || !deal.beforeClosing) return outcome;
+  if (!canUndoClose(deal)) return outcome;
   const { inquiryId, status, closedReason, proposalId, heldUntil } = deal.beforeClosing;
   const latest = latestInquiry(deal);
   const isRevisedSince = latest.id !== inquiryId;
@@ -89,6 +91,9 @@ export function undoClose(outcome, _command, world) {
     proposalId && changeProposal(proposalId, { endedAt: null }),
     reopens && record("caterer", "stage", "Inquiry reopened"),
   );
-  const held = heldUntil > world.now ? hold(restored, { until: heldUntil }, world) : restored;
+  const held =
+    !isRevisedSince && heldUntil > world.now
+      ? hold(restored, { until: heldUntil }, world)
+      : restored;
   return isRefusal(held) ? restored : held;
 }

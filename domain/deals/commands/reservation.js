@@ -4,10 +4,13 @@ import { reservedSpan } from "../../time/availability.js";
 import { eventSpan } from "../../time/eventTime.js";
 import { describeClash, describeWindow } from "../../time/windows.js";
 import { bookedInquiry, contactOf, latestInquiry } from "../deal.js";
+import { heldInquiry } from "../holds.js";
 import { IS_BOOKED, after, change, recordPrivately, refuse } from "./outcome.js";
 
 export const usualNote = (deal, { contact, plan }) =>
   `${contact.name || contactOf(deal).name}: ${plan.title}`;
+
+const reservedInquiry = (deal) => bookedInquiry(deal) ?? heldInquiry(deal);
 
 const whenAndWhere = ({ plan: { date, startTime, endTime, address } }) =>
   [date, startTime, endTime, address?.street, address?.zip].join();
@@ -15,19 +18,20 @@ const whenAndWhere = ({ plan: { date, startTime, endTime, address } }) =>
 /** What booking an inquiry would reserve. The caterer's edits stay, unless the event has moved. */
 export function reservationFor(deal, inquiry, settings) {
   const { plan, estimate } = inquiry;
-  const booked = bookedInquiry(deal);
-  const staysPut = booked && whenAndWhere(booked) === whenAndWhere(inquiry);
-  const hasOwnNote = booked && deal.reservation.note !== usualNote(deal, booked);
+  const reserved = reservedInquiry(deal);
+  const staysPut = reserved && whenAndWhere(reserved) === whenAndWhere(inquiry);
+  const hasOwnNote = reserved && deal.reservation.note !== usualNote(deal, reserved);
   const { start, end } = staysPut
     ? deal.reservation
     : reservedSpan(eventSpan(plan), estimate.distanceMiles, settings);
   const note = hasOwnNote ? deal.reservation.note : usualNote(deal, inquiry);
-  return { start, end, note, setup: plan.setup, heldUntil: null };
+  return { start, end, note, setup: plan.setup, heldUntil: null, heldInquiryId: null };
 }
 
-/** A clash that the caterer has already accepted isn't put to them again. */
-export const isAlreadyReserved = ({ reservation }, wanted) =>
-  ["start", "end", "setup"].every((field) => reservation?.[field] === wanted[field]);
+/** A clash that the caterer has accepted isn't put to them again, until a hold is to be booked. */
+const isAlreadyReserved = ({ reservation }, wanted) =>
+  ["start", "end", "setup"].every((field) => reservation?.[field] === wanted[field]) &&
+  Boolean(reservation.heldUntil) === Boolean(wanted.heldUntil);
 
 export const reserve =
   (reservation, { force }, { clashesWith }) =>
@@ -47,7 +51,7 @@ export const mustCoverEvent =
       ? outcome
       : refuse(
           "booked",
-          `A booking's time must cover its event: ${describeWindow(event)}. To move the event, confirm a revision.`,
+          `The reserved time must cover its event: ${describeWindow(event)}. To move the event, confirm a revision.`,
         );
   };
 
@@ -55,7 +59,7 @@ export function editReservation(outcome, { start, end, note }) {
   const { deal } = outcome;
   return after(
     outcome,
-    deal.booking && mustCoverEvent({ start, end }, bookedInquiry(deal)),
+    mustCoverEvent({ start, end }, reservedInquiry(deal)),
     change({ reservation: { ...deal.reservation, start, end, note } }),
   );
 }
@@ -65,7 +69,12 @@ export function hold(outcome, command, world) {
   const { until } = command;
   if (deal.booking) return refuse("booked", "This is booked, so its time is already reserved.");
   if (deal.closedReason) return refuse("closed", "This inquiry is closed. Reopen it first.");
-  const wanted = { ...reservationFor(deal, latestInquiry(deal), world.settings), heldUntil: until };
+  const inquiry = latestInquiry(deal);
+  const wanted = {
+    ...reservationFor(deal, inquiry, world.settings),
+    heldUntil: until,
+    heldInquiryId: inquiry.id,
+  };
   if (isAlreadyReserved(deal, wanted) && deal.reservation.heldUntil === until) return outcome;
   return after(
     outcome,

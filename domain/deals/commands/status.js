@@ -4,7 +4,11 @@ import { closeAs, dropChange } from "./closing.js";
 import { say, sayAgain } from "./messages.js";
 import { IS_BOOKED, SUPERSEDED, after, change, changeInquiry, record, tell } from "./outcome.js";
 
-const ENTRIES = { reviewing: "Under review", proposal_sent: "Marked as proposal sent" };
+const ENTRIES = {
+  new: "Marked as new",
+  reviewing: "Under review",
+  proposal_sent: "Marked as proposal sent",
+};
 
 function decline(outcome, { inquiryId, message }, { now }) {
   const [step, entry, news] = outcome.deal.booking
@@ -36,13 +40,13 @@ export function setStatus(outcome, command, world) {
   if (status === "declined") return decline(outcome, command, world);
 
   const reopens = inquiry.status === "declined";
+  const reopening = deal.booking ? "Change reopened" : "Inquiry reopened";
   const news = newsOf(reopens, command);
   return after(
     outcome,
     changeInquiry(inquiryId, { status, message }),
     change({ closedReason: null }),
-    reopens && record("caterer", "stage", deal.booking ? "Change reopened" : "Inquiry reopened"),
-    !reopens && record("caterer", "stage", ENTRIES[status] ?? "Marked as new"),
+    record("caterer", "stage", reopens ? reopening : ENTRIES[status], { inquiryId }),
     say("caterer", message),
     news && tell("guest", news, { inquiryId, message }),
   );

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { bookedInquiry } from "@fornovia/domain/deals/deal.js";
+import { bookedInquiry, canUndoClose } from "@fornovia/domain/deals/deal.js";
 import { eventFactsOf } from "../../repository/events.js";
 
 /** Keeps a deal's one event in the customer's account in step with its booking. */
@@ -23,10 +23,17 @@ export function createDealEvents({ repo }) {
     repo.documents.join(deal.id, id);
   }
 
-  function follow(deal, before) {
+  function setStatus({ id }, status) {
+    const event = status && repo.events.ofDeal(id);
+    if (event) repo.events.save({ ...event, status });
+  }
+
+  function follow(deal, before, { type }) {
     if (deal.booking && deal.booking !== before.booking) confirm(deal, before);
-    const event = deal.closedReason && !before.closedReason && repo.events.ofDeal(deal.id);
-    if (event) repo.events.save({ ...event, status: "cancelled" });
+    if (deal.closedReason && !before.closedReason) setStatus(deal, "cancelled");
+    if (type === "undoClose" && canUndoClose(before)) {
+      setStatus(deal, before.beforeClosing.eventStatus);
+    }
   }
 
   return { follow };

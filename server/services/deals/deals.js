@@ -16,6 +16,9 @@ export function createDeals({ repo, calendar, dealEvents, dealMail, live, mailQu
     mailQueue.wake();
   }
 
+  const list = (deal) =>
+    repo.inbox.save(inboxLineOf(deal, repo.timeline.ofDeal(deal.id), repo.checklistItems.list()));
+
   /** In one transaction. Gives the deal as it then is, or throws the refusal. */
   const apply = (dealId, command, now = new Date().toISOString()) =>
     repo.transaction(() => {
@@ -33,10 +36,10 @@ export function createDeals({ repo, calendar, dealEvents, dealMail, live, mailQu
       // First, so that a link which is about to end hears of it too.
       if (entries.some(({ isPrivate }) => !isPrivate)) live.tellGuests(dealId);
       repo.deals.save(deal, before, now);
-      repo.inbox.save(inboxLineOf(deal));
       for (const entry of entries) repo.timeline.add({ ...entry, dealId, at: now, requestId });
+      list(deal);
       if (before.inquiries.length > 0 && deal.email !== before.email) moveAlong(deal, command);
-      dealEvents.follow(deal, before);
+      dealEvents.follow(deal, before, command);
       for (const news of mail) dealMail.send(deal, news);
       return deal;
     });
@@ -53,12 +56,12 @@ export function createDeals({ repo, calendar, dealEvents, dealMail, live, mailQu
     repo.customers.eraseDeal({ dealId });
   }
 
-  const unlisted = repo.inbox.missingDealIds();
-  if (unlisted.length > 0) {
-    repo.transaction(() =>
-      unlisted.forEach((id) => repo.inbox.save(inboxLineOf(repo.deals.find(id)))),
-    );
+  /** Works out these deals' lines again, when something besides the deal has changed them. */
+  function relist(ids) {
+    if (ids.length > 0) repo.transaction(() => ids.forEach((id) => list(repo.deals.find(id))));
   }
 
-  return { apply, start, erase };
+  relist(repo.inbox.missingDealIds());
+
+  return { apply, start, erase, relist };
 }

@@ -1,57 +1,47 @@
+import { INBOX_STAGES, MAX_DEALS_AT_ONCE } from "@fornovia/domain/deals/inbox.js";
 import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
-
-import { addMonths, monthOf } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { searchWordsOf } from "./search.js";
 
 const PAGE_SIZE = 30;
-const OVERVIEW_ROWS = 5;
-const CHART_MONTHS = 12;
-const CHART_MONTHS_BACK = 5;
 
-/** What the caterer reads: the inbox and the overview. */
-export function createInbox({ repo, settings }) {
+const queryOf = ({ q, cursor, ...filter }, limit) => ({
+  ...filter,
+  words: searchWordsOf(q),
+  after: cursor,
+  today: easternDay(Date.now()),
+  limit,
+});
+
+/** The list of deals. Junk shows only under its own stage, and to a search. */
+export function createInbox({ repo }) {
+  /** A booking whose change waits counts under both stages, and under the change's status. */
   function counts() {
-    const found = repo.inbox.dealsByStatus();
-    return Object.fromEntries(
-      Object.keys(INQUIRY_STATUSES).map((status) => [status, found[status] ?? 0]),
-    );
-  }
-
-  function page({ status, q, cursor }) {
-    const before = Number(cursor || Number.MAX_SAFE_INTEGER);
-    const rows = repo.inbox.page({ status, words: searchWordsOf(q), before, limit: PAGE_SIZE + 1 });
-    const items = rows.slice(0, PAGE_SIZE);
+    const rows = repo.inbox.counts();
+    const countBy = (labels, belongs) =>
+      Object.fromEntries(
+        Object.keys(labels).map((key) => [
+          key,
+          rows.reduce((sum, row) => sum + (belongs(row, key) ? row.count : 0), 0),
+        ]),
+      );
     return {
-      items,
-      nextCursor: rows.length > PAGE_SIZE ? String(items.at(-1).latestSequence) : null,
-      counts: counts(),
+      counts: countBy(INQUIRY_STATUSES, (row, key) => row.status === key && row.stage !== "junk"),
+      stageCounts: countBy(INBOX_STAGES, (row, key) => row.stage === key || row.step === key),
     };
   }
 
-  function overview() {
-    const today = easternDay(Date.now());
-    const months = Array.from({ length: CHART_MONTHS }, (_month, at) =>
-      addMonths(monthOf(today), at - CHART_MONTHS_BACK),
-    );
-    const arrived = repo.inbox.dealsByMonth(months[0]);
-    const booked = repo.inbox.bookedCentsByMonth(months[0], months.at(-1));
-    return {
-      checklist: settings.checklist(),
-      counts: counts(),
-      waiting: ["new", "reviewing"]
-        .flatMap((status) => repo.inbox.oldest(status, OVERVIEW_ROWS))
-        .sort((one, other) => one.latestSequence - other.latestSequence)
-        .slice(0, OVERVIEW_ROWS),
-      upcoming: repo.inbox.upcoming(today, OVERVIEW_ROWS),
-      months: months.map((month) => ({
-        month,
-        inquiries: arrived[month] ?? 0,
-        bookedCents: booked[month] ?? 0,
-      })),
-      mailProblems: repo.mail.inTrouble(),
-    };
+  function page(filter) {
+    const { items, next } = repo.inbox.page(queryOf(filter, PAGE_SIZE));
+    const nextCursor = next && Buffer.from(JSON.stringify(next)).toString("base64url");
+    return { items, nextCursor, ...counts() };
   }
 
-  return { page, overview };
+  /** As many of a filter's deals as can be acted on at once. */
+  function ids(filter) {
+    const found = repo.inbox.inquiryIds(queryOf(filter, MAX_DEALS_AT_ONCE + 1));
+    return { ids: found.slice(0, MAX_DEALS_AT_ONCE), hasMore: found.length > MAX_DEALS_AT_ONCE };
+  }
+
+  return { counts, page, ids };
 }

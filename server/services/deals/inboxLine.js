@@ -5,10 +5,14 @@ import {
   referenceOf,
   shownInquiry,
   stageOf,
+  stepOf,
   waitingChange,
 } from "@fornovia/domain/deals/deal.js";
+import { holdOf } from "@fornovia/domain/deals/holds.js";
+import { tasksOf } from "@fornovia/domain/deals/tasks.js";
 import { guestCount } from "@fornovia/domain/plans/plan.js";
-import { searchTextOf } from "./search.js";
+import { phoneDigits } from "../people/phones.js";
+import { folded, searchTextOf } from "./search.js";
 
 const figuresOf = (deal, inquiry) => ({
   date: inquiry.plan.date,
@@ -17,25 +21,39 @@ const figuresOf = (deal, inquiry) => ({
 });
 
 /** A deal as lists show it. Its status follows a waiting change, and its figures the booking. */
-export function inboxLineOf(deal) {
+export function inboxLineOf(deal, timeline, checklistItems) {
   const { id, status, revisionOf, createdAt } = currentInquiry(deal);
-  const stage = stageOf(deal);
+  const { name, email, phone } = contactOf(deal);
+  const isJunk = deal.closedReason === "junk";
   const change = waitingChange(deal);
   const item = {
     id,
+    dealId: deal.id,
     reference: referenceOf(deal),
     status,
-    stage,
+    stage: stageOf(deal),
+    step: stepOf(deal),
     closedReason: deal.closedReason,
     revisionOf,
     createdAt,
-    email: deal.email,
-    name: contactOf(deal).name,
+    email,
+    name,
     title: shownInquiry(deal).plan.title,
     ...figuresOf(deal, shownInquiry(deal)),
     change: change && figuresOf(deal, change),
     hasBooking: Boolean(deal.booking),
-    unreadCount: deal.closedReason === "junk" ? 0 : deal.unreadCount,
+    unreadCount: isJunk ? 0 : deal.unreadCount,
+    hold: holdOf(deal),
+    tasks: tasksOf(deal, timeline, checklistItems),
   };
-  return { dealId: deal.id, inquiryId: id, stage, status, searchText: searchTextOf(deal), item };
+  return {
+    ...item,
+    ...(isJunk && { stage: "junk", step: "junk" }),
+    inquiryId: id,
+    firstMonth: deal.firstMonth,
+    sortName: folded(name),
+    phone: phoneDigits(phone) || null,
+    searchText: searchTextOf(deal),
+    item,
+  };
 }

@@ -1,10 +1,12 @@
 import { whatChanged } from "@fornovia/domain/deals/changes.js";
+import { checklistOf } from "@fornovia/domain/deals/checklist.js";
 import { confirmWarnings } from "@fornovia/domain/deals/commands/booking.js";
 import { reservationFor } from "@fornovia/domain/deals/commands/reservation.js";
 import { currentInquiry, findInquiry } from "@fornovia/domain/deals/deal.js";
 import { catererView } from "@fornovia/domain/deals/views.js";
 import { pick } from "@fornovia/domain/pick.js";
 
+const OTHER_DEALS = 10;
 const VERSION = ["id", "revisionOf", "source", "status", "booked", "createdAt"];
 
 /** All that the caterer reads about one inquiry and its deal. */
@@ -33,6 +35,8 @@ export function inquiryDetail({ repo, calendar }, { id, dealId }) {
     statusChanges: repo.deals.statusChangesOf(id),
     proposals: deal.proposals,
     documents: repo.documents.ofDeal(dealId),
+    checklist: checklistOf(deal, repo.checklistItems.list()),
+    otherDeals: repo.inbox.ofSameCustomer({ dealId, limit: OTHER_DEALS }),
     mailProblems: repo.mail.inTroubleOfDeal(dealId),
   };
 }

@@ -16,7 +16,7 @@ const DATES = [
 ].map((pattern) => new RegExp(String.raw`(?<!\S)${pattern}(?!\S)`, "g"));
 const PHONE = /(?<!\S)(?!20\d\d-\d\d(?:-\d\d)?(?!\S))[+(]*\d[\d ().-]{5,}\d(?!\S)/g;
 
-const folded = (text) => anyAscii(text).toLowerCase();
+export const folded = (text) => anyAscii(text).toLowerCase();
 
 /** As much of an ISO day as was typed: "-01-30" with no year. */
 function asIsoDay({ year, month, day }) {

@@ -1,4 +1,5 @@
 import { contactOf, shownInquiry } from "@fornovia/domain/deals/deal.js";
+import { heldInquiry } from "@fornovia/domain/deals/holds.js";
 import { formatGuests, formatTimeRange } from "@fornovia/domain/format.js";
 import { describeVenue } from "@fornovia/domain/plans/facts.js";
 import {
@@ -7,7 +8,7 @@ import {
   windowsInTheWay,
 } from "@fornovia/domain/time/availability.js";
 import { calendarText } from "@fornovia/domain/time/calendarText.js";
-import { windowTitle } from "@fornovia/domain/time/windows.js";
+import { describeHold, windowTitle } from "@fornovia/domain/time/windows.js";
 import { mustExist } from "../../errors.js";
 import { hashSecret, newSecret } from "../secrets.js";
 
@@ -39,14 +40,18 @@ export function createCalendar({ config, repo }) {
     const event = { id, span: { start, end }, title: windowTitle(window) };
     if (!dealId) return event;
     const deal = repo.deals.find(dealId);
-    const [{ plan }, contact] = [shownInquiry(deal), contactOf(deal)];
+    const [{ plan }, contact] = [heldInquiry(deal) ?? shownInquiry(deal), contactOf(deal)];
     const description = [
+      describeHold(window),
       `Service ${formatTimeRange(plan)} Eastern`,
       formatGuests(plan),
       `${contact.name}, ${contact.phone}`,
       `${config.publicUrl}/admin/inquiries/${inquiryId}`,
-    ].join("\n");
-    return { ...event, location: describeVenue(plan), description };
+    ]
+      .filter(Boolean)
+      .join("\n");
+    const isTentative = Boolean(window.heldUntil);
+    return { ...event, location: describeVenue(plan), description, isTentative };
   }
 
   function feedText(secret) {

@@ -77,7 +77,7 @@ function stageEntries({ changes, proposals }) {
     if (isEcho) return [];
     if (status === before && status !== "confirmed") return said(changedAt, message);
     const [text, ends] = stageOf(change);
-    return [entry(changedAt, "stage", text, { ends }), ...said(changedAt, message)];
+    return [entry(changedAt, "stage", text, { ends, inquiryId }), ...said(changedAt, message)];
   });
 }
 
