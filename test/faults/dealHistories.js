@@ -7,8 +7,8 @@ import { needing, sendInquiry } from "../support/examples.js";
 import { DealModel } from "./dealModel.js";
 import { dealMoves } from "./dealMoves.js";
 
-const STEPS = 10;
-const LIKELIER = ["revise", "revise", "propose", "confirm", "confirm"];
+const STEPS = 14;
+const LIKELIER = ["revise", "revise", "propose", "confirm", "confirm", "close", "undoClose"];
 
 async function checkPrice({ admin, model }, deal) {
   const [{ items }, { months }, csv] = await Promise.all(
@@ -44,7 +44,9 @@ async function checkBooking({ admin, model, bystander }) {
   const date = model.booking?.version.date;
   assert.deepEqual(
     {
-      times: ours(windows).map(({ start, heldUntil }) => (heldUntil ? "held" : easternDay(start))),
+      times: ours(windows).map(
+        ({ start, heldUntil }) => easternDay(start) + (heldUntil ? " held" : ""),
+      ),
       events: ours(events).map((event) => [
         event.customerEmail,
         event.status === "confirmed" && event.date,
@@ -52,10 +54,18 @@ async function checkBooking({ admin, model, bystander }) {
       needs: sheet.body.dietaryNeeds?.length,
     },
     {
-      times: [date, model.isHeld && "held"].filter(Boolean),
+      times: [date, model.heldDate && `${model.heldDate} held`].filter(Boolean),
       events: model.hadBooking ? [[model.email, date ?? false]] : [],
       needs: date && model.needs.size,
     },
+  );
+}
+
+async function checkDesk({ admin, model }) {
+  const { deal, checklist } = await admin.get(`/admin/inquiries/${model.latest.id}`);
+  assert.deepEqual(
+    [deal.unreadCount, checklist.filter(({ doneOn }) => doneOn).map(({ id }) => id)],
+    [model.unreadCount, model.booking ? [...model.ticks].sort() : []],
   );
 }
 
@@ -74,7 +84,7 @@ async function check(world) {
     [deal.stage, deal.email, deal.dietaryNeeds, messages],
     [model.stage, model.email, [...model.needs], model.messages],
   );
-  await Promise.all([checkPrice(world, deal), checkBooking(world)]);
+  await Promise.all([checkPrice(world, deal), checkBooking(world), checkDesk(world)]);
 }
 
 /** Gives how many steps it took. It erases its deal at the end, so each history starts alike. */

@@ -28,7 +28,10 @@ export class DealModel {
   offer = null;
   booking = null;
   closedReason = null;
-  isHeld = false;
+  beforeClosing = null;
+  heldDate = null;
+  ticks = new Set();
+  unreadCount = 0;
   hadBooking = false;
   needs = new Set();
   messages = [];
@@ -102,12 +105,13 @@ export class DealModel {
     if (!isBooked && this.latest.stage !== "booked") this.latest.stage = "closed";
     version.stage = "booked";
     this.booking = { version, proposal, terms: (proposal ?? version).terms };
-    [this.offer, this.closedReason, this.isHeld, this.hadBooking] = [null, null, false, true];
+    [this.offer, this.closedReason, this.heldDate, this.hadBooking] = [null, null, null, true];
   }
 
   #close(reason) {
     this.latest.stage = "closed";
-    [this.offer, this.booking, this.closedReason, this.isHeld] = [null, null, reason, false];
+    [this.offer, this.booking, this.closedReason, this.heldDate] = [null, null, reason, null];
+    this.beforeClosing = null;
   }
 
   #turnDown(reason) {
@@ -135,16 +139,52 @@ export class DealModel {
 
   closeSilently(reason) {
     if (this.booking) return "booked";
+    if (this.closedReason === reason) return;
+    const { latest, offer, closedReason, heldDate } = this;
+    const before = { latest, stage: latest.stage, offer, closedReason, heldDate };
     this.#close(reason);
+    this.beforeClosing = before;
+  }
+
+  closeAmongMany(reason) {
+    if (reason === "junk" || !this.closedReason) this.closeSilently(reason);
+  }
+
+  undoClose() {
+    if (!this.closedReason || !this.beforeClosing) return;
+    const { latest, stage, offer, closedReason, heldDate } = this.beforeClosing;
+    const isSame = latest === this.latest;
+    [this.latest.stage, this.closedReason] = isSame ? [stage, closedReason] : ["new", null];
+    [this.offer, this.beforeClosing] = [offer, null];
+    if (isSame && heldDate === latest.date) this.heldDate = heldDate;
   }
 
   hold() {
     if (this.booking || this.closedReason) return this.stage;
-    this.isHeld = true;
+    this.heldDate = this.latest.date;
+  }
+
+  releaseHold() {
+    if (this.booking) return "booked";
+    this.heldDate = null;
+  }
+
+  tick(itemId) {
+    if (!this.booking) return "not_booked";
+    this.ticks.add(itemId);
+  }
+
+  untick(itemId) {
+    this.ticks.delete(itemId);
+  }
+
+  read() {
+    this.unreadCount = 0;
   }
 
   write(text, { byGuest }) {
     this.messages.push(text);
+    if (byGuest) this.unreadCount += 1;
     if (!byGuest && this.latest.stage === "new") this.latest.stage = "reviewing";
   }
 

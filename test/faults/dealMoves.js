@@ -4,8 +4,10 @@ import { addDays } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { CONTACT, DAY, fromNewClient, needing, someInquiry } from "../support/examples.js";
 
+const CHECKLIST = ["contract", "deposit"];
+
 /** Whatever a guest or the caterer may do next. Each move tells both the model and the server. */
-export function dealMoves({ api, admin, model, random, planKey, emails, todaysPrices }) {
+export function dealMoves({ api, admin, model, random, planKey, emails, todaysPrices, bystander }) {
   const whole = (least, most) => Math.floor(random(least, most + 1));
   const someVersion = () => (random() < 0.75 ? model.latest : random.pick(model.versions));
   const pathOf = ({ id } = someVersion()) => `/admin/inquiries/${id}`;
@@ -90,6 +92,21 @@ export function dealMoves({ api, admin, model, random, planKey, emails, todaysPr
     close: (reason = random.pick(["lost", "junk"])) =>
       asCaterer(model.closeSilently(reason), "POST", `${pathOf()}/close`, { reason }),
     hold: () => asCaterer(model.hold(), "POST", `${pathOf()}/hold`, { until: `${DAY}T12:00` }),
+    releaseHold: () => asCaterer(model.releaseHold(), "DELETE", `${pathOf()}/hold`),
+    closeAmongMany: (reason = random.pick(["lost", "junk"])) =>
+      asCaterer(model.closeAmongMany(reason), "POST", "/admin/inquiries/close", {
+        ids: [bystander.id, model.latest.id],
+        reason,
+      }),
+    undoClose: () =>
+      asCaterer(model.undoClose(), "POST", "/admin/inquiries/undo-close", {
+        ids: [bystander.id, someVersion().id],
+      }),
+    tick: (item = random.pick(CHECKLIST)) =>
+      asCaterer(model.tick(item), "PUT", `${pathOf()}/checklist/${item}`, {}),
+    untick: (item = random.pick(CHECKLIST)) =>
+      asCaterer(model.untick(item), "DELETE", `${pathOf()}/checklist/${item}`),
+    read: () => asCaterer(model.read(), "POST", `${pathOf()}/read`),
     ask: (text = randomUUID()) =>
       asGuest(model.write(text, { byGuest: true }), "messages", { text }),
     answer: (text = randomUUID()) =>
