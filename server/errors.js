@@ -1,19 +1,11 @@
 import { CHANGED_MEANWHILE, conflictsOf, editSchema } from "@fornovia/domain/edits.js";
 import { validate } from "@fornovia/domain/validation.js";
+import { ApiError, badInput } from "./apiError.js";
+
+export { ApiError, badInput };
 
 /** Something the operator must put right. Its message is one line. */
 export class SetupError extends Error {}
-
-/** A refusal, whose message is fit to show a person. */
-export class ApiError extends Error {
-  constructor(status, code, message, { fields, conflicts, retryAfterSeconds } = {}) {
-    super(message);
-    Object.assign(this, { status, code, fields, conflicts, retryAfterSeconds });
-  }
-}
-
-export const badInput = (fields) =>
-  new ApiError(400, "bad_input", Object.values(fields)[0], { fields });
 
 export const notFound = (what) => new ApiError(404, "not_found", `That ${what} wasn't found.`);
 

@@ -54,15 +54,17 @@ function readEvent(parts, context, room) {
   }
 }
 
-/** Yields `{key, title, times}` for each event, with a `problem` if it can't be read. */
-export function* readEvents(bytes, now) {
-  const { events, zones } = splitCalendar(bytes);
+function* eventsIn({ events, zones }, now) {
   const findZone = createZoneFinder(zones);
   let room = MAX_TIMES;
   for (const [key, parts] of events) {
     const event = readEvent(parts, { findZone, now }, room);
+    events.delete(key);
     room -= event.problem ? 1 : event.times.length;
     if (room < 0) throw pastLimit(MAX_TIMES, "times still to come, counting repeats");
     yield { key, title: noteFrom(titleIn(parts[0])), ...event };
   }
 }
+
+/** Yields `{key, title, times}` for each event, with a `problem` if it can't be read. */
+export const readEvents = (bytes, now) => eventsIn(splitCalendar(bytes), now);

@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { badInput } from "../../errors.js";
+import { badInput } from "../../apiError.js";
 import { sizeProblem } from "./photoLimits.js";
 
 // These hold for the whole process, so they are set once and never while a photo is being read.

@@ -14,8 +14,8 @@ const pool = new Tinypool({
   runtime: "child_process",
   serialization: "advanced",
   execArgv: ["--optimize-for-size"],
-  // Left to itself, glibc keeps the large blocks that one job frees.
-  env: { MALLOC_MMAP_THRESHOLD_: "65536" },
+  // Left to itself, glibc keeps much of the memory that a job frees.
+  env: { MALLOC_MMAP_THRESHOLD_: "65536", MALLOC_ARENA_MAX: "1" },
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: IDLE_MS,

@@ -1,4 +1,4 @@
-import { ApiError } from "../../errors.js";
+import { ApiError } from "../../apiError.js";
 
 async function outcomeOf({ module, name, values }) {
   try {
