@@ -1,14 +1,10 @@
-const takers = new Set();
+import { createStore } from "zustand";
+
+/** What has taken the button over. The last of them gets a press. */
+export const takers = createStore(() => []);
 
 /** Takes the browser's Back button over, until the function that this returns is called. */
 export function takeBackButton(onPress) {
-  takers.add(onPress);
-  return () => void takers.delete(onPress);
-}
-
-/** Gives a press to whatever took the button last, and says whether anything has. */
-export function pressBack() {
-  const onPress = [...takers].at(-1);
-  onPress?.();
-  return Boolean(onPress);
+  takers.setState((others) => [...others, onPress], true);
+  return () => takers.setState((all) => all.filter((taker) => taker !== onPress), true);
 }

@@ -3,7 +3,7 @@
 // history here carries its own position and the app's screens.
 import { createNavigationContainerRef } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { pressBack } from "../../utils/backButton.web.js";
+import { takers } from "../../utils/backButton.web.js";
 import { screenMemory } from "../../utils/screenMemory.js";
 import { addressOf, stateAt } from "./addresses.js";
 
@@ -72,22 +72,42 @@ function createBrowserHistory() {
   }
 
   function goBack() {
-    if (!pressBack()) navigation.goBack();
+    const step = takers.getState().at(-1) ?? navigation.goBack;
+    step();
     // Chrome would skip an entry that was pushed now, so the one that was left is used again.
     if (depthOf(navigation.getRootState()) > entry.depth) travel(1);
+    else followApp();
   }
 
   function followBrowser() {
     const left = entry;
     entry = currentEntry(left.screens);
-    if (isTravelling) isTravelling = false;
-    else if (history.state && entry.position === left.position - 1) goBack();
+    const isPersonsMove = !isTravelling && "depth" in entry;
+    isTravelling = false;
+    if (!isPersonsMove) followApp();
+    else if (entry.position === left.position - 1) goBack();
     else navigation.resetRoot(entry.screens);
+  }
+
+  /** From its first entry Back would leave the app, so a step to go back needs an entry before it. */
+  function addEntryBehind() {
+    if (entry.position > 0 || !entry.depth) return;
+    entry = { ...entry, depth: entry.depth - 1 };
+    history.replaceState(entry, "");
     followApp();
   }
 
+  function listen() {
+    window.addEventListener("popstate", followBrowser);
+    const stop = takers.subscribe((taken) => taken.length > 0 && addEntryBehind());
+    return () => {
+      window.removeEventListener("popstate", followBrowser);
+      stop();
+    };
+  }
+
   return {
-    followBrowser,
+    listen,
     ref: navigation,
     initialState: entry.screens,
     documentTitle: { enabled: false },
@@ -98,10 +118,7 @@ function createBrowserHistory() {
 
 /** The props that keep a NavigationContainer and the browser's history in step. */
 export function useLinks() {
-  const [{ followBrowser, ...props }] = useState(createBrowserHistory);
-  useEffect(() => {
-    window.addEventListener("popstate", followBrowser);
-    return () => window.removeEventListener("popstate", followBrowser);
-  }, [followBrowser]);
+  const [{ listen, ...props }] = useState(createBrowserHistory);
+  useEffect(listen, [listen]);
   return props;
 }

@@ -55,6 +55,31 @@ test("Back goes one step in the Builder, also after a reload, and closes a sheet
   await app.sees("Name this plan");
 });
 
+test("Back goes one step in a Builder that was opened by its address", async ({ app, page }) => {
+  await app.openDraft("edit");
+  await app.tap("Continue");
+  await app.sees("Street address");
+  await page.goBack();
+  await app.sees("Name this plan");
+  await page.goBack();
+  await app.sees("Draft");
+});
+
+test("Forward retraces each Back", async ({ app, page }) => {
+  await page.goto("/");
+  await app.tap("More", "tab");
+  await app.tap(/^Privacy/);
+  for (const [move, words] of [
+    ["goBack", "Call us"],
+    ["goBack", "From our kitchen"],
+    ["goForward", "Call us"],
+    ["goForward", "Saved on this device"],
+  ]) {
+    await page[move]();
+    await app.sees(words);
+  }
+});
+
 test("Back never reopens the Builder after a send, though the Estimate was reloaded", async ({
   app,
   page,
