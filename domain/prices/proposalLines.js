@@ -9,7 +9,7 @@ import {
   requiredLine,
   shape,
 } from "../validation.js";
-import { OWN_SOURCE, ruleSource } from "./lines.js";
+import { OWN_SOURCE, addOnSource, isForAddOn, ruleSource } from "./lines.js";
 
 const QUANTITY_MESSAGE = "Enter a quantity from 0.01 to 10,000, with two decimals at most.";
 
@@ -40,6 +40,15 @@ export const proposalLineSchema = v.lazy((line) => LINE_SCHEMAS[formOfLine(line)
 
 export const isOwn = ({ kind, source }) => kind === "own" || source === OWN_SOURCE;
 
+/** The caterer's own line for an add-on that the guest didn't choose. */
+export const ownLineFor = (addOn) => ({
+  kind: "own",
+  source: addOnSource(addOn),
+  label: addOn.name,
+  unitCents: addOn.unitCents,
+  ...(addOn.per === "guest" ? { perGuest: true } : { qty: 1 }),
+});
+
 function isThatLine(line, listed) {
   if (isOwn(line) || ("rate" in line && listed.kind !== "percent")) return false;
   return line.source ? line.source === listed.source : line.label === listed.label;
@@ -48,7 +57,7 @@ function isThatLine(line, listed) {
 function asOwn(line) {
   if ("rate" in line) return { ...line, kind: "percent", source: OWN_SOURCE };
   // An add-on's line keeps its source, so that it isn't charged twice if the guest then picks it.
-  const source = line.source?.startsWith("addOn:") ? line.source : OWN_SOURCE;
+  const source = isForAddOn(line) ? line.source : OWN_SOURCE;
   return { ...line, kind: "own", source };
 }
 
@@ -68,7 +77,12 @@ export function matchLines(draftLines, estimate) {
       return listed ? edited(listed, line) : asOwn(line);
     });
 
-  const leftOut = [...unmatched, ...draftLines.filter(({ isWaived }) => isWaived)];
+  const leftOut = [
+    ...unmatched,
+    ...draftLines.filter(({ isWaived }) => isWaived),
+    // At 0% a rule makes no line, so nothing else would remember it.
+    ...lines.filter(({ rate }) => rate === 0),
+  ];
   const has = (some, wanted) => some.some(({ kind }) => kind === wanted);
   // One agreed price in the package's place isn't to be topped up.
   const waivesMinimum =

@@ -1,6 +1,6 @@
 // The pipeline that makes every estimate, proposal and booking. docs/pricing.md has its steps.
 import { guestCount } from "../plans/plan.js";
-import { OWN_SOURCE, topUpLines } from "./lines.js";
+import { OWN_SOURCE, isForAddOn, topUpLines } from "./lines.js";
 import { applyRate, priceLine, sumLines } from "./money.js";
 
 /** Cuts short any discount that would take the sum below zero. Its own amount stays, for later. */
@@ -14,23 +14,32 @@ function neverBelowZero(lines) {
   });
 }
 
+// The caterer's own lines stay, so that a later revision still has them.
+const isEmptyPercentage = ({ kind, source, totalCents }) =>
+  kind === "percent" && totalCents === 0 && source !== OWN_SOURCE;
+
 function inSteps(lines, plan, prices) {
   const ofKind = (...kinds) => lines.filter(({ kind }) => kinds.includes(kind));
 
   const food = ofKind("package", "time", "addOn").map(priceLine);
+  const own = ofKind("own").map((line) =>
+    priceLine(line.perGuest ? { ...line, qty: guestCount(plan) } : line),
+  );
+  // An add-on counts toward the minimum, whoever put it in.
+  const foodCents = sumLines([...food, ...own.filter(isForAddOn)]);
   const amounts = neverBelowZero(
     [
       ...food,
-      ...topUpLines(sumLines(food), plan, prices),
+      ...topUpLines(foodCents, plan, prices),
       ...ofKind("staff", "plates", "fee"),
-      ...ofKind("own").map((line) => (line.perGuest ? { ...line, qty: guestCount(plan) } : line)),
+      ...own,
     ].map(priceLine),
   );
   const amountCents = sumLines(amounts);
-  const percentages = ofKind("percent")
-    .map((line) => priceLine({ ...line, qty: 1, unitCents: applyRate(amountCents, line.rate) }))
-    .filter(({ source, totalCents }) => totalCents !== 0 || source === OWN_SOURCE);
-  return neverBelowZero([...amounts, ...percentages]);
+  const percentages = ofKind("percent").map((line) =>
+    priceLine({ ...line, qty: 1, unitCents: applyRate(amountCents, line.rate) }),
+  );
+  return neverBelowZero([...amounts, ...percentages]).filter((line) => !isEmptyPercentage(line));
 }
 
 /**

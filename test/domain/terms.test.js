@@ -10,6 +10,7 @@ import {
   draftProposal,
   priceProposal,
 } from "@fornovia/domain/prices/proposal.js";
+import { ownLineFor } from "@fornovia/domain/prices/proposalLines.js";
 import { keepingWhatItHas } from "@fornovia/domain/prices/terms.js";
 import { someDetails } from "../support/examples.js";
 import { between, holds } from "../support/properties.js";
@@ -108,6 +109,12 @@ test("a line that is left out stays waived, and one without a kind is known by i
   );
 });
 
+test("a percentage that the caterer set to nothing stays off a revision", () => {
+  const prices = { priceRules: [someRule("Gratuity", "percent", { rate: 0.18 })] };
+  const { quote, revise } = agree(editing("percent", { rate: 0 }), { prices });
+  assert.deepEqual(rowsOf(revise({ notes: "Same" })), rowsOf(quote));
+});
+
 test("only what is newly chosen takes today's price", () => {
   const { quote, revise } = agree(adding(EXTRAS[0]));
   assert.deepEqual(rowsOf(revise({ packageId: "other" })), [
@@ -127,18 +134,18 @@ test("only what is newly chosen takes today's price", () => {
 });
 
 test("an add-on that the caterer put in isn't charged twice when the guest then picks it", () => {
-  const { revise } = agree(
-    adding({
-      label: "Gelato",
-      unitCents: 400,
-      perGuest: true,
-      kind: "own",
-      source: "addOn:gelato",
-    }),
-  );
+  const { revise } = agree(adding(ownLineFor({ ...GELATO, unitCents: 400 })));
   for (const addOns of [[], [{ id: "gelato", qty: 1 }]]) {
     assert.equal(sumLines(revise({ adults: 70, addOns }, { addOns: [GELATO] }).lines), 264_000);
   }
+});
+
+test("an add-on that the caterer put in counts toward the minimum", () => {
+  const prices = { priceRules: [someRule("Minimum", "minimum", { amountCents: 200_000 })] };
+  assert.deepEqual(rowsOf(agree(adding(ownLineFor(GELATO), EXTRAS[0]), { prices }).quote), [
+    ...["Festa, adults 1680", "Minimum 20", "Staff hours 400"],
+    ...["Gelato 300", "Cart 450"],
+  ]);
 });
 
 test("a discount never takes a smaller party below zero", () => {
