@@ -1,6 +1,7 @@
 // The lines that a plan's facts and a set of prices make. A line's `kind` is its step in the
 // pipeline, and its `source` names what it comes from, the same in every quote of a deal.
 import { formatCount, formatPrice } from "../format.js";
+import { MAX_GUESTS } from "../limits.js";
 import { guestCount } from "../plans/plan.js";
 import { durationMinutes } from "../time/eventTime.js";
 import { describeReach } from "./rules.js";
@@ -48,6 +49,12 @@ function packageLines(plan, menuPackage) {
   }));
 }
 
+/** Rounded up to a half hour. */
+const extraHours = (plan, { includedHours }) =>
+  includedHours === null
+    ? 0
+    : Math.max(0, Math.ceil((durationMinutes(plan) - Math.round(includedHours * 60)) / 30) / 2);
+
 function extraTimeLine(plan, menuPackage) {
   const { name, includedHours, extraHourCents, extraHourCentsPerGuest } = menuPackage;
   return (
@@ -56,7 +63,7 @@ function extraTimeLine(plan, menuPackage) {
       source: packageSource(menuPackage, "hours"),
       label: "Extra hours",
       reason: `${name} includes ${formatCount(includedHours, "hour")}.`,
-      qty: Math.ceil((durationMinutes(plan) - Math.round(includedHours * 60)) / 30) / 2,
+      qty: extraHours(plan, menuPackage),
       unitCents: Math.max(extraHourCents, extraHourCentsPerGuest * guestCount(plan)),
     }
   );
@@ -68,6 +75,7 @@ function addOnLines(plan, addOns) {
     kind: "addOn",
     source: addOnSource(addOn),
     label: addOn.name,
+    reason: addOn.per === "guest" ? "An add-on for each guest." : "An add-on.",
     qty: addOn.per === "guest" ? guestCount(plan) : quantities.get(addOn.id),
     unitCents: addOn.unitCents,
   }));
@@ -114,9 +122,30 @@ export const listedLines = (plan, prices) =>
     .filter(Boolean)
     .filter((line) => line.qty > 0 && line.unitCents !== 0 && !prices.waived.includes(line.source));
 
-function whatItWouldBuy(cents, { adults, children }, { includedGuests, pricePerGuestCents }) {
-  const spareSeats = Math.max(0, includedGuests - adults - children / 2);
-  const guests = pricePerGuestCents > 0 ? Math.floor(spareSeats + cents / pricePerGuestCents) : 0;
+/** How many more adults this much would feed, with their add-ons and extra hours. */
+function guestsItWouldFeed(cents, plan, { package: menuPackage, addOns }) {
+  const { includedGuests, maxGuests, pricePerGuestCents, extraHourCentsPerGuest } = menuPackage;
+  const extrasCents = addOns
+    .filter(({ per }) => per === "guest")
+    .reduce(
+      (sum, { unitCents }) => sum + unitCents,
+      extraHours(plan, menuPackage) * extraHourCentsPerGuest,
+    );
+  if (pricePerGuestCents + extrasCents === 0) return 0;
+
+  // A seat that the base price already covers costs only its extras.
+  const spareSeats = Math.max(0, includedGuests - plan.adults - plan.children / 2);
+  return Math.floor(
+    Math.min(
+      cents / extrasCents,
+      (cents + spareSeats * pricePerGuestCents) / (pricePerGuestCents + extrasCents),
+      (maxGuests ?? MAX_GUESTS) - guestCount(plan),
+    ),
+  );
+}
+
+function whatItWouldBuy(cents, plan, prices) {
+  const guests = guestsItWouldFeed(cents, plan, prices);
   const orGuests = guests > 0 ? `, or ${formatCount(guests, "more guest")},` : "";
   return `${formatPrice(cents)} more food${orGuests} would take its place.`;
 }
@@ -133,7 +162,7 @@ export function topUpLines(foodCents, plan, prices) {
   const unitCents = highest.amountCents - foodCents;
   const minimum = `Food comes to at least ${formatPrice(highest.amountCents)}`;
   const reach = describeReach(highest, [prices.package]);
-  const reason = `${minimum} for ${reach}. ${whatItWouldBuy(unitCents, plan, prices.package)}`;
+  const reason = `${minimum} for ${reach}. ${whatItWouldBuy(unitCents, plan, prices)}`;
   const source = ruleSource(highest);
   return [{ kind: "minimum", source, label: highest.name, reason, qty: 1, unitCents }];
 }

@@ -3,6 +3,9 @@ import { WEEKDAY_NAMES, formatDay, formatList, formatMonthDay, formatTime } from
 import { SETUPS } from "../labels.js";
 import { splitDay, weekdayOf } from "../time/calendarDay.js";
 
+// So that a weekend reads in one piece.
+const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
 function isInSpan({ from, to, yearly }, date) {
   if (!yearly) return (!from || from <= date) && (!to || date <= to);
   const [first, last, day] = [from, to, date].map((text) => text.slice("YYYY-".length));
@@ -21,7 +24,10 @@ const CONDITIONS = [
     fact: "date",
     isSet: ({ weekdays }) => weekdays.length > 0,
     holds: ({ weekdays }, date) => weekdays.includes(weekdayOf(date)),
-    describe: ({ weekdays }) => `on ${formatList(weekdays.map((at) => `${WEEKDAY_NAMES[at]}s`))}`,
+    describe({ weekdays }) {
+      const days = FROM_MONDAY.filter((at) => weekdays.includes(at));
+      return `on ${formatList(days.map((at) => `${WEEKDAY_NAMES[at]}s`))}`;
+    },
   },
   { fact: "date", isSet: ({ from, to }) => from || to, holds: isInSpan, describe: describeSpan },
   {
