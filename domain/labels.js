@@ -20,6 +20,9 @@ export const MENU_CATEGORIES = {
   coffee: "Coffee",
 };
 
+/** What the Menu screen lists. */
+export const MENU_SECTIONS = { ...MENU_CATEGORIES, "add-ons": "Add-ons" };
+
 export const SETUPS = {
   electric: "Electric stations",
   gas: "Outdoor gas ovens",

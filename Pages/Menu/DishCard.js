@@ -1,4 +1,5 @@
 import { DIETS, describeTag } from "@fornovia/domain/catalog/diets.js";
+import { describeAddOnPrice } from "@fornovia/domain/prices/priceWords.js";
 import { StyleSheet } from "react-native";
 import { Badge } from "../../Components/Badge.js";
 import { DishPhoto } from "../../Components/DishPhoto.js";
@@ -15,6 +16,11 @@ export function DishCard({ dish }) {
         <Text kind="heading" level={2}>
           {dish.name}
         </Text>
+        {dish.per && (
+          <Text kind="label" tone="tomato">
+            Add-on · {describeAddOnPrice(dish)}
+          </Text>
+        )}
         <Text kind="small" tone="muted">
           {dish.description}
         </Text>

@@ -4,7 +4,7 @@ import {
   describeExclusions,
   readDishQuery,
 } from "@fornovia/domain/catalog/dishSearch.js";
-import { MENU_CATEGORIES } from "@fornovia/domain/labels.js";
+import { MENU_SECTIONS } from "@fornovia/domain/labels.js";
 import { useMemo } from "react";
 import { Button } from "../../Components/Button.js";
 import { Chips } from "../../Components/Chips.js";
@@ -17,11 +17,11 @@ import { Frame } from "../../Components/Screen.js";
 import { Text } from "../../Components/Text.js";
 import { SearchField } from "../../Components/form/TextField.js";
 import { MenuOnItsWay } from "../../Components/plan/MenuOnItsWay.js";
-import { useCatalog } from "../../hooks/useCatalog.js";
 import { useKept } from "../../hooks/useKept.js";
 import { useParamState } from "../../hooks/useParamState.js";
 import { labelsInUse } from "../../utils/labelsInUse.js";
 import { DishCard } from "./DishCard.js";
+import { useWholeMenu } from "./useWholeMenu.js";
 
 const renderDish = (dish) => <DishCard dish={dish} />;
 
@@ -40,12 +40,12 @@ function NoDishes({ menu, onClear }) {
 }
 
 export function MenuScreen() {
-  const menu = useCatalog("menu");
+  const menu = useWholeMenu();
   const [query, setQuery] = useKept("query", "");
   const [diets, setDiets] = useKept("diets", null);
   const [category, setCategory] = useParamState("category", "all");
   const categories = useMemo(
-    () => ({ all: "All", ...labelsInUse(MENU_CATEGORIES, menu.data, "category") }),
+    () => ({ all: "All", ...labelsInUse(MENU_SECTIONS, menu.data, "category") }),
     [menu.data],
   );
   const findDishes = useMemo(() => createDishSearch(menu.data ?? []), [menu.data]);

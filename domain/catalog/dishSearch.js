@@ -1,5 +1,5 @@
 // Searches the menu as a guest means it: "no nuts" must never find the dishes that contain them.
-import { MENU_CATEGORIES } from "../labels.js";
+import { MENU_SECTIONS } from "../labels.js";
 import { searchable } from "../search.js";
 import { DIETS, NUTS, ingredientWords, suitsDiets } from "./diets.js";
 
@@ -47,7 +47,7 @@ export function readDishQuery(query) {
     for (const word of list.split(",").filter(Boolean)) {
       const diet = dietThat("names", word) ?? (isRefused && dietThat("avoids", word));
       // "Pizza, nut free" doesn't refuse pizza.
-      const isKindOfDish = word !== list && isAmong(Object.keys(MENU_CATEGORIES), word);
+      const isKindOfDish = word !== list && isAmong(Object.keys(MENU_SECTIONS), word);
       if (diet) meaning.diets.push(diet);
       else meaning[isRefused && !isKindOfDish ? "unwanted" : "wanted"].push(word);
     }
@@ -59,7 +59,7 @@ export function readDishQuery(query) {
 export function createDishSearch(menu) {
   const ingredients = menu.map(ingredientWords);
   const texts = menu.map(({ name, description, category, dietaryTags }) =>
-    searchable(name, description, MENU_CATEGORIES[category], ...dietaryTags),
+    searchable(name, description, MENU_SECTIONS[category], ...dietaryTags),
   );
   return ({ diets, wanted, unwanted }) =>
     menu.filter(
