@@ -11,6 +11,7 @@ import { picture } from "../art/shapes.js";
 import { LOGINS } from "../logins.js";
 import { seededRandom } from "../seededRandom.js";
 import { seedActivity } from "./activity.js";
+import { ADD_ONS, seedExtras } from "./extras.js";
 import { MENU, PACKAGES } from "./menu.js";
 import { PARTNERS } from "./partners.js";
 
@@ -68,15 +69,19 @@ const drawDish = ({ id }) =>
     .png({ compressionLevel: 1 })
     .toBuffer();
 
-export async function seedPictures({ repo, uploads }) {
-  const photoUrls = await Promise.all(
-    MENU.map(async (dish) => storePhoto(uploads, await drawDish(dish), dish.id)),
-  );
-  MENU.forEach((dish, at) => repo.menu.save({ ...dish, photoUrl: photoUrls[at] }));
+export function seedPictures({ repo, uploads }) {
+  async function illustrate(table, dishes) {
+    const photoUrls = await Promise.all(
+      dishes.map(async (dish) => storePhoto(uploads, await drawDish(dish), dish.id)),
+    );
+    dishes.forEach((dish, at) => table.save({ ...dish, photoUrl: photoUrls[at] }));
+  }
+  return Promise.all([illustrate(repo.menu, MENU), illustrate(repo.addOns, ADD_ONS)]);
 }
 
 export async function seedEverything(services) {
   seedBusiness(services);
+  seedExtras(services);
   await Promise.all([seedPictures(services), seedActivity(services)]);
 }
 
