@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useStyles } from "../context/ThemeContext.js";
 import { feelChoice } from "../utils/haptics.js";
 import { Icon } from "./Icon.js";
-import { Column } from "./Layout.js";
+import { Column, Row } from "./Layout.js";
 import { PoppingIcon } from "./PoppingIcon.js";
 import { Text } from "./Text.js";
 import { Touch } from "./Touch.js";
@@ -45,10 +45,11 @@ export function ChoiceTile({ title, children, ...choice }) {
   );
 }
 
-/** `problem` says why it can't be chosen, and disables it. */
+/** `problem` says why it can't be chosen, and disables it. `figure` sits across from the title. */
 export function ChoiceCard({
   role = "radio",
   title,
+  figure,
   detail,
   problem,
   icon,
@@ -62,9 +63,12 @@ export function ChoiceCard({
     <Choice role={role} isOn={isOn} disabled={disabled} onPress={onPress}>
       {icon ? <Icon name={icon} tone={disabled ? "muted" : "tomato"} size={26} /> : leading}
       <Column gap="none" grow>
-        <Text kind="strong" tone={disabled ? "muted" : "text"}>
-          {title}
-        </Text>
+        <Row wrap spread gap="none">
+          <Text kind="strong" tone={disabled ? "muted" : "text"}>
+            {title}
+          </Text>
+          {figure}
+        </Row>
         {detail ? (
           <Text kind="small" tone="muted">
             {detail}

@@ -2,11 +2,11 @@ import { priceListFor } from "@fornovia/domain/deals/deal.js";
 import { noticeWarnings } from "@fornovia/domain/plans/notice.js";
 import { packageOf, planDetails, snapshotPlan } from "@fornovia/domain/plans/plan.js";
 import { checkPlan, venueWarnings } from "@fornovia/domain/plans/planChecks.js";
-import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
 import { useMemo } from "react";
 import { selectDossier } from "../stores/selectors.js";
 import { useCatalog, usePlace, usePriceList } from "./useCatalog.js";
 import { useSharedPreferences } from "./useCelebrations.js";
+import { useLowestPrice } from "./useLowestPrice.js";
 import { useSaved } from "./useSaved.js";
 import { useToday } from "./useToday.js";
 
@@ -23,6 +23,7 @@ function usePriceListFor(deal, today) {
 
 /**
  * A plan as it stands: its snapshot, what is wrong with it, and its estimate once it has one.
+ * While its date or setup is open, that is the lowest, and has `isFrom` if they could raise it.
  * A revision of a `deal` is checked and priced on that deal's terms.
  */
 export function usePlanReview(plan, { sharedPreferences, deal }) {
@@ -39,8 +40,8 @@ export function usePlanReview(plan, { sharedPreferences, deal }) {
   const partner = partners.data?.find(
     ({ kind, name }) => kind === "venue" && name === details.venueName,
   );
-  const priceWith = ({ id }) =>
-    estimatePlan({ ...details, packageId: id }, { priceList, place, now });
+  const lowestPrice = useLowestPrice(priceList);
+  const priceWith = (changes) => lowestPrice({ ...details, ...changes }, { place, now });
 
   return {
     priceList: source,
@@ -50,7 +51,7 @@ export function usePlanReview(plan, { sharedPreferences, deal }) {
     snapshot: snapshotPlan(details, offered),
     problems: checkPlan(details, { ...offered, now, nameOf: (id) => plan.names[id] }),
     warnings: { ...noticeWarnings(plan, offered, today), ...venueWarnings(plan, partner) },
-    estimate: chosenPackage ? priceWith(chosenPackage) : null,
+    estimate: chosenPackage ? priceWith({}) : null,
   };
 }
 

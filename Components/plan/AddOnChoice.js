@@ -8,7 +8,7 @@ import { DietaryTags } from "./DietaryTags.js";
 
 /** `totalCents` is what it adds to the price. One that isn't on has it when the caterer put it in. */
 export const AddOnChoice = memo(function AddOnChoice({ addOn, isOn, totalCents, onToggle }) {
-  const isPriced = totalCents !== undefined;
+  const saysTotal = totalCents !== undefined && !(isOn && totalCents === addOn.unitCents);
   return (
     <ChoiceCard
       role="checkbox"
@@ -21,7 +21,8 @@ export const AddOnChoice = memo(function AddOnChoice({ addOn, isOn, totalCents, 
       <DietaryTags tags={addOn.dietaryTags} />
       <Text kind="label" tone="tomato">
         {describeAddOnPrice(addOn)}
-        {isPriced && ` · ${formatPrice(totalCents)} ${isOn ? "in all" : "is in the price already"}`}
+        {saysTotal &&
+          ` · ${formatPrice(totalCents)} ${isOn ? "in all" : "is in the price already"}`}
       </Text>
     </ChoiceCard>
   );

@@ -45,7 +45,9 @@ function categoryTabs(offered, dishIds) {
   );
 }
 
-function PackageAndDishes({ plan, chosenPackage, packages, menu, onChange }) {
+function PackageAndDishes({ plan, review, onChange }) {
+  const { chosenPackage } = review;
+  const { menu } = review.priceList.data;
   const { dishIds } = plan;
   const [wantedCategory, setCategory] = useState(null);
   const offered = useMemo(
@@ -74,12 +76,7 @@ function PackageAndDishes({ plan, chosenPackage, packages, menu, onChange }) {
 
   const header = (
     <>
-      <PackageChoices
-        plan={plan}
-        packages={packages}
-        chosenPackage={chosenPackage}
-        onChange={onChange}
-      />
+      <PackageChoices plan={plan} review={review} onChange={onChange} />
       {chosenPackage && (
         <Section
           title={`Dishes: ${dishIds.length} of ${chosenPackage.maxDishes}`}
@@ -120,16 +117,10 @@ function PackageAndDishes({ plan, chosenPackage, packages, menu, onChange }) {
   );
 }
 
-export function FoodStep({ plan, review: { priceList, chosenPackage }, onChange }) {
+export function FoodStep({ plan, review, onChange }) {
+  const { priceList } = review;
   if (priceList.data?.packages.length > 0) {
-    return (
-      <PackageAndDishes
-        plan={plan}
-        chosenPackage={chosenPackage}
-        {...priceList.data}
-        onChange={onChange}
-      />
-    );
+    return <PackageAndDishes plan={plan} review={review} onChange={onChange} />;
   }
   return (
     <ScrollingBody>

@@ -1,5 +1,6 @@
 import { formatMoney } from "@fornovia/domain/format.js";
-import { packageProblem } from "@fornovia/domain/plans/planChecks.js";
+import { packagesFor } from "@fornovia/domain/plans/planChecks.js";
+import { lowestOf } from "@fornovia/domain/prices/lowestPrice.js";
 import { totalLabel } from "@fornovia/domain/prices/quoteRows.js";
 import { Button } from "../../Components/Button.js";
 import { Row } from "../../Components/Layout.js";
@@ -8,11 +9,9 @@ import { Text } from "../../Components/Text.js";
 /** The total so far. Before a package is chosen, it is the least that these guests could pay. */
 function runningTotal(plan, { estimate, priceList, priceWith, problems }) {
   if (problems.adults) return null;
-  if (estimate) return { label: totalLabel(estimate), cents: estimate.totalCents };
-  const cheapest = priceList.data?.packages.find(
-    (menuPackage) => !packageProblem(plan, menuPackage),
-  );
-  return cheapest && { label: "From", cents: priceWith(cheapest).totalCents };
+  if (estimate) return estimate;
+  const suitable = packagesFor(plan, priceList.data?.packages ?? []);
+  return lowestOf(suitable.map(({ id }) => priceWith({ packageId: id })));
 }
 
 export function WizardFooter({ plan, review, problems, hasTypo, onGoTo, onContinue, onFinish }) {
@@ -41,7 +40,7 @@ export function WizardFooter({ plan, review, problems, hasTypo, onGoTo, onContin
       {total && (
         <Row spread>
           <Text tone="muted">
-            {total.label} <Text kind="figure">{formatMoney(total.cents)}</Text>
+            {totalLabel(total)} <Text kind="figure">{formatMoney(total.totalCents)}</Text>
           </Text>
           {firstAtFault < 0 && !isLast && (
             <Button kind="quiet" label="See estimate" onPress={onFinish} />

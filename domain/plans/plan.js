@@ -4,7 +4,7 @@ import { EVENT_TYPES } from "../labels.js";
 import { MAX_NAME_LENGTH } from "../limits.js";
 import { blankAddress, tidyAddress } from "../people/address.js";
 import { pick } from "../pick.js";
-import { durationMinutes } from "../time/eventTime.js";
+import { SHORTEST_EVENT_MINUTES, addMinutes, durationMinutes } from "../time/eventTime.js";
 import { tidyLine, tidyLines } from "../validation.js";
 import { mapFacts } from "./facts.js";
 
@@ -118,6 +118,14 @@ export function snapshotPlan(details, { packages, menu, addOns }) {
       pick(addOn, ["id", "name", "per", "qty"]),
     ),
   };
+}
+
+/** Starts a new plan on a package, for no longer than the package includes. */
+export function packageChoices({ id, includedHours }) {
+  const usual = newPlan({});
+  const included = Math.floor((includedHours ?? Infinity) * 2) * 30;
+  const minutes = Math.min(durationMinutes(usual), Math.max(SHORTEST_EVENT_MINUTES, included));
+  return { packageId: id, endTime: addMinutes(usual.startTime, minutes) };
 }
 
 export const venueChoices = (partner) => ({

@@ -25,6 +25,13 @@ export function packageProblem(plan, { name, minGuests, maxGuests }) {
   return null;
 }
 
+export const packagesFor = (plan, packages) => packages.filter((one) => !packageProblem(plan, one));
+
+/** Those that suit the party come first, which matters when packages are tiers by its size. */
+export const suitableFirst = (plan, packages) => [
+  ...new Set([...packagesFor(plan, packages), ...packages]),
+];
+
 /** Why the setup can't be used at this venue, if it can't. */
 export function setupProblem({ indoor }, setup) {
   if (!indoor || setup === "electric") return null;
@@ -44,7 +51,7 @@ export function retiredAddOnIds(plan, addOns) {
 
 /** Why no package suits a party of this size, if none does. */
 export function partyProblem(plan, packages) {
-  if (packages.length === 0 || packages.some((one) => !packageProblem(plan, one))) return null;
+  if (packages.length === 0 || packagesFor(plan, packages).length > 0) return null;
   const lowest = Math.min(...packages.map(({ minGuests }) => minGuests));
   return guestCount(plan) < lowest
     ? `Our packages have a minimum of ${formatCount(lowest, "guest")}.`

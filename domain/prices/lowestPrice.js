@@ -85,12 +85,12 @@ const extremesOf = (occasions) => [
   ]),
 ];
 
-/** The lowest of some estimates. It has `isFrom` when another is higher. */
+/** The lowest of some estimates, if there are any. It has `isFrom` when another is higher. */
 export function lowestOf(estimates) {
   const [lowest, ...others] = [...estimates].sort(
     (one, other) => one.totalCents - other.totalCents,
   );
-  return others.at(-1)?.totalCents > lowest.totalCents ? { ...lowest, isFrom: true } : lowest;
+  return others.at(-1)?.totalCents > lowest?.totalCents ? { ...lowest, isFrom: true } : lowest;
 }
 
 /**

@@ -21,12 +21,14 @@ function describeExtraHour({ extraHourCents, extraHourCentsPerGuest }) {
 
 /** "Includes staff and 2 hours. Each extra hour is $200." A plain package has nothing to say. */
 export function describeInclusions(menuPackage) {
-  const { staffIncluded, includedHours } = menuPackage;
+  const { staffIncluded, includedHours, maxGuests, pricePerGuestCents } = menuPackage;
   const included = [staffIncluded && "staff", includedHours && formatCount(includedHours, "hour")];
   const extraHour = describeExtraHour(menuPackage);
   return [
     included.some(Boolean) && `Includes ${formatList(included.filter(Boolean))}.`,
     extraHour && `Each ${includedHours ? "extra " : ""}hour is ${extraHour}.`,
+    // A flat price has said it already.
+    maxGuests && pricePerGuestCents > 0 && `For up to ${formatCount(maxGuests, "guest")}.`,
   ]
     .filter(Boolean)
     .join(" ");

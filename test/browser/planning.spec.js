@@ -150,8 +150,8 @@ test("a plan is deleted by a swipe or from its menu, after asking", async ({ app
 test("two fields give a price, and one tap carries it into a plan", async ({ app, page }) => {
   await page.goto("/");
   await app.fill({ Guests: "60", "Event ZIP code": "30308" });
-  await app.tap(/^Festa.*\$2,265\.12/);
-  await app.sees("Estimated total $2,265.12");
+  await app.tap(/^Festa from \$2,265\.12/);
+  await app.sees("From $2,265.12");
   expect(await app.stored("plans")).toMatchObject([
     { adults: 60, packageId: "festa", address: { city: "Atlanta", zip: "30308" } },
   ]);
@@ -181,6 +181,9 @@ test("the menu narrows by category, search and diet", async ({ app, page }) => {
   await app.tap("Dietary");
   await app.tap("Vegan", "checkbox");
   await showsOnly(["Sorbetto Trio"]);
+  await app.search("add-ons");
+  await showsOnly(["Limonata stand"]);
+  await app.sees("$3.50 a guest");
 });
 
 test("a partner venue fills in the plan", async ({ app, page }) => {

@@ -1,4 +1,8 @@
+import { addDays, weekdayOf } from "@fornovia/domain/time/calendarDay.js";
+import { DAY } from "../support/examples.js";
 import { expect, test } from "./fixtures.js";
+
+const SATURDAY = addDays(DAY, 6 - weekdayOf(DAY));
 
 test("a guest chooses add-ons, hears of one that was retired, and is warned about cutting staff", async ({
   app,
@@ -26,4 +30,29 @@ test("a guest chooses add-ons, hears of one that was retired, and is warned abou
   await app.tap("Send inquiry");
   await app.statusReads("Submitted");
   await app.sees("$2,130.08");
+});
+
+test("packages are compared by this party's totals, which say from until nothing can raise them", async ({
+  app,
+}) => {
+  await app.openDraft("edit", {
+    step: 3,
+    date: SATURDAY,
+    adults: 80,
+    packageId: null,
+    setup: null,
+  });
+  await app.sees("From $2,570.04");
+  await expect(app.control(/^Gran Festa \$5,553\.90.*\$660 top-up/, "radio")).toBeVisible();
+  await app.choose(/^Piazza from \$2,929\.41 \$1,750 for 50 guests, then \$18 each/);
+  await app.tap("Continue");
+  await app.choose(/^Pizza truck.*Truck fee: \+\$150/);
+  await app.sees("Estimated total $3,092.76");
+  await app.tap("Continue");
+  await app.sees("Staff included");
+
+  await app.tap(/^Step 3/);
+  await app.fill({ Adults: "101" });
+  await app.sees("Piazza is for up to 100 guests.");
+  await expect(app.control("Continue")).toBeDisabled();
 });

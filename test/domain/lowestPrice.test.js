@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { packageChoices } from "@fornovia/domain/plans/plan.js";
 import { createLowestPrice } from "@fornovia/domain/prices/lowestPrice.js";
 import { sumLines } from "@fornovia/domain/prices/money.js";
 import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
@@ -60,6 +61,13 @@ test("only the setups that the venue can have count, and a start only when it is
   const evening = [fee(50, { startsFrom: "16:00" })];
   assert.equal(lowest(evening), "2130");
   assert.equal(lowest(evening, {}, { isStartOpen: true }), "from 2080");
+});
+
+test("a plan that starts from a package has no extra hours", () => {
+  assert.deepEqual(
+    [null, 6, 2.5, 1.75, 0].map((includedHours) => packageChoices({ includedHours }).endTime),
+    ["21:00", "21:00", "19:30", "18:30", "18:00"],
+  );
 });
 
 const sometimes = (values) => fc.option(values, { nil: undefined, freq: 2 });

@@ -23,6 +23,7 @@ test("a package's price reads as a person would say it", () => {
 test("a package says what it includes, and what more time costs", () => {
   for (const [prices, words] of [
     [{}, ""],
+    [{ maxGuests: 80 }, "For up to 80 guests."],
     [{ staffIncluded: true, includedHours: 1 }, "Includes staff and 1 hour."],
     [
       { includedHours: 2.5, extraHourCents: 20_000 },
