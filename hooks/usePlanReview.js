@@ -1,7 +1,7 @@
 import { priceListFor } from "@fornovia/domain/deals/deal.js";
 import { noticeWarnings } from "@fornovia/domain/plans/notice.js";
 import { packageOf, planDetails, snapshotPlan } from "@fornovia/domain/plans/plan.js";
-import { checkPlan, venueWarnings } from "@fornovia/domain/plans/planChecks.js";
+import { checkPlan, staffWarnings, venueWarnings } from "@fornovia/domain/plans/planChecks.js";
 import { useMemo } from "react";
 import { selectDossier } from "../stores/selectors.js";
 import { useCatalog, usePlace, usePriceList } from "./useCatalog.js";
@@ -24,16 +24,15 @@ function usePriceListFor(deal, today) {
 /**
  * A plan as it stands: its snapshot, what is wrong with it, and its estimate once it has one.
  * While its date or setup is open, that is the lowest, and has `isFrom` if they could raise it.
- * A revision of a `deal` is checked and priced on that deal's terms.
+ * `source` has the price list as its `data`.
  */
-export function usePlanReview(plan, { sharedPreferences, deal }) {
+export function useReviewOn(source, plan) {
   const partners = useCatalog("partners");
-  const details = { ...planDetails(plan), sharedPreferences };
+  const details = planDetails(plan);
   const place = usePlace(details.address).data;
 
   const now = new Date().toISOString();
   const today = useToday();
-  const source = usePriceListFor(deal, today);
   const priceList = source.data;
   const offered = priceList ?? NOTHING_OFFERED;
   const chosenPackage = packageOf(plan, offered.packages);
@@ -42,18 +41,27 @@ export function usePlanReview(plan, { sharedPreferences, deal }) {
   );
   const lowestPrice = useLowestPrice(priceList);
   const priceWith = (changes) => lowestPrice({ ...details, ...changes }, { place, now });
+  const snapshot = snapshotPlan(details, offered);
 
   return {
     priceList: source,
     place,
     chosenPackage,
     priceWith,
-    snapshot: snapshotPlan(details, offered),
+    snapshot,
     problems: checkPlan(details, { ...offered, now, nameOf: (id) => plan.names[id] }),
-    warnings: { ...noticeWarnings(plan, offered, today), ...venueWarnings(plan, partner) },
+    warnings: {
+      ...noticeWarnings(plan, offered, today),
+      ...venueWarnings(plan, partner),
+      ...staffWarnings(snapshot),
+    },
     estimate: chosenPackage ? priceWith({}) : null,
   };
 }
+
+/** The same at today's prices. A revision of a `deal` is checked and priced on that deal's terms. */
+export const usePlanReview = (plan, { sharedPreferences, deal }) =>
+  useReviewOn(usePriceListFor(deal, useToday()), { ...plan, sharedPreferences });
 
 /** The same for one of this device's plans. Its `isOwn` tells it from one that is taken by phone. */
 export function useOwnPlanReview(plan) {

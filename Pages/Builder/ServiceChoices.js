@@ -1,6 +1,5 @@
 import { formatCount, formatPrice } from "@fornovia/domain/format.js";
 import { suggestStaff } from "@fornovia/domain/plans/plan.js";
-import { staffWarning } from "@fornovia/domain/plans/planChecks.js";
 import { Button } from "../../Components/Button.js";
 import { Icon } from "../../Components/Icon.js";
 import { Card, Column, Row } from "../../Components/Layout.js";
@@ -28,11 +27,10 @@ function IncludedStaff({ packageName }) {
   );
 }
 
-function StaffHours({ review: { priceList, problems, snapshot }, counts, onHours }) {
+function StaffHours({ review: { priceList, problems, snapshot, warnings }, counts, onHours }) {
   const settings = priceList.data?.settings;
   const suggestion = suggestStaff(snapshot);
   const { staffHours } = snapshot.serviceOptions;
-  const warning = staffWarning(snapshot);
 
   function takeSuggestion() {
     counts.forget(HOURS);
@@ -54,7 +52,7 @@ function StaffHours({ review: { priceList, problems, snapshot }, counts, onHours
           <Button kind="quiet" label="Use that" onPress={takeSuggestion} />
         )}
       </Row>
-      {warning && <Notice tone="crust" text={warning} />}
+      {warnings.staff && <Notice tone="crust" text={warnings.staff} />}
     </Labelled>
   );
 }

@@ -142,11 +142,13 @@ export function checkPlan(details, context) {
 }
 
 /** Says so when a snapshot has fewer staff hours than are suggested. It never stops an inquiry. */
-export function staffWarning(plan) {
+export function staffWarnings(plan) {
   const { staffHours } = plan.serviceOptions;
   const suggested = suggestStaff(plan).staffHours;
-  if (plan.staffIncluded || staffHours >= suggested) return null;
-  return `With ${staffHours} of the ${suggested} staff hours we suggest, guests may wait for their food. Our proposal may add hours.`;
+  if (plan.staffIncluded || staffHours >= suggested) return {};
+  return {
+    staff: `With ${staffHours} of the ${suggested} staff hours we suggest, guests may wait for their food. Our proposal may add hours.`,
+  };
 }
 
 /** What a partner venue may object to. These never stop an inquiry. */

@@ -4,7 +4,7 @@ import { PLAN_STATUSES, planStatus } from "@fornovia/domain/deals/planStatus.js"
 import { addressSchema } from "@fornovia/domain/people/address.js";
 import { emailSchema, phoneSchema } from "@fornovia/domain/people/contact.js";
 import { duplicatePlan, planDetails, suggestStaff } from "@fornovia/domain/plans/plan.js";
-import { checkPlan, venueWarnings } from "@fornovia/domain/plans/planChecks.js";
+import { checkPlan, staffWarnings, venueWarnings } from "@fornovia/domain/plans/planChecks.js";
 import { choicesOfVersion, hasUnsentEdits, rebased } from "@fornovia/domain/plans/unsentEdits.js";
 import { validate } from "@fornovia/domain/validation.js";
 import * as fc from "fast-check";
@@ -200,4 +200,11 @@ test("the chip reads from a plan's outbox, and else from its deal", () => {
     [dealOf(["confirmed", "declined"], { booking }), "Confirmed"],
   ];
   for (const [dossier, label] of cases) assert.equal(PLAN_STATUSES[planStatus(dossier)], label);
+});
+
+test("fewer staff hours than suggested are warned of, unless the package includes staff", () => {
+  const warning = (staffHours, staffIncluded) =>
+    staffWarnings(someDetails({ serviceOptions: { staffHours }, staffIncluded })).staff;
+  assert.match(warning(9), /^With 9 of the 10 staff hours/);
+  assert.deepEqual([warning(10), warning(0, true)], [undefined, undefined]);
 });
