@@ -4,6 +4,7 @@ import { emailOnlySchema } from "@fornovia/domain/people/signIn.js";
 import { Router } from "express";
 import { parse } from "../errors.js";
 import { readUpload } from "../middleware/readUpload.js";
+import { inquiryIn } from "./http.js";
 import { recordRoutes } from "./recordRoutes.js";
 
 export function adminCustomersController({ repo, customers, documents, linkedEvents }) {
@@ -20,6 +21,10 @@ export function adminCustomersController({ repo, customers, documents, linkedEve
   return Router()
     .use(recordRoutes(repo, "events", { schema: linkedEventSchema, ...linkedEvents }))
     .use(recordRoutes(repo, "documents", { schema: documentSchema, ...documents, upload }))
+    .delete("/admin/inquiries/:id", (request, response) => {
+      customers.eraseDeal(inquiryIn(repo, request).dealId);
+      response.sendStatus(204);
+    })
     .post("/admin/customers/count", (request, response) => {
       response.json(customers.count(parse(emailOnlySchema, request.body).email));
     })

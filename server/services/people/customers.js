@@ -9,13 +9,11 @@ function nameDeal(deal, name = contactOf(deal).name) {
 }
 
 /** Why these deals can't be erased yet, if they can't. */
-function obstacleIn(deals) {
+function obstacleIn(deals, advice) {
   const now = new Date().toISOString();
   const { plan } =
     deals.map(bookedInquiry).find((one) => one && eventSpan(one.plan).end > now) ?? {};
-  return plan
-    ? `“${plan.title}” is booked for ${formatDay(plan.date)}. Cancel it, or move it to another address, first.`
-    : null;
+  return plan ? `“${plan.title}” is booked for ${formatDay(plan.date)}. ${advice}` : null;
 }
 
 /** Finds and erases all that is kept about one address. */
@@ -38,7 +36,7 @@ export function createCustomers({ repo, deals, erasure }) {
       accounts: Number(repo.accounts.find(email)?.role === "customer"),
       contacts: mentions.length,
       mails: repo.customers.mailCount(email),
-      obstacle: obstacleIn(own),
+      obstacle: obstacleIn(own, "Cancel it, or move it to another address, first."),
       named: {
         deals: own.map((deal) => nameDeal(deal)),
         mentions,
@@ -63,5 +61,20 @@ export function createCustomers({ repo, deals, erasure }) {
     erasure.finish();
   }
 
-  return { count: find, erase };
+  /** For a deal that was taken by phone with no address to find it by. */
+  function eraseDeal(dealId) {
+    const deal = repo.deals.find(dealId);
+    if (deal.email) {
+      throw conflict(
+        "has_email",
+        `This is filed under ${deal.email}. Erase that customer instead.`,
+      );
+    }
+    const obstacle = obstacleIn([deal], "Cancel it first.");
+    if (obstacle) throw conflict("booked", obstacle);
+    repo.transaction(() => deals.erase(dealId));
+    erasure.finish();
+  }
+
+  return { count: find, erase, eraseDeal };
 }
