@@ -27,12 +27,15 @@ export function createCalendar({ config, repo }) {
   function availability(span, { dealId, distanceMiles, setup, asReserved }) {
     const now = new Date().toISOString();
     const settings = repo.settings.read();
-    const isClear = (time) => clashes({ ...time, setup }, dealId).length === 0;
-    const canBeBooked = (event) => isClear(reservedSpan(event, distanceMiles, settings));
+    const inTheWayOf = (event) =>
+      clashes({ ...reservedSpan(event, distanceMiles, settings), setup }, dealId);
+    const isFree = (event) => inTheWayOf(event).length === 0;
     if (span.start < now) return { available: false, hasPassed: true, alternatives: [] };
-    const available = asReserved ? canBeBooked(span) : isClear(span);
-    const alternatives = available ? [] : freeAlternatives(span, { isFree: canBeBooked, now });
-    return { available, alternatives };
+    const found = asReserved ? inTheWayOf(span) : clashes({ ...span, setup }, dealId);
+    const available = found.length === 0;
+    const alternatives = available ? [] : freeAlternatives(span, { isFree, now });
+    // Only the caterer asks about the reserved time, and only they may know what is in the way.
+    return { available, alternatives, ...(asReserved && { clashes: found }) };
   }
 
   function feedEvent(window) {
