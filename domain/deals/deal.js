@@ -99,10 +99,21 @@ export function priceOf(deal, inquiry) {
 const withPlan = (deal, given) =>
   given && { plan: findInquiry(deal, given.inquiryId).plan, quote: given.quote };
 
+/** A price given by phone holds until its version or a later one has an answer or a proposal. */
+function agreedByPhone(deal) {
+  const settledAt = deal.inquiries.findLastIndex(
+    (one) => isAnswered(one) || proposalFor(deal, one),
+  );
+  const agreed = deal.inquiries.slice(settledAt + 1).findLast(({ estimate }) => estimate.isAgreed);
+  return agreed && { plan: agreed.plan, quote: agreed.estimate };
+}
+
 /** The `{plan, quote}` that a revision is priced on, or null for today's prices. */
 function termsOf(deal, today) {
   const proposal = standingProposal(deal);
-  return withPlan(deal, proposal?.validUntil >= today ? proposal : deal.booking);
+  return (
+    agreedByPhone(deal) ?? withPlan(deal, proposal?.validUntil >= today ? proposal : deal.booking)
+  );
 }
 
 /** The price list for a revision of this deal: today's, under its terms, with all that it has. */

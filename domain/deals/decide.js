@@ -1,5 +1,6 @@
 import { blankContact, moveAddress } from "./commands/address.js";
 import { cancel, confirm } from "./commands/booking.js";
+import { takeCall } from "./commands/call.js";
 import { close, undoClose, withdraw } from "./commands/closing.js";
 import { markRead, message } from "./commands/messages.js";
 import { removeNeed, saveCrewNote, saveNotes } from "./commands/notes.js";
@@ -29,6 +30,7 @@ const COMMANDS = {
   saveCrewNote,
   saveNotes,
   setStatus,
+  takeCall,
   tick,
   undoClose,
   untick,

@@ -1,7 +1,8 @@
 // A deal's needs are `{text, isTakenOut}`. A version can add one, but only the caterer removes it.
 import { searchable } from "../search.js";
 
-const isAmong = (texts, text) => texts.some((other) => searchable(other) === searchable(text));
+export const isAmong = (texts, text) =>
+  texts.some((other) => searchable(other) === searchable(text));
 
 /** The needs after a version that `lists` some, from a sender who was `shown` some. */
 export function needsAfterVersion(needs, { lists, shown, source }) {

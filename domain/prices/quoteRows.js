@@ -7,7 +7,7 @@ export const NOT_A_QUOTE =
 
 function sumBehind({ qty, unitCents, rate }, lines) {
   if (rate !== undefined) {
-    const takenOn = sumLines(lines.filter(({ kind }) => kind !== "percent"));
+    const takenOn = sumLines(lines.filter(({ kind }) => !["percent", "adjustment"].includes(kind)));
     return `${formatRate(Math.abs(rate))} ${rate < 0 ? "off" : "of"} ${formatMoney(takenOn)}`;
   }
   return qty === 1 ? "" : `${formatNumber(qty)} × ${formatMoney(unitCents)}`;

@@ -34,7 +34,8 @@ export function linesOnTerms(listed, { plan, quote }) {
   const now = bySource(listed);
   const then = bySource(listedLines(plan, quote.prices));
   const agreed = bySource(quote.lines);
-  const isOwn = ({ kind, source }) => source === OWN_SOURCE || (kind === "own" && !now.has(source));
+  const isOwn = ({ kind, source }) =>
+    source === OWN_SOURCE || (["own", "adjustment"].includes(kind) && !now.has(source));
   return [
     ...listed.map((line) =>
       agreed.has(line.source)

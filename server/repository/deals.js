@@ -110,6 +110,10 @@ export function dealsRepository(db) {
     INSERT INTO deals (id, keyHash, email, firstMonth) VALUES (@id, @keyHash, '', @firstMonth)`);
   const selectInquiry = db.prepare("SELECT * FROM inquiries WHERE id = ?");
   const selectBySubmission = db.prepare("SELECT * FROM inquiries WHERE submissionId = ?");
+  const selectLastAttempt = db.prepare(`
+    SELECT *, CAST(substr(submissionId, length(@id) + 2) AS INTEGER) AS attempt FROM inquiries
+    WHERE submissionId = @id OR submissionId BETWEEN @id || '.' AND @id || '/'
+    ORDER BY attempt DESC LIMIT 1`);
   const selectChanges = db.prepare(
     "SELECT status, message, changedAt FROM statusChanges WHERE inquiryId = ? ORDER BY rowid",
   );
@@ -127,6 +131,8 @@ export function dealsRepository(db) {
     bookedIds: (days, limit) => selectBookedIds.all({ ...days, limit }),
     statusChangesOf: (inquiryId) => selectChanges.all(inquiryId),
     findInquiry: (id) => fromRow(selectInquiry.get(id)),
+    /** A call's further attempts are kept as "<submissionId>.<attempt>". */
+    findLastAttempt: (submissionId) => fromRow(selectLastAttempt.get({ id: submissionId })),
     findSubmission: (submissionId) => fromRow(selectBySubmission.get(submissionId)),
   };
 }

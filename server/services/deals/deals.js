@@ -11,7 +11,7 @@ export function createDeals({ repo, calendar, dealEvents, dealMail, live, mailQu
     repo.customers.readdressDeal({ dealId, email });
     repo.keys.endLinksViaAddress(dealId);
     // A guest's new address is unverified, so it gets its own receipt and no backlog.
-    if (inquiry?.source === "guest") repo.customers.dropUnsentDealMail({ dealId });
+    if (inquiry?.source === "guest" || !email) repo.customers.dropUnsentDealMail({ dealId });
     else repo.customers.readdressDealMail({ dealId, email });
     mailQueue.wake();
   }

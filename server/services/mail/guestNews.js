@@ -80,6 +80,13 @@ export const GUEST_NEWS = {
       ...bookingFacts(deal),
     ],
   }),
+  finalCount: ({ deal }) => ({
+    subject: "We have your final count",
+    paragraphs: [
+      "Thank you for your final count. This is how your booking stands.",
+      ...bookingFacts(deal),
+    ],
+  }),
   declined: ({ inquiry, message }) => ({
     subject: "About your inquiry",
     paragraphs: [
