@@ -26,6 +26,7 @@ import {
   shape,
   textThat,
 } from "../validation.js";
+import { kindOfPicture } from "./photos.js";
 
 export const setOf = (item, message) =>
   v.pipe(
@@ -35,7 +36,8 @@ export const setOf = (item, message) =>
 const description = v.nullish(paragraphs(600), "");
 const name = requiredLine("Enter a name.");
 const title = requiredLine("Enter a title.", 200);
-const isPhotoUrl = (text) => /^(\/api\/photos\/[\w-]+\.webp|https:\/\/\S{1,500})$/.test(text);
+const isPhotoUrl = (text) => kindOfPicture(text) === "photo" || /^https:\/\/\S{1,500}$/.test(text);
+const photoUrl = v.nullish(textThat(isPhotoUrl, "Upload a photo."), null);
 
 export const menuItemSchema = shape({
   name,
@@ -45,7 +47,7 @@ export const menuItemSchema = shape({
     setOf(requiredLine("Enter a tag.", 30), "List the dietary tags."),
     () => [],
   ),
-  photoUrl: v.nullish(textThat(isPhotoUrl, "Upload a photo."), null),
+  photoUrl,
   active: flag(true),
 });
 
@@ -58,6 +60,7 @@ export const addOnSchema = shape({
 const packageFields = shape({
   name,
   description,
+  photoUrl,
   pricePerGuestCents: cents,
   minGuests: integerBetween(0, MAX_GUESTS, "Enter a minimum of up to 1,000 guests."),
   maxGuests: v.nullish(
@@ -101,6 +104,7 @@ export const partnerSchema = shape({
   kind: oneOf(PARTNER_KINDS, "Choose a kind."),
   city: requiredLine("Enter the city."),
   description,
+  photoUrl,
   capacity: v.nullish(
     integerBetween(1, 100_000, "Enter a number of guests, or leave it empty."),
     null,
@@ -111,6 +115,12 @@ export const partnerSchema = shape({
   ),
   address: v.nullish(addressSchema, null),
   indoor: v.nullish(v.boolean("Choose indoors or outdoors."), null),
+  active: flag(true),
+});
+
+export const questionSchema = shape({
+  question: requiredLine("Enter the question.", 200),
+  answer: v.pipe(paragraphs(), v.nonEmpty("Enter the answer.")),
   active: flag(true),
 });
 

@@ -8,16 +8,25 @@ import {
   integerBetween,
   numberBetween,
   oneOf,
+  optionalLine,
   paragraphs,
   requiredLine,
   shape,
   taxRate,
+  textThat,
+  tidyPasted,
 } from "../validation.js";
+import { kindOfPicture } from "./photos.js";
 
 const PUBLIC_DEFAULTS = {
   businessName: "Fornovia",
   businessPhone: "",
   businessEmail: "",
+  logoUrl: null,
+  heroPhotoUrl: null,
+  headline: "We bring the oven.\nYou bring the people.",
+  tagline: "Fresh Italian food and pizza cooked on site, in Atlanta and across Georgia.",
+  aboutText: "",
   freeMiles: 25,
   centsPerMile: 250,
   minTravelCents: 5000,
@@ -57,6 +66,15 @@ const minutes = integerBetween(0, 720, "Enter from 0 to 720 minutes.");
 const setups = v.nullable(integerBetween(1, 50, "Enter from 1 to 50, or leave it empty."));
 const pizzas = numberBetween(0, 5, "Enter from 0 to 5 pizzas.");
 
+const uploaded = (kind, message) =>
+  v.nullable(textThat((url) => kindOfPicture(url) === kind, message));
+
+const headline = v.pipe(
+  paragraphs(80),
+  v.check((text) => tidyPasted(text) !== "", "Enter a headline."),
+  v.check((text) => text.split("\n").length <= 3, "Use three lines or fewer."),
+);
+
 export const taxRowSchema = shape({
   zip: zipSchema,
   rate: taxRate,
@@ -76,6 +94,11 @@ export const settingsSchema = v.partial(
     businessName: requiredLine("Enter the business's name."),
     businessPhone: orEmpty(phoneSchema),
     businessEmail: orEmpty(emailSchema),
+    logoUrl: uploaded("logo", "Upload a logo."),
+    heroPhotoUrl: uploaded("hero", "Upload a photo."),
+    headline,
+    tagline: optionalLine(160),
+    aboutText: paragraphs(),
     baseAddress: v.nullable(addressSchema),
     baseLatLng: v.nullable(
       shape({

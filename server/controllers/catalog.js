@@ -13,5 +13,6 @@ export function catalogController({ repo }) {
     .get("/packages", sendActive(repo.packages))
     .get("/add-ons", sendActive(repo.addOns))
     .get("/price-rules", sendActive(repo.priceRules))
-    .get("/partners", sendActive(repo.partners));
+    .get("/partners", sendActive(repo.partners))
+    .get("/questions", sendActive(repo.questions));
 }

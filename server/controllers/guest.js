@@ -4,7 +4,7 @@ import { stateSchema, zipSchema } from "@fornovia/domain/people/address.js";
 import { shape } from "@fornovia/domain/validation.js";
 import { Router } from "express";
 import * as v from "valibot";
-import { parse } from "../errors.js";
+import { notFound, parse } from "../errors.js";
 import { limitRate } from "../middleware/rateLimits.js";
 import { availabilityFor } from "./availability.js";
 import { planKeyOf, sendUpload } from "./http.js";
@@ -29,12 +29,15 @@ export function guestController(services) {
     response.json(publicSettings(repo.settings.read())),
   );
 
-  router.get("/photos/:name.webp", (request, response) => {
+  router.get("/photos/:file", (request, response) => {
+    const { file } = request.params;
+    // Documents lie in the same folder.
+    if (!/\.(webp|png|jpg)$/.test(file)) throw notFound("file");
     response.set({
       "Cache-Control": "public, max-age=31536000, immutable",
       "Cross-Origin-Resource-Policy": "cross-origin",
     });
-    return sendUpload(response, uploads, `${request.params.name}.webp`);
+    return sendUpload(response, uploads, file);
   });
 
   router.get("/availability", (request, response) => {

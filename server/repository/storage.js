@@ -7,12 +7,18 @@ const TABLES_WITH_PHOTOS = `
   SELECT tables.name FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
   WHERE tables.type = 'table' AND columns.name = 'photoUrl'`;
 
+const PICTURES_IN_SETTINGS = `
+  SELECT value ->> '$' FROM settings WHERE name IN ('logoUrl', 'heroPhotoUrl') AND value != 'null'`;
+
 // These two also read the backups of earlier releases.
 export const uploadsReferredTo = (db) => ({
   documentIds: column(db, "SELECT id FROM documents"),
-  photoUrls: column(db, TABLES_WITH_PHOTOS).flatMap((table) =>
-    column(db, `SELECT photoUrl FROM ${table} WHERE photoUrl LIKE '/%'`),
-  ),
+  photoUrls: [
+    ...column(db, TABLES_WITH_PHOTOS).flatMap((table) =>
+      column(db, `SELECT photoUrl FROM ${table} WHERE photoUrl LIKE '/%'`),
+    ),
+    ...column(db, PICTURES_IN_SETTINGS),
+  ],
 });
 export const proposalDocumentIds = (db) => column(db, "SELECT documentId FROM proposals");
 

@@ -6,6 +6,7 @@ import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
 import { addDays } from "@fornovia/domain/time/calendarDay.js";
 import { seedActivity } from "../../dev/sample/activity.js";
 import { seedBusiness } from "../../dev/sample/seed.js";
+import { seedWords } from "../../dev/sample/words.js";
 import { DAY, someInquiry } from "../support/examples.js";
 import { serverFor, startRealServer } from "../support/realServer.js";
 import { routesOfServer } from "../support/routes.js";
@@ -13,6 +14,7 @@ import { routesOfServer } from "../support/routes.js";
 const server = await startRealServer({
   async fill(services) {
     seedBusiness(services);
+    seedWords(services);
     await seedActivity(services);
   },
 });
@@ -27,7 +29,9 @@ const LISTS = pathsFor("PATCH")
 
 async function assertEditsAreGuarded(path) {
   const before = await admin.get(path);
-  const field = ["name", "title", "note", "businessName"].find((name) => name in before);
+  const field = ["name", "title", "note", "question", "businessName"].find(
+    (name) => name in before,
+  );
   const edit = (text, from) => admin.patch(path, { [field]: text, startedFrom: { [field]: from } });
 
   await edit("Theirs", before[field]);

@@ -1,7 +1,15 @@
-import { mkdirSync, readdirSync, renameSync, rmSync, statSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from "node:fs";
 import { readdir } from "node:fs/promises";
 import path from "node:path";
-import { thumbnailOf } from "@fornovia/domain/catalog/photos.js";
+import { copiesOf, kindOfPicture } from "@fornovia/domain/catalog/photos.js";
 import { nullIfMissing } from "../operations/disk.js";
 
 const DAY_MS = 86_400_000;
@@ -9,14 +17,15 @@ const BEING_WRITTEN = ".part";
 
 export const uploadsDir = (folder) => path.join(folder, "uploads");
 export const documentFile = (documentId) => `${documentId}.pdf`;
-export const photoUrlOf = (photoId) => `/api/photos/${photoId}.webp`;
 
 // An upload's path within a data or backup folder.
 const uploadPath = (name) => path.join(uploadsDir(""), path.basename(name));
 
 export const uploadPathsOf = ({ documentIds, photoUrls }) =>
   new Set(
-    [...documentIds.map(documentFile), ...photoUrls, ...photoUrls.map(thumbnailOf)].map(uploadPath),
+    [...documentIds.map(documentFile), ...photoUrls.map(copiesOf).flatMap(Object.values)].map(
+      uploadPath,
+    ),
   );
 
 export async function listUploads(folder) {
@@ -53,6 +62,12 @@ export function createUploads({ config, repo }) {
   /** Stores a file that `readUpload` has put in `incomingDir`. */
   const adopt = (name, incoming, record) => put(name, (file) => renameSync(incoming, file), record);
 
+  /** The file of the picture at this address. Null for none, one kept elsewhere, or one that was lost. */
+  function pictureFile(url) {
+    const file = kindOfPicture(url) && pathOf(path.basename(url));
+    return file && existsSync(file) ? file : null;
+  }
+
   /** A photo is uploaded before its dish is saved, so a file gets a day to be claimed. */
   function removeUnclaimed() {
     const claimed = uploadPathsOf(repo.storage.uploadsReferredTo());
@@ -62,5 +77,5 @@ export function createUploads({ config, repo }) {
     }
   }
 
-  return { folder, incomingDir, pathOf, store, adopt, remove, removeUnclaimed };
+  return { folder, incomingDir, pathOf, pictureFile, store, adopt, remove, removeUnclaimed };
 }

@@ -12,24 +12,25 @@ sharp.unblock({ operation: ["Jpeg", "Png", "Webp"].map((kind) => `VipsForeignLoa
 const open = (source) =>
   sharp(source, { autoOrient: true, failOn: "error", limitInputPixels: false });
 
-function refuse(message) {
+export function refuse(message) {
   throw badInput({ file: message });
 }
 
-/** A WebP for each size, largest first. Each is made from the one before. */
-export async function resizePhoto(fileOrBytes, sizes) {
+/** Ends one round of sharp's steps, which it takes in an order of its own. */
+export const toPixels = (image) => image.raw().toBuffer({ resolveWithObject: true });
+
+export const fromPixels = ({ data, info: { width, height, channels } }) =>
+  sharp(data, { raw: { width, height, channels } });
+
+/** An upload's pixels, upright, and shrunk to fit a square with this side. */
+export async function readPixels(fileOrBytes, side) {
   const header = await open(fileOrBytes)
     .metadata()
     .catch(() => refuse("Choose a JPEG, PNG or WebP photo."));
   const problem = sizeProblem(header);
   if (problem) refuse(problem);
 
-  const copies = [];
-  for (const size of sizes) {
-    const copy = open(copies.at(-1) ?? fileOrBytes)
-      .resize(size)
-      .webp({ quality: 78 });
-    copies.push(await copy.toBuffer().catch(() => refuse("That photo is damaged or incomplete.")));
-  }
-  return copies;
+  return toPixels(
+    open(fileOrBytes).resize(side, side, { fit: "inside", withoutEnlargement: true }),
+  ).catch(() => refuse("That photo is damaged or incomplete."));
 }
