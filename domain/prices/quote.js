@@ -39,7 +39,11 @@ function inSteps(lines, plan, prices) {
   const percentages = ofKind("percent").map((line) =>
     priceLine({ ...line, qty: 1, unitCents: applyRate(amountCents, line.rate) }),
   );
-  return neverBelowZero([...amounts, ...percentages]).filter((line) => !isEmptyPercentage(line));
+  // Last, so that no percentage moves an agreed price off its cent.
+  const adjustment = ofKind("adjustment").map(priceLine);
+  return neverBelowZero([...neverBelowZero([...amounts, ...percentages]), ...adjustment]).filter(
+    (line) => !isEmptyPercentage(line),
+  );
 }
 
 /**

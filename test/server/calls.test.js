@@ -112,6 +112,22 @@ test("a waiver covers the fewest guests and the least spend, and holds for the g
   assert.equal(foodCents(await inquiry.revise({ adults: 14 })), 14 * 2800);
 });
 
+test("an agreed price holds through a revision and a proposal, until its deal is declined", async () => {
+  const inquiry = await sendInquiry(server, { date: freeDay() }, { agreedCents: 1 });
+  const linesCents = ({ estimate, quote = estimate }) => sumLines(quote.lines);
+  assert.equal(linesCents(inquiry), 208_000);
+  assert.equal(
+    linesCents(await (await opened(inquiry.id)).change({}, { agreedCents: 190_001 })),
+    190_001,
+  );
+
+  const revision = await inquiry.revise({ adults: 61 });
+  assert.equal(linesCents(revision), 192_801);
+  assert.equal(linesCents(await admin.post(`${revision.path}/proposal`)), 192_801);
+  await admin.patch(revision.path, { status: "declined" });
+  assert.equal(linesCents(await inquiry.revise({})), 208_000);
+});
+
 test("the adjustment to an agreed price isn't something for the crew to bring", async () => {
   const { path } = await take({}, { agreedCents: 250_000, book: true });
   assert.doesNotMatch(JSON.stringify(await admin.get(`${path}/prep-sheet`)), /agreed/i);
@@ -149,6 +165,22 @@ test("a change by phone undoes nothing that happened while it was typed", async 
   assert.deepEqual(
     [deal.email, deal.requestedEmail, deal.dietaryNeeds],
     ["right@example.test", null, []],
+  );
+});
+
+test("a final count changes the booking on its terms, with one mail", async () => {
+  const booking = await take({}, { book: true, isSilent: true, agreedCents: 200_000 });
+  const count = { isFinalCount: true, submissionId: randomUUID() };
+  await booking.change({ adults: 66 }, count);
+  const { deal, subjects } = await booking.change({ adults: 66 }, count);
+  assert.deepEqual(
+    [sumLines(deal.booking.quote.lines), ...subjects()],
+    [216_800, "We have your final count"],
+  );
+  assert.equal(deal.timeline.at(-1).text, "Ticked: Final count");
+  assert.match(
+    (await server.mailTo(CONTACT.email, /final count/)).text,
+    /66 adults.*Agreed total: \$2,360\.95/s,
   );
 });
 
