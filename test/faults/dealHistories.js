@@ -52,11 +52,13 @@ async function checkBooking({ admin, model, bystander }) {
         event.status === "confirmed" && event.date,
       ]),
       needs: sheet.body.dietaryNeeds?.length,
+      crewNote: sheet.body.crewNote,
     },
     {
       times: [date, model.heldDate && `${model.heldDate} held`].filter(Boolean),
       events: model.hadBooking ? [[model.email, date ?? false]] : [],
       needs: date && model.needs.size,
+      crewNote: date && model.crewNote,
     },
   );
 }

@@ -8,16 +8,20 @@ const halfUp = (numerator, denominator) =>
 
 export const PLAIN_TERMS = { flatCents: 0, perGuestCents: 0, percentOff: 0, travelCents: 0 };
 
-export function totalOf({ adults, children }, terms) {
-  const { packageCents, staffCents, flatCents, perGuestCents, percentOff, travelCents } = terms;
+function listedCents({ adults, children }, terms) {
+  const { packageCents, staffCents, flatCents, perGuestCents, percentOff } = terms;
   const lines =
     adults * packageCents +
     halfUp(children * packageCents, 2) +
     STAFF_HOURS * staffCents +
     flatCents +
     (adults + children) * perGuestCents;
-  const taxed = lines - halfUp(lines * percentOff, 100);
-  return taxed + halfUp(taxed * TAX_PER_THOUSAND, 1000) + travelCents;
+  return lines - halfUp(lines * percentOff, 100);
+}
+
+export function totalOf(version, terms) {
+  const taxed = Math.max(0, listedCents(version, terms) + (terms.adjustmentCents ?? 0));
+  return taxed + halfUp(taxed * TAX_PER_THOUSAND, 1000) + terms.travelCents;
 }
 
 /** Each method gives the code of the refusal that it expects, or applies the change. */
@@ -34,6 +38,7 @@ export class DealModel {
   unreadCount = 0;
   hadBooking = false;
   needs = new Set();
+  crewNote = "";
   messages = [];
   correctedAway = new Set();
 
@@ -72,14 +77,38 @@ export class DealModel {
     );
   }
 
-  revise(version, { todaysPrices, byGuest }) {
+  /** The version whose price, agreed by phone, still stands. */
+  get agreedByPhone() {
+    const isSettled = (version) =>
+      ["booked", "closed"].includes(version.stage) || this.proposalFor(version);
+    const last = this.versions.findLast((version) => version.isAgreed || isSettled(version));
+    return last && !isSettled(last) ? last : null;
+  }
+
+  revise(version, { todaysPrices, byGuest, agreedCents }) {
     const staysJunk = byGuest && this.closedReason === "junk";
-    const terms = (this.offer ?? this.booking)?.terms ?? { ...PLAIN_TERMS, ...todaysPrices };
+    const terms = {
+      ...PLAIN_TERMS,
+      ...todaysPrices,
+      ...(this.agreedByPhone ?? this.offer ?? this.booking)?.terms,
+    };
+    version.isAgreed = Boolean(agreedCents);
+    if (agreedCents) terms.adjustmentCents = agreedCents - listedCents(version, terms);
     this.versions.push(Object.assign(version, { terms, stage: staysJunk ? "closed" : "new" }));
     if (!staysJunk) this.closedReason = null;
     if (version.need) this.needs.add(version.need);
     const isAtStake = this.proposals.length > 0 || this.hadBooking;
     if (byGuest && !isAtStake && !this.correctedAway.has(version.email)) this.email = version.email;
+  }
+
+  takeCall(version, { book, isFinalCount, deletedNeed, ...pricing }) {
+    if (isFinalCount && !this.booking) return "not_booked";
+    if (isFinalCount && this.hasWaitingChange) return "change_waiting";
+    if (version.email !== this.email) this.correct(version.email);
+    this.revise(version, pricing);
+    this.needs.delete(deletedNeed);
+    if (book || isFinalCount) this.confirm(version);
+    if (isFinalCount) this.tick("final-count");
   }
 
   propose(proposal) {

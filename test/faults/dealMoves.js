@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { seenOf } from "@fornovia/domain/deals/calls.js";
 import { addDays } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { CONTACT, DAY, fromNewClient, needing, someInquiry } from "../support/examples.js";
@@ -28,17 +29,19 @@ export function dealMoves({ api, admin, model, random, planKey, emails, todaysPr
       { "X-Plan-Key": planKey },
     );
 
+  const nextVersion = () => ({
+    adults: whole(40, 200),
+    children: whole(1, 9),
+    date:
+      random() < 0.8 && model.latest
+        ? model.latest.date
+        : addDays(easternDay(Date.now()), whole(20, 120)),
+    email: random() < 0.8 ? model.email : random.pick(emails),
+    need: random() < 0.3 && `Allergy ${model.versions.length}`,
+  });
+
   async function send(byGuest) {
-    const version = {
-      adults: whole(40, 200),
-      children: whole(1, 9),
-      date:
-        random() < 0.8 && model.latest
-          ? model.latest.date
-          : addDays(easternDay(Date.now()), whole(20, 120)),
-      email: random() < 0.8 ? model.email : random.pick(emails),
-      need: random() < 0.3 && `Allergy ${model.versions.length}`,
-    };
+    const version = nextVersion();
     const { email, need, ...plan } = version;
     const request = someInquiry(
       { ...plan, ...(need && needing(need)) },
@@ -49,6 +52,21 @@ export function dealMoves({ api, admin, model, random, planKey, emails, todaysPr
       ? await api.post("/inquiries", request, fromNewClient())
       : await admin.post("/admin/inquiries", request);
     version.id = reply.id;
+  }
+
+  /** As the phone page sends it, with what it showed of the deal. */
+  async function takeCall(decided) {
+    const version = nextVersion();
+    const { email, need, ...plan } = version;
+    const seen = seenOf((await admin.get(pathOf())).deal);
+    const deletedNeed = random() < 0.3 && seen.dietaryNeeds[0];
+    const needs = [...seen.dietaryNeeds, need].filter((text) => text && text !== deletedNeed);
+    const request = someInquiry(
+      { ...plan, ...needing(...needs) },
+      { ...decided, seen, revisionOf: model.latest.id, contact: { ...CONTACT, email } },
+    );
+    const refusal = model.takeCall(version, { ...decided, deletedNeed, todaysPrices });
+    version.id = (await asCaterer(refusal, "POST", "/admin/inquiries", request)).id;
   }
 
   async function propose() {
@@ -79,6 +97,13 @@ export function dealMoves({ api, admin, model, random, planKey, emails, todaysPr
   return {
     revise: () => send(true),
     reviseByPhone: () => send(false),
+    agreeByPhone: () => takeCall({ agreedCents: whole(50_000, 900_000), book: random() < 0.4 }),
+    bookByPhone: () => takeCall({ book: true }),
+    finalCount: () => takeCall({ isFinalCount: true }),
+    noteForCrew(crewNote = randomUUID()) {
+      model.crewNote = crewNote;
+      return admin.put(`${pathOf()}/crew-note`, { crewNote });
+    },
     propose,
     accept(proposal = random() < 0.7 ? model.proposals.at(-1) : random.pick(model.proposals)) {
       return proposal && asGuest(model.accept(proposal), "accept", { proposalId: proposal.id });
