@@ -87,7 +87,6 @@ export function TaxRatesScreen({ navigation }) {
         footer={
           table.loadMore && <Button kind="outline" label="Show more" onPress={table.loadMore} />
         }
-        onEndReached={table.loadMore}
       />
       {edited && <TaxRateSheet row={edited} onClose={() => setEdited(null)} />}
       {dialog}
