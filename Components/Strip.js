@@ -12,6 +12,8 @@ export function Strip({ children }) {
   const scroller = useRef(null);
   const [{ x, width, contentWidth }, setView] = useState({ x: 0, width: 0, contentWidth: 0 });
   const note = (changes) => setView((view) => ({ ...view, ...changes }));
+  // Both stay in place, since one that came with a scroll would shift the line under the pointer.
+  const hasArrows = width > 0 && contentWidth > width;
   const arrow = (label, icon, direction, disabled) => (
     <IconButton
       repeats
@@ -25,7 +27,7 @@ export function Strip({ children }) {
 
   return (
     <Row gap="none" style={styles.strip}>
-      {x > 0 && arrow("Scroll left", "chevron-left", -1)}
+      {hasArrows && arrow("Scroll left", "chevron-left", -1, x <= 0)}
       <ScrollView
         ref={scroller}
         horizontal
@@ -41,9 +43,7 @@ export function Strip({ children }) {
       >
         {children}
       </ScrollView>
-      {width > 0 &&
-        contentWidth > width &&
-        arrow("Scroll right", "chevron-right", 1, x + width >= contentWidth - 1)}
+      {hasArrows && arrow("Scroll right", "chevron-right", 1, x + width >= contentWidth - 1)}
     </Row>
   );
 }
