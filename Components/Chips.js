@@ -61,18 +61,20 @@ export function Chips({ label, options, value, onChange, role = "radio", scrolls
   return scrolls ? <Strip>{chips}</Strip> : chips;
 }
 
-const stylesFor = ({ color, radius, space }) =>
+export const chipLook = ({ color, radius, space }) => ({
+  flexDirection: "row",
+  alignItems: "center",
+  justifyContent: "center",
+  gap: space.xs,
+  paddingHorizontal: space.md,
+  borderRadius: radius.round,
+  borderWidth: 1,
+  borderColor: color.rule,
+  backgroundColor: color.card,
+});
+
+const stylesFor = (theme) =>
   StyleSheet.create({
-    chip: {
-      flexDirection: "row",
-      alignItems: "center",
-      justifyContent: "center",
-      gap: space.xs,
-      paddingHorizontal: space.md,
-      borderRadius: radius.round,
-      borderWidth: 1,
-      borderColor: color.rule,
-      backgroundColor: color.card,
-    },
-    on: { backgroundColor: color.tomatoFill, borderColor: color.tomato },
+    chip: chipLook(theme),
+    on: { backgroundColor: theme.color.tomatoFill, borderColor: theme.color.tomato },
   });

@@ -1,7 +1,7 @@
 import { createDishSearch, readDishQuery } from "@fornovia/domain/catalog/dishSearch.js";
 import { useDeferredValue, useMemo, useState } from "react";
 import { Button } from "../Button.js";
-import { Column } from "../Layout.js";
+import { Column, Row } from "../Layout.js";
 import { Text } from "../Text.js";
 import { SearchField } from "../form/TextField.js";
 
@@ -9,7 +9,7 @@ const SHOWN_AT_FIRST = 6;
 const SHOWN_NEXT = 20;
 
 /** The first few add-ons and those that `isKept`. A longer list has a search, and grows on request. */
-export function AddOnList({ addOns, isKept = () => false, renderAddOn }) {
+export function AddOnList({ addOns, isKept = () => false, wraps, renderAddOn }) {
   const [query, setQuery] = useState("");
   const [length, setLength] = useState(SHOWN_AT_FIRST);
   const search = useMemo(() => createDishSearch(addOns), [addOns]);
@@ -23,7 +23,7 @@ export function AddOnList({ addOns, isKept = () => false, renderAddOn }) {
       {(addOns.length > SHOWN_AT_FIRST || query !== "") && (
         <SearchField label="Search add-ons" value={query} onChange={setQuery} />
       )}
-      {shown.map(renderAddOn)}
+      {wraps ? <Row wrap>{shown.map(renderAddOn)}</Row> : shown.map(renderAddOn)}
       {searched !== "" && matches.length === 0 && (
         <Text role="status" tone="muted">
           No add-on matches. Try another word.

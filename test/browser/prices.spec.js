@@ -1,8 +1,5 @@
-import { addDays, weekdayOf } from "@fornovia/domain/time/calendarDay.js";
-import { DAY } from "../support/examples.js";
+import { SATURDAY, sendInquiry } from "../support/examples.js";
 import { expect, test } from "./fixtures.js";
-
-const SATURDAY = addDays(DAY, 6 - weekdayOf(DAY));
 
 test("a guest chooses add-ons, hears of one that was retired, and is warned about cutting staff", async ({
   app,
@@ -55,4 +52,18 @@ test("packages are compared by this party's totals, which say from until nothing
   await app.fill({ Adults: "101" });
   await app.sees("Piazza is for up to 100 guests.");
   await expect(app.control("Continue")).toBeDisabled();
+});
+
+test("an add-on goes into a proposal with one tap", async ({ caterer: app, page, server }) => {
+  const inquiry = await sendInquiry(server, { addOns: [{ id: "wings", qty: 2 }] });
+  await page.goto(`${inquiry.path}/proposal`);
+  await app.tap("Add Gelato cart, $6 a guest");
+  await app.sees("60 × $6.00");
+  await app.doesNotSee(/^Add (Gelato cart|Tray of wings)/);
+  await app.tap("Send proposal");
+  await app.sees("Proposal sent to");
+  expect((await inquiry.deal()).proposal.quote.lines.at(-1)).toMatchObject({
+    source: "addOn:gelato-cart",
+    totalCents: 36_000,
+  });
 });

@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { splitDay } from "@fornovia/domain/time/calendarDay.js";
+import { addDays, splitDay, weekdayOf } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
 
 /** Far enough ahead that no sample booking is near it. */
 export const YEAR = splitDay(easternDay(Date.now())).year + 2;
 export const DAY = `${YEAR}-06-12`;
+export const SATURDAY = addDays(DAY, 6 - weekdayOf(DAY));
 
 export const CONTACT = {
   name: "Maria Rossi",

@@ -9,6 +9,7 @@ import { Text } from "../../../Components/Text.js";
 import { Touch } from "../../../Components/Touch.js";
 import { Labelled } from "../../../Components/form/Labelled.js";
 import { PriceRow } from "../../../Components/plan/QuoteCard.js";
+import { AddOnShortcuts } from "./AddOnShortcuts.js";
 import { LineSheet } from "./LineSheet.js";
 
 /** The draft's lines as the guest would see them. Each keeps its place in the draft as `at`. */
@@ -30,13 +31,15 @@ export function ProposalLines({ inquiry, value: lines, error, onChange }) {
       onReplace: (line) => replace(lines.length, line),
     });
 
-  const edit = ({ at, ...line }) =>
+  function edit({ at, ...line }) {
+    const remove = () => (isOwn(line) ? replace(at) : replace(at, { ...line, isWaived: true }));
     setEditing({
       line,
       isDiscount: (line.rate ?? line.unitCents) < 0,
-      onReplace: (edited) => replace(at, edited),
-      onRemove: () => (isOwn(line) ? replace(at) : replace(at, { ...line, isWaived: true })),
+      onReplace: (edited) => (edited.rate === 0 ? remove() : replace(at, edited)),
+      onRemove: remove,
     });
+  }
 
   const waiveTopUp = (line) =>
     onChange([...lines.filter(({ kind }) => kind !== "minimum"), { ...line, isWaived: true }]);
@@ -93,6 +96,7 @@ export function ProposalLines({ inquiry, value: lines, error, onChange }) {
             onPress={add("Discount", true)}
           />
         </Row>
+        <AddOnShortcuts lines={lines} onAdd={(line) => replace(lines.length, line)} />
       </Card>
       {editing && <LineSheet {...editing} onClose={() => setEditing(null)} />}
     </Labelled>
