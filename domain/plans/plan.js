@@ -88,6 +88,7 @@ export const planDetails = (plan) => ({
 
 /** The reverse of `planDetails`: the choices that make a plan read like one that was sent. */
 export function choicesFrom(sent) {
+  const { dishes = [], chosenAddOns = [] } = sent;
   const details = planDetails(sent);
   const { staffHours, disposables } = details.serviceOptions;
   return {
@@ -95,6 +96,7 @@ export function choicesFrom(sent) {
     title: details.title === suggestTitle(details) ? "" : details.title,
     address: details.address ?? blankAddress(),
     venuePending: !details.address,
+    names: Object.fromEntries([...dishes, ...chosenAddOns].map(({ id, name }) => [id, name])),
     serviceOptions: {
       staffHours: staffHours === suggestStaff(details).staffHours ? null : staffHours,
       disposables,
