@@ -5,31 +5,37 @@ import { setupProblem } from "../plans/planChecks.js";
 import { addDays, splitDay } from "../time/calendarDay.js";
 import { addMinutes, durationMinutes } from "../time/eventTime.js";
 import { estimatePlan } from "./pricing.js";
-import { ruleAllows } from "./rules.js";
+import { allowedBy } from "./rules.js";
 
 // Counting this one. A yearly span falls on other weekdays in each.
 const YEARS_SEARCHED = 4;
 
 const upTo = (length) => Array.from({ length }, (_item, at) => at);
+const distinct = (items) => [...new Set(items)];
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-/** Between the ends of spans only the weekday matters, so the week after each end stands for all. */
+/** Until a span begins or ends only the weekday matters, so the next week stands for all of them. */
 function daysToTry(rules, today) {
   const years = upTo(YEARS_SEARCHED).map((ahead) => splitDay(today).year + ahead);
-  const ends = rules.flatMap(({ from, to, yearly }) =>
-    [from, to]
-      .filter(Boolean)
-      .flatMap((date) => (yearly ? years.map((year) => date.replace(/^\d+/, year)) : date)),
-  );
-  return [...new Set([today, ...ends])]
-    .flatMap((end) => upTo(8).map((days) => addDays(end, days)))
-    .filter((date) => date >= today);
+  const datesOf = (end) =>
+    distinct(
+      rules
+        .filter((rule) => rule[end])
+        .flatMap((rule) =>
+          rule.yearly ? years.map((year) => year + rule[end].slice(4)) : rule[end],
+        ),
+    );
+  const turns = [today, ...datesOf("from"), ...datesOf("to").map((date) => addDays(date, 1))];
+  return distinct(turns)
+    .filter((date) => date >= today)
+    .flatMap((date) => upTo(7).map((days) => addDays(date, days)));
 }
 
 /** Of a fact's values, one for each set of rules that it allows. */
 function optionsAmong(fact, values, rules) {
-  const options = [...new Set(values)].map((value) => {
-    const allowed = upTo(rules.length).filter((at) => ruleAllows(rules[at], fact, value));
+  const options = distinct(values).map((value) => {
+    const allows = allowedBy(fact, value);
+    const allowed = [...rules.keys()].filter((at) => allows(rules[at]));
     return [String(allowed), { facts: { [fact]: value }, allowed: new Set(allowed) }];
   });
   return [...new Map(options).values()];
@@ -46,7 +52,7 @@ const occasionsFrom = (optionLists, rules) =>
             applying: applying.filter((at) => option.allowed.has(at)),
           })),
         ),
-      [{ facts: {}, applying: upTo(rules.length) }],
+      [{ facts: {}, applying: [...rules.keys()] }],
     )
     .map(({ facts, applying }) => ({ facts, ...chargesOf(applying.map((at) => rules[at])) }));
 
@@ -78,12 +84,11 @@ const unbeaten = (occasions, beats) =>
     [],
   );
 
-const extremesOf = (occasions) => [
-  ...new Set([
+const extremesOf = (occasions) =>
+  distinct([
     ...unbeaten(occasions, isNoDearer),
     ...unbeaten(occasions, (one, other) => isNoDearer(other, one)),
-  ]),
-];
+  ]);
 
 /** The lowest of some estimates, if there are any. It has `isFrom` when another is higher. */
 export function lowestOf(estimates) {

@@ -1,5 +1,6 @@
 // The price list's own prices, as a person would say them.
-import { formatCount, formatList, formatPrice } from "../format.js";
+import { formatCount, formatList, formatPrice, formatRate } from "../format.js";
+import { describeReach } from "./rules.js";
 
 /** "$28 a guest", or "$1,750 for 50 guests, then $18 each" */
 export function describePackagePrice({ baseCents, includedGuests, pricePerGuestCents, maxGuests }) {
@@ -39,3 +40,14 @@ export const describeAddOnPrice = ({ unitCents, per }) =>
   unitCents === 0
     ? "No charge"
     : `${formatPrice(unitCents)} ${per === "guest" ? "a guest" : "each"}`;
+
+const RULE_EFFECTS = {
+  minimum: ({ amountCents }) => `Food comes to at least ${formatPrice(amountCents)} for`,
+  fee: ({ amountCents }) => `Adds ${formatPrice(amountCents)} to`,
+  percent: ({ rate }) =>
+    rate < 0 ? `Takes ${formatRate(-rate)} off` : `Adds ${formatRate(rate)} to`,
+};
+
+/** "Adds $150 to events with the pizza truck." */
+export const describeRule = (rule, packages) =>
+  `${RULE_EFFECTS[rule.kind](rule)} ${describeReach(rule, packages)}.`;

@@ -1,11 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { ruleTemplates } from "@fornovia/domain/catalog/ruleTemplates.js";
 import {
   describeAddOnPrice,
   describeInclusions,
   describePackagePrice,
+  describeRule,
 } from "@fornovia/domain/prices/priceWords.js";
-import { somePackage } from "../support/samplePrices.js";
+import { PACKAGES } from "../../dev/sample/menu.js";
+import { somePackage, someRule } from "../support/samplePrices.js";
 
 test("a package's price reads as a person would say it", () => {
   const flat = { baseCents: 140_000, includedGuests: 50, pricePerGuestCents: 0 };
@@ -43,4 +46,31 @@ test("an add-on's price says how it is counted", () => {
   assert.equal(describeAddOnPrice({ unitCents: 450, per: "guest" }), "$4.50 a guest");
   assert.equal(describeAddOnPrice({ unitCents: 8500, per: "each" }), "$85 each");
   assert.equal(describeAddOnPrice({ unitCents: 0, per: "each" }), "No charge");
+});
+
+test("each template is a whole rule, and reads back as a sentence", () => {
+  assert.deepEqual(
+    Object.values(ruleTemplates("2027-01-07")).map((rule) => describeRule(rule)),
+    [
+      "Food comes to at least $1,500 for events on Fridays, Saturdays and Sundays.",
+      "Adds 18% to every event.",
+      "Adds $150 to events with the pizza truck.",
+      "Adds 15% to events on December 31.",
+      "Food comes to at least $2,500 for events from April 1 through October 31.",
+      "Adds $100 to events starting at 9:00 PM or later.",
+      "Takes 10% off events on Mondays, Tuesdays, Wednesdays and Thursdays.",
+    ],
+  );
+});
+
+test("a rule's sentence has every condition", () => {
+  const rule = someRule("All", "fee", {
+    ...{ amountCents: 5050, weekdays: [6], from: "2027-06-01", startsFrom: "20:00" },
+    ...{ packageIds: ["festa", "classico"], setups: ["gas", "truck"] },
+  });
+  assert.equal(
+    describeRule(rule, PACKAGES),
+    "Adds $50.50 to events on Saturdays, from Tue, Jun 1, 2027, starting at 8:00 PM or later, with Classico or Festa, with the outdoor gas ovens or pizza truck.",
+  );
+  assert.match(describeRule(rule, []), /with a deleted package/);
 });
