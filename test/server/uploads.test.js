@@ -40,7 +40,7 @@ test("a phone's 48 megapixels are taken, and a kind that can't be that large say
   const cases = [
     [red(8000, 7600).jpeg(), /for a JPEG, 60 megapixels/],
     [red(4000, 3300).jpeg({ progressive: true }), /for a progressive JPEG, 13 megapixels/],
-    [red(4000, 3300).png({ progressive: true }), /for an interlaced PNG, 13 megapixels/],
+    [red(4000, 3300).png({ progressive: true }), /for an interlaced PNG, 9 megapixels/],
     [red(5000, 100).toColourspace("rgb16").png(), /for a 16-bit PNG, 4,100 pixels wide/],
     [red(4000, 3300).webp({ effort: 0 }), /for a WebP, 13 megapixels/],
   ];

@@ -5,13 +5,13 @@ import { formatNumber } from "@fornovia/domain/format.js";
 
 const MAX_SIDE = 30_000;
 
-function limitsOf({ format, isProgressive, channels, depth }) {
+function limitsOf({ format, isProgressive, chromaSubsampling, depth }) {
   if (format === "webp") return { kind: "a WebP", megapixels: 13 };
   if (format === "jpeg") {
     if (!isProgressive) return { kind: "a JPEG", megapixels: 60 };
-    return channels < 4
+    return chromaSubsampling === "4:2:0"
       ? { kind: "a progressive JPEG", megapixels: 13 }
-      : { kind: "a progressive CMYK JPEG", megapixels: 9 };
+      : { kind: "a progressive 4:4:4 or CMYK JPEG", megapixels: 9 };
   }
   if (depth === "ushort") {
     return isProgressive
@@ -19,7 +19,7 @@ function limitsOf({ format, isProgressive, channels, depth }) {
       : { kind: "a 16-bit PNG", megapixels: 60, width: 4100 };
   }
   return isProgressive
-    ? { kind: "an interlaced PNG", megapixels: 13, width: 4100 }
+    ? { kind: "an interlaced PNG", megapixels: 9, width: 4100 }
     : { kind: "a PNG", megapixels: 60, width: 8200 };
 }
 
