@@ -28,8 +28,11 @@ function devRoutes(catcher) {
         mail: catcher.mail
           .slice(-MAIL_SHOWN)
           .reverse()
-          .map(({ attachments, ...mail }) => mail),
+          .map(({ id, to, subject, text }) => ({ id, to, subject, text })),
       });
+    })
+    .get("/dev/mail/:id", (request, response) => {
+      response.send(catcher.mail.find(({ id }) => id === request.params.id)?.html);
     })
     .put("/dev/mode/:mode", (request, response) => {
       if (Object.hasOwn(MODES, request.params.mode)) state.mode = request.params.mode;

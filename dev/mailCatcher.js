@@ -21,13 +21,15 @@ export async function startMailCatcher({ port = 0, onMail, obstruct } = {}) {
   }
 
   async function keep(stream, session) {
-    const { messageId, replyTo, subject, text, attachments, headers } = await simpleParser(stream);
+    const { messageId, replyTo, subject, text, html, attachments, headers } =
+      await simpleParser(stream);
     const message = {
       id: messageId,
       to: session.envelope.rcptTo.map(({ address }) => address).join(),
       replyTo: replyTo?.text,
       subject,
       text,
+      html,
       attachments,
       headers,
       greeting: session.hostNameAppearsAs,

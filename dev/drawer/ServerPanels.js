@@ -1,4 +1,3 @@
-import { keyInDealLink } from "@fornovia/domain/deals/links.js";
 import { Linking } from "react-native";
 import { Button } from "../../Components/Button.js";
 import { Chips } from "../../Components/Chips.js";
@@ -79,6 +78,7 @@ export function ServerPanel({ onDone }) {
 
 export function MailPanel() {
   const server = useDevServer();
+  const { resolveUrl } = useServices();
   if (!server.data) return <Awaiting source={server} />;
   if (server.data.mail.length === 0) {
     return <Text tone="muted">No mail has been sent since the server started.</Text>;
@@ -94,13 +94,11 @@ export function MailPanel() {
       <Text kind="small" selectable>
         {text}
       </Text>
-      {keyInDealLink(text) && (
-        <Button
-          kind="outline"
-          label="Open its link"
-          onPress={() => Linking.openURL(text.trim().split("\n").at(-1))}
-        />
-      )}
+      <Button
+        kind="outline"
+        label="Open the mail"
+        onPress={() => Linking.openURL(resolveUrl(`/dev/mail/${encodeURIComponent(id)}`))}
+      />
     </Card>
   ));
 }
