@@ -6,12 +6,15 @@ const ENDINGS = {
     full: "logo.png",
     small: "logo-small.webp",
     preview: "logo-preview.jpg",
+    mail: "logo-mail.png",
     icon: "icon.png",
     smallIcon: "icon-small.png",
   },
 };
 
 export const LINK_PREVIEW_SIZE = { width: 1200, height: 630 };
+// Mail shows it at half this size.
+export const MAIL_LOGO_SIZE = { width: 520, height: 152 };
 export const ICON_SIZES = { smallIcon: 192, icon: 512 };
 
 /** Each copy's address. A picture goes by its `full` one. */

@@ -20,6 +20,10 @@ export function needsAfterVersion(needs, { lists, shown, source }) {
   ];
 }
 
+/** The words of those that the guest hasn't asked to remove. */
+export const keptNeeds = (needs) =>
+  needs.filter(({ isTakenOut }) => !isTakenOut).map(({ text }) => text);
+
 export const describeNeed = ({ text, isTakenOut }) =>
   isTakenOut ? `${text} (guest asked to remove)` : text;
 

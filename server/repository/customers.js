@@ -41,7 +41,9 @@ export function customersRepository(db) {
       "UPDATE documents SET customerEmail = @email WHERE id = @documentId",
       `${READDRESS_MAIL} documentId = @documentId`,
     ]),
-    eraseMentions: runEach(db, ["DELETE FROM mail WHERE dealId = @dealId AND instr(body, @email)"]),
+    eraseMentions: runEach(db, [
+      "DELETE FROM mail WHERE dealId = @dealId AND instr(letter, @email)",
+    ]),
     // A past booking's time stays in the calendar, but no longer says for whom.
     eraseDeal: runEach(db, [
       "DELETE FROM windows WHERE dealId = @dealId AND heldUntil IS NOT NULL",

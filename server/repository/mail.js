@@ -1,3 +1,7 @@
+import { rowCodec } from "./table.js";
+
+const { toRow, fromRow } = rowCodec({ json: ["letter"] });
+
 const FIRST_IN_LINE = `(
   SELECT min(rowid) FROM mail AS queued WHERE recipient = mail.recipient AND state = 'queued')`;
 
@@ -17,8 +21,8 @@ const inTroubleWhere = (condition) => `
 
 export function mailRepository(db) {
   const insert = db.prepare(`
-    INSERT INTO mail (id, dealId, documentId, attachmentName, audience, recipient, replyTo, subject, body, opensDeal, createdAt)
-    VALUES (@id, @dealId, @documentId, @attachmentName, @audience, @recipient, @replyTo, @subject, @body, @opensDeal, @createdAt)`);
+    INSERT INTO mail (id, dealId, documentId, attachmentName, audience, recipient, replyTo, subject, letter, createdAt)
+    VALUES (@id, @dealId, @documentId, @attachmentName, @audience, @recipient, @replyTo, @subject, @letter, @createdAt)`);
   const selectLatestToGuest = db.prepare(
     "SELECT * FROM mail WHERE dealId = ? AND audience = 'customer' ORDER BY rowid DESC LIMIT 1",
   );
@@ -49,16 +53,10 @@ export function mailRepository(db) {
 
   return {
     add: (mail) =>
-      insert.run({
-        dealId: null,
-        documentId: null,
-        attachmentName: null,
-        ...mail,
-        opensDeal: Number(mail.opensDeal ?? 0),
-      }),
-    latestToGuest: (dealId) => selectLatestToGuest.get(dealId),
+      insert.run({ dealId: null, documentId: null, attachmentName: null, ...toRow(mail) }),
+    latestToGuest: (dealId) => fromRow(selectLatestToGuest.get(dealId)),
     /** The soonest due of each recipient's oldest mail, leaving out `busyRecipients`. */
-    next: (busyRecipients) => selectNext.get(JSON.stringify(busyRecipients)),
+    next: (busyRecipients) => fromRow(selectNext.get(JSON.stringify(busyRecipients))),
     inTrouble: () => selectInTrouble.all(),
     inTroubleOfDeal: (dealId) => selectInTroubleOfDeal.all(dealId),
     recordAttempt: ({ id, recipient }, outcome) =>

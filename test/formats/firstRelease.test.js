@@ -6,6 +6,7 @@ import Database from "better-sqlite3";
 import { databaseFile, openDatabase } from "../../server/database/open.js";
 import { selectPlanOverviews } from "../../stores/selectors.js";
 import { dossierOf, send } from "../support/deviceActions.js";
+import { eventually } from "../support/eventually.js";
 import { fakeDevice, memoryStorage, runningDevice } from "../support/fakeDevice.js";
 import { scratchFolder, serverFor } from "../support/realServer.js";
 import { RELEASES, savedBy } from "./releases.js";
@@ -108,10 +109,34 @@ test("old deals get their terms, needs and timeline, and a pending send arrives 
   );
 });
 
-test("a migration that fails leaves the database as it was", (t) => {
+function copyOfData(t) {
   const folder = scratchFolder();
   t.after(() => rmSync(folder, { recursive: true }));
   cpSync(DATA, folder, { recursive: true });
+  return folder;
+}
+
+test("mail that was still queued goes as it was written, with its attachment", async (t) => {
+  const folder = copyOfData(t);
+  const db = new Database(databaseFile(folder));
+  const queued = db
+    .prepare("UPDATE mail SET state = 'queued' WHERE attachmentName IS NOT NULL RETURNING *")
+    .all();
+  db.close();
+  assert.ok(queued.length > 0);
+
+  const server = await serverFor(t, { copyOf: folder });
+  for (const { id, body, attachmentName } of queued) {
+    const { text, html, attachments } = await eventually(() =>
+      server.mail.find((mail) => mail.id.includes(id)),
+    );
+    assert.deepEqual([text.trim(), attachments[0].filename], [body, attachmentName]);
+    assert.ok(html.includes(body.replaceAll("\n", "<br>")));
+  }
+});
+
+test("a migration that fails leaves the database as it was", (t) => {
+  const folder = copyOfData(t);
   function contentsAfter(sql) {
     const db = new Database(databaseFile(folder)).exec(sql);
     const contents = db.serialize();

@@ -42,7 +42,7 @@ test("four more guests join a booking on its terms, and the guest is mailed that
   });
   assert.match(
     (await server.mailTo(CONTACT.email, /We have your revision/)).text,
-    /Agreed total: \$2,656\.07\nEstimated total: \$2,777\.60, with this change/,
+    /Estimated total with this change: \$2,777\.60\nAgreed total: \$2,656\.07/,
   );
   await confirm(revision);
   assert.match(

@@ -180,7 +180,7 @@ test("a final count changes the booking on its terms, with one mail", async () =
   assert.equal(deal.timeline.at(-1).text, "Ticked: Final count");
   assert.match(
     (await server.mailTo(CONTACT.email, /final count/)).text,
-    /66 adults.*Agreed total: \$2,360\.95/s,
+    /Agreed total: \$2,360\.95.*66 adults/s,
   );
 });
 

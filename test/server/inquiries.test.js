@@ -146,7 +146,7 @@ test("the receipt repeats no free text, and a name can't add a mail header", asy
     { contact },
   );
   const receipt = await server.mailTo(contact.email, /We have your inquiry/);
-  assert.doesNotMatch(receipt.subject + receipt.text, /SPAM/);
+  assert.doesNotMatch(receipt.subject + receipt.text + receipt.html, /SPAM/);
   assert.match(receipt.text, /\$2,265\.12/);
   assert.equal(receipt.replyTo, "hello@fornovia.test");
   assert.equal((await server.mailTo(LOGINS.caterer, /from SPAM Bcc/)).replyTo, contact.email);

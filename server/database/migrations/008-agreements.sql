@@ -35,9 +35,6 @@ ALTER TABLE proposals ADD quote TEXT;
 ALTER TABLE proposals ADD acceptedAt TEXT;
 ALTER TABLE proposals ADD endedAt TEXT;
 
--- Its link is made as it goes, so that no key is stored with it.
-ALTER TABLE mail ADD opensDeal INTEGER NOT NULL DEFAULT 0;
-
 ALTER TABLE windows ADD dealId TEXT REFERENCES deals ON DELETE SET NULL;
 ALTER TABLE windows ADD heldUntil TEXT;
 ALTER TABLE windows ADD setup TEXT;

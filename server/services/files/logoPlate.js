@@ -6,7 +6,7 @@ const WHITE = { r: 255, g: 255, b: 255 };
 const TOMATO = { r: 184, g: 35, b: 47 };
 export const EMBER = { r: 26, g: 13, b: 12 };
 const STONE = { r: 166, g: 157, b: 150 };
-const CLEAR = { ...WHITE, alpha: 0 };
+export const CLEAR = { ...WHITE, alpha: 0 };
 
 // What WCAG asks of a graphic.
 const ENOUGH_CONTRAST = 3;

@@ -1,5 +1,5 @@
-import { ICON_SIZES, LINK_PREVIEW_SIZE } from "@fornovia/domain/catalog/photos.js";
-import { EMBER, mountLogo } from "./logoPlate.js";
+import { ICON_SIZES, LINK_PREVIEW_SIZE, MAIL_LOGO_SIZE } from "@fornovia/domain/catalog/photos.js";
+import { CLEAR, EMBER, mountLogo } from "./logoPlate.js";
 import { fromPixels, readPixels } from "./pixels.js";
 
 const WEBP = { quality: 78 };
@@ -46,6 +46,9 @@ async function logo(source) {
     full: fromPixels(plate).png(),
     small: fromPixels(onHero).resize(720, 240, { fit: "inside" }).webp({ quality: 90 }),
     preview: centred(LINK_PREVIEW_SIZE, 0.7).jpeg({ quality: 90 }),
+    mail: fromPixels(plate)
+      .resize({ ...MAIL_LOGO_SIZE, fit: "contain", background: CLEAR })
+      .png(),
     icon: icon(ICON_SIZES.icon),
     smallIcon: icon(ICON_SIZES.smallIcon),
   };

@@ -62,9 +62,9 @@ export function createUploads({ config, repo }) {
   /** Stores a file that `readUpload` has put in `incomingDir`. */
   const adopt = (name, incoming, record) => put(name, (file) => renameSync(incoming, file), record);
 
-  /** The file of the picture at this address. Null for none, one kept elsewhere, or one that was lost. */
-  function pictureFile(url) {
-    const file = kindOfPicture(url) && pathOf(path.basename(url));
+  /** The file of one of a picture's copies. Null for none, one kept elsewhere, or one that was lost. */
+  function pictureFile(url, copy = "full") {
+    const file = kindOfPicture(url) && pathOf(path.basename(copiesOf(url)[copy]));
     return file && existsSync(file) ? file : null;
   }
 

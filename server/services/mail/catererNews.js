@@ -1,41 +1,65 @@
 // The words of each mail that a deal sends to the caterer.
 import { whatChanged } from "@fornovia/domain/deals/changes.js";
 import { proposalFor } from "@fornovia/domain/deals/deal.js";
-import { formatChange } from "@fornovia/domain/plans/planChanges.js";
+import { formatGuests } from "@fornovia/domain/format.js";
 import { planRows, sharedRows } from "@fornovia/domain/plans/summaries.js";
-import { describePrice } from "@fornovia/domain/prices/quoteRows.js";
-import { asList, estimatedTotals } from "./guestNews.js";
+import { facts, quoted } from "./blocks.js";
+import { estimatedTotal, total } from "./totals.js";
 
-// Each takes `{deal, inquiry, name, message}`, and gives a subject and paragraphs.
+const contactRows = ({ name, email, phone }) =>
+  Object.entries({ Name: name, Email: email, Phone: phone }).map(([label, value]) => ({
+    label,
+    value,
+  }));
+
+const changeRows = (deal, inquiry) =>
+  whatChanged(deal, inquiry).map(({ label, from, to }) => ({ label, value: `${from} → ${to}` }));
+
+function request(deal, { revisionOf, plan }, name) {
+  if (deal.booking) {
+    return `${name} asks to change their booking. Nothing changes until you confirm it.`;
+  }
+  if (revisionOf) return `${name} has revised their inquiry.`;
+  return `${name} asks about the ${plan.packageName} package for ${formatGuests(plan)}.`;
+}
+
+// Each takes `{deal, inquiry, name, message}`, and `open`, which labels the button to the inquiry.
 export const CATERER_NEWS = {
-  received: ({ deal, inquiry, name }) => ({
-    subject: `New ${inquiry.revisionOf ? "revision" : "inquiry"} from ${name}`,
-    paragraphs: [
-      Object.values(inquiry.contact).join("\n"),
+  received: ({ deal, inquiry, name, open }) => ({
+    heading: `New ${inquiry.revisionOf ? "revision" : "inquiry"} from ${name}`,
+    blocks: [
+      request(deal, inquiry, name),
       inquiry.isStale &&
         "This revision is older than the last change to the plan: it was written without seeing that change, and may undo it.",
-      whatChanged(deal, inquiry).map(formatChange).join("\n"),
-      asList([...planRows(inquiry.plan), ...sharedRows(inquiry.plan)]),
-      estimatedTotals(deal, inquiry),
+      facts(changeRows(deal, inquiry), "What changed"),
+      estimatedTotal(deal, inquiry),
+      open(inquiry.revisionOf ? "Open the revision" : "Open the inquiry"),
+      facts([...planRows(inquiry.plan), ...sharedRows(inquiry.plan)], "The event"),
+      facts(contactRows(inquiry.contact), "Contact"),
     ],
   }),
-  message: ({ name, message }) => ({ subject: `Message from ${name}`, paragraphs: [message] }),
-  accepted({ deal, inquiry, name }) {
+  message: ({ name, message, open }) => ({
+    heading: `Message from ${name}`,
+    blocks: [quoted(message), open("Write back")],
+  }),
+  accepted({ deal, inquiry, name, open }) {
     const { version, quote } = proposalFor(deal, inquiry);
+    const until = deal.booking ? "The booking stands as it was" : "Nothing is booked";
     return {
-      subject: `${name} accepted your proposal`,
-      paragraphs: [
-        `${name} would like to book on proposal ${version}. It takes effect when you confirm it.`,
-        describePrice({ ...quote, basis: "proposal" }),
+      heading: `${name} accepted your proposal`,
+      blocks: [
+        `${name} has said yes to proposal ${version}. ${until} until you confirm it.`,
+        total({ ...quote, basis: "proposal" }),
+        open("Review and confirm"),
       ],
     };
   },
-  withdrawn: ({ name, message }) => ({
-    subject: `${name} has withdrawn their inquiry`,
-    paragraphs: [`${name} has withdrawn their inquiry, so it is now closed.`, message],
+  withdrawn: ({ name, message, open }) => ({
+    heading: `${name} has withdrawn their inquiry`,
+    blocks: ["The inquiry is now closed.", quoted(message), open("Open the inquiry")],
   }),
-  changeWithdrawn: ({ name, message }) => ({
-    subject: `${name} has withdrawn their change`,
-    paragraphs: [`${name} has withdrawn their change. The booking stands as it was.`, message],
+  changeWithdrawn: ({ name, message, open }) => ({
+    heading: `${name} has withdrawn their change`,
+    blocks: ["The booking stands as it was.", quoted(message), open("Open the booking")],
   }),
 };

@@ -1,38 +1,53 @@
 import { contactOf, findInquiry, referenceOf, shownInquiry } from "@fornovia/domain/deals/deal.js";
-import { formatDay } from "@fornovia/domain/format.js";
+import { formatDay, formatLongDay } from "@fornovia/domain/format.js";
 import { EVENT_TYPES } from "@fornovia/domain/labels.js";
+import { DEAL_LINK, button, smallPrint } from "./blocks.js";
 import { CATERER_NEWS } from "./catererNews.js";
-import { GUEST_NEWS } from "./guestNews.js";
+import { GUEST_NEWS, receipt } from "./guestNews.js";
 import { createReceiptLimit } from "./receiptLimit.js";
 
-const occasion = ({ plan }) => `${EVENT_TYPES[plan.eventType]} on ${formatDay(plan.date)}`;
+const ABOUT_REPLIES = smallPrint(
+  "A reply to this email goes straight to the guest, and isn't kept with the inquiry.",
+);
+
+const occasion = ({ plan: { eventType, date } }, format) =>
+  `${eventType === "other" ? "Event" : EVENT_TYPES[eventType]} on ${format(date)}`;
+
+const about = (deal, inquiry, news) => ({
+  ...news,
+  dealId: deal.id,
+  subject: `${news.heading}: ${occasion(inquiry, formatDay)}`,
+  subheading: occasion(inquiry, formatLongDay),
+  reference: referenceOf(deal),
+});
 
 /** Queues the mail that a deal's command asks for. */
-export function createDealMail({ config, notices }) {
+export function createDealMail({ notices: { urlOf, toCustomer, toCaterers } }) {
   const mayGetReceipt = createReceiptLimit();
 
-  function send(deal, { to, news, inquiryId, message }) {
-    const inquiry = findInquiry(deal, inquiryId) ?? shownInquiry(deal);
-    const words = (to === "guest" ? GUEST_NEWS : CATERER_NEWS)[news];
-    const { subject, paragraphs, ...attachment } = words({
-      deal,
-      inquiry,
-      message,
-      name: contactOf(deal).name,
+  function tellCaterers(deal, inquiry, { news, message }) {
+    const open = (label) => button(label, urlOf(`/admin/inquiries/${inquiry.id}`));
+    const { name } = contactOf(deal);
+    const { heading, blocks } = CATERER_NEWS[news]({ deal, inquiry, message, name, open });
+    toCaterers({
+      ...about(deal, inquiry, { heading, blocks: [...blocks, deal.email && ABOUT_REPLIES] }),
+      replyTo: deal.email,
     });
-    const mail = { ...attachment, dealId: deal.id, subject: `${subject}: ${occasion(inquiry)}` };
+  }
 
-    if (to === "caterer") {
-      const link = `${config.publicUrl}/admin/inquiries/${inquiry.id}`;
-      return notices.toCaterers({ ...mail, replyTo: deal.email }, [...paragraphs, link]);
-    }
+  function tellGuest(deal, inquiry, { news, message }) {
     const isReceipt = news === "received" && inquiry.source === "guest";
     if (isReceipt && !mayGetReceipt(deal.email)) return;
-    notices.toCustomer({ ...mail, recipient: deal.email, opensDeal: !isReceipt }, [
-      ...paragraphs,
-      news === "confirmed" && notices.accountLink,
-      `Your reference: ${referenceOf(deal)}`,
-    ]);
+    const open = (label) => button(label, DEAL_LINK);
+    const words = isReceipt
+      ? receipt({ deal, inquiry, urlOf })
+      : GUEST_NEWS[news]({ deal, inquiry, message, open, urlOf });
+    toCustomer({ ...about(deal, inquiry, words), recipient: deal.email });
+  }
+
+  function send(deal, mail) {
+    const inquiry = findInquiry(deal, mail.inquiryId) ?? shownInquiry(deal);
+    (mail.to === "guest" ? tellGuest : tellCaterers)(deal, inquiry, mail);
   }
 
   return { send };

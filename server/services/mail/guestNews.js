@@ -1,114 +1,157 @@
 // The words of each mail that a deal sends to its guest.
-import { bookedInquiry, priceOf, proposalFor } from "@fornovia/domain/deals/deal.js";
-import { formatLongDay, formatMoney } from "@fornovia/domain/format.js";
+import { bookedInquiry, latestInquiry, priceOf, proposalFor } from "@fornovia/domain/deals/deal.js";
+import { keptNeeds } from "@fornovia/domain/deals/dietaryNeeds.js";
+import { formatLongDay } from "@fornovia/domain/format.js";
+import { SHARED_KINDS } from "@fornovia/domain/labels.js";
 import {
   BOOKINGS_ARE_UNAFFECTED,
   NOTHING_IS_RESERVED,
   planRows,
 } from "@fornovia/domain/plans/summaries.js";
-import { NOT_A_QUOTE, describePrice } from "@fornovia/domain/prices/quoteRows.js";
+import { NOT_A_QUOTE } from "@fornovia/domain/prices/quoteRows.js";
+import { button, facts, link, quoted, smallPrint } from "./blocks.js";
+import { estimatedTotal, total } from "./totals.js";
 
-export const asList = (rows) => rows.map(({ label, value }) => `${label}: ${value}`).join("\n");
+const BOOKING_STANDS = "Your booking stands as it is until we confirm this.";
 
-// The address is unverified, so whatever the sender could have typed is left out.
-const chosenFacts = ({ plan }) => asList(planRows(plan, { without: ["Venue", "Notes"] }));
+const kindOf = ({ revisionOf }) => (revisionOf ? "revision" : "inquiry");
+const matterOf = ({ booking }) => (booking ? "change" : "inquiry");
 
-const bookingFacts = (deal) => [chosenFacts(bookedInquiry(deal)), describePrice(priceOf(deal))];
-
-/** A new version's estimate. A booking's price stands beside it. */
-export function estimatedTotals(deal, { estimate, seenTotalCents }) {
-  const seen = seenTotalCents === null ? "" : ` (the app showed ${formatMoney(seenTotalCents)})`;
-  const total = describePrice(estimate) + seen;
-  return deal.booking ? `${describePrice(priceOf(deal))}\n${total}, with this change` : total;
+function planFacts({ dietaryNeeds }, { plan }, title) {
+  const needs = keptNeeds(dietaryNeeds);
+  const needRows =
+    needs.length > 0 ? [{ label: SHARED_KINDS.dietary, value: needs.join("\n") }] : [];
+  return facts([...planRows(plan, { without: ["Payment", "Notes"] }), ...needRows], title);
 }
 
-// Each takes `{deal, inquiry, message}`, and gives a subject and paragraphs.
+const bookingBlocks = (deal, open) => [
+  total(priceOf(deal)),
+  open("See your booking"),
+  planFacts(deal, bookedInquiry(deal), "Your booking"),
+];
+
+// Confirming an earlier version declines the one that waits.
+const leftOut = (deal) =>
+  latestInquiry(deal).status === "declined" &&
+  "Your latest revision is no part of it, so please check the details below.";
+
+/** Its address is unverified, so it holds no link to the deal, and nothing that the sender typed. */
+export const receipt = ({ deal, inquiry, urlOf }) => ({
+  heading: `We have your ${kindOf(inquiry)}`,
+  blocks: [
+    inquiry.revisionOf
+      ? "Thank you for the update. We will look it over and reply to this address."
+      : "Thank you for thinking of us. We will look over your plan and reply to this address.",
+    estimatedTotal(deal, inquiry),
+    facts(planRows(inquiry.plan, { without: ["Venue", "Payment", "Notes"] }), "What you asked for"),
+    button("Browse our menu", urlOf("/menu")),
+    smallPrint(`${NOT_A_QUOTE} ${deal.booking ? BOOKINGS_ARE_UNAFFECTED : NOTHING_IS_RESERVED}`),
+  ],
+});
+
+// Each takes `{deal, inquiry, message, urlOf}`, and `open`, which labels the button to the deal.
 export const GUEST_NEWS = {
-  received({ deal, inquiry }) {
-    const kind = inquiry.revisionOf ? "revision" : "inquiry";
-    return {
-      subject: `We have your ${kind}`,
-      paragraphs: [
-        `Thank you. We have your ${kind} and will reply soon.`,
-        chosenFacts(inquiry),
-        estimatedTotals(deal, inquiry),
-        NOT_A_QUOTE,
-        inquiry.revisionOf ? BOOKINGS_ARE_UNAFFECTED : NOTHING_IS_RESERVED,
-      ],
-    };
-  },
-  message: ({ message }) => ({ subject: "A message about your event", paragraphs: [message] }),
-  reviewing: ({ inquiry, message }) => ({
-    subject: "We are reviewing your inquiry",
-    paragraphs: [
-      "We are looking at your plan and will be in touch.",
-      message,
-      chosenFacts(inquiry),
+  // Of a version that the caterer wrote down.
+  received: ({ deal, inquiry, open }) => ({
+    heading: `We have your ${kindOf(inquiry)}`,
+    blocks: [
+      "This is what we have noted for you. Please tell us if anything isn't right.",
+      estimatedTotal(deal, inquiry),
+      open("See your plan"),
+      planFacts(deal, inquiry, "Your plan"),
+      smallPrint(`${NOT_A_QUOTE} ${deal.booking ? BOOKING_STANDS : "Nothing is booked yet."}`),
     ],
   }),
-  reopened: ({ inquiry, message }) => ({
-    subject: "Your inquiry is open again",
-    paragraphs: ["We have reopened your inquiry.", message, chosenFacts(inquiry)],
+  message: ({ message, open }) => ({
+    heading: "A message about your event",
+    blocks: [quoted(message), open("Write back")],
   }),
-  proposal({ deal, inquiry }) {
+  reviewing: ({ deal, message, open }) => ({
+    heading: `We are reviewing your ${matterOf(deal)}`,
+    blocks: [
+      "We are looking at it now, and will be in touch.",
+      quoted(message),
+      deal.booking && BOOKING_STANDS,
+      open("See your plan"),
+    ],
+  }),
+  reopened: ({ deal, message, open }) => ({
+    heading: `Your ${matterOf(deal)} is open again`,
+    blocks: [
+      `We have reopened your ${matterOf(deal)}.`,
+      quoted(message),
+      deal.booking && BOOKING_STANDS,
+      open("See your plan"),
+    ],
+  }),
+  proposal({ deal, inquiry, open }) {
     const { documentId, version, note, quote, validUntil } = proposalFor(deal, inquiry);
+    const opening =
+      version === 1 ? "We would love to cook for you." : "We have a new proposal for you.";
     return {
-      subject: "Your proposal",
+      heading: "Your proposal",
       documentId,
       attachmentName: `Proposal ${version}.pdf`,
-      paragraphs: [
-        "Your written proposal is attached.",
-        note,
-        `${describePrice({ ...quote, basis: "proposal" })}\nValid until ${formatLongDay(validUntil)}`,
-        deal.booking && "Your booking stands as it is until we confirm this.",
+      blocks: [
+        `${opening} Open the proposal to say yes, ask a question or make a change. A copy is attached.`,
+        quoted(note),
+        total({ ...quote, basis: "proposal" }, `Valid until ${formatLongDay(validUntil)}`),
+        open("Read your proposal"),
+        smallPrint(
+          deal.booking ? BOOKING_STANDS : "The date is yours once we confirm the booking.",
+        ),
+        smallPrint(
+          "Anyone with this email can answer for you, so to show others, send only the PDF.",
+        ),
       ],
     };
   },
-  confirmed: ({ deal, message }) => ({
-    subject: "Your booking is confirmed",
-    paragraphs: [
-      "Your event is booked. We look forward to cooking for you.",
-      message,
-      ...bookingFacts(deal),
+  confirmed: ({ deal, message, open, urlOf }) => ({
+    heading: "Your booking is confirmed",
+    blocks: [
+      "The date is yours. We look forward to cooking for you.",
+      leftOut(deal),
+      quoted(message),
+      ...bookingBlocks(deal, open),
+      link("Sign in to see your events and documents", urlOf("/account")),
     ],
   }),
-  changeConfirmed: ({ deal, message }) => ({
-    subject: "Your change is confirmed",
-    paragraphs: [
+  changeConfirmed: ({ deal, message, open }) => ({
+    heading: "Your change is confirmed",
+    blocks: [
       "We have changed your booking. This is how it stands now.",
-      message,
-      ...bookingFacts(deal),
+      leftOut(deal),
+      quoted(message),
+      ...bookingBlocks(deal, open),
     ],
   }),
-  finalCount: ({ deal }) => ({
-    subject: "We have your final count",
-    paragraphs: [
-      "Thank you for your final count. This is how your booking stands.",
-      ...bookingFacts(deal),
+  finalCount: ({ deal, open }) => ({
+    heading: "We have your final count",
+    blocks: ["Thank you. This is how your booking stands.", ...bookingBlocks(deal, open)],
+  }),
+  declined: ({ message, open }) => ({
+    heading: "About your inquiry",
+    blocks: [
+      "Thank you for asking us. We are sorry that we can't take this event on.",
+      quoted(message),
+      "If your plans change, you can revise the inquiry and ask again.",
+      open("See your plan"),
     ],
   }),
-  declined: ({ inquiry, message }) => ({
-    subject: "About your inquiry",
-    paragraphs: [
-      "We are sorry: we can't take this on, and have declined your inquiry.",
-      message,
-      chosenFacts(inquiry),
+  changeDeclined: ({ deal, message, open }) => ({
+    heading: "About your change",
+    blocks: [
+      "We are sorry that we can't make this change. Your booking stands as it was.",
+      quoted(message),
+      ...bookingBlocks(deal, open),
     ],
   }),
-  changeDeclined: ({ deal, message }) => ({
-    subject: "About your change",
-    paragraphs: [
-      "We have declined this change. Your booking stands as it was.",
-      message,
-      ...bookingFacts(deal),
-    ],
-  }),
-  cancelled: ({ inquiry, message }) => ({
-    subject: "Your booking is cancelled",
-    paragraphs: [
-      "Your booking has been cancelled, and the date is no longer held.",
-      message,
-      chosenFacts(inquiry),
+  cancelled: ({ message, open }) => ({
+    heading: "Your booking is cancelled",
+    blocks: [
+      "We have cancelled your booking, and the date is no longer held for you.",
+      quoted(message),
+      open("See your plan"),
     ],
   }),
 };

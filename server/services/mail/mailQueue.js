@@ -14,6 +14,7 @@ const MINUTE_MS = 60_000;
 
 const backOffMs = (failures, longestMs) => Math.min(1000 * 2 ** failures, longestMs);
 const pause = (ms) => sleep(ms, null, { ref: false });
+const stamped = (mail) => ({ ...mail, id: randomUUID(), createdAt: new Date().toISOString() });
 
 /** Sends what transactions have queued. Each recipient's mail goes in order, and waits on nobody else's. */
 export function createMailQueue(services) {
@@ -44,9 +45,11 @@ export function createMailQueue(services) {
     },
   };
 
+  const send = (mail) => mailer.send(outgoingMessage(mail, services));
+
   async function attempt(mail) {
     try {
-      await mailer.send(outgoingMessage(mail, services));
+      await send(mail);
       return { kind: "success", problem: null };
     } catch (error) {
       log.warn({ error }, "A mail didn't go");
@@ -100,9 +103,11 @@ export function createMailQueue(services) {
     wake,
     /** Call it inside the transaction that causes the mail. */
     add(mail) {
-      repo.mail.add({ ...mail, id: randomUUID(), createdAt: new Date().toISOString() });
+      repo.mail.add(stamped(mail));
       wake();
     },
+    /** For a mail that must not or can't be stored. It gets one attempt. */
+    sendNow: (mail) => send(stamped(mail)),
     resend(id) {
       mustExist(repo.mail.requeue(id), "mail");
       wake();

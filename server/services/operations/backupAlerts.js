@@ -1,22 +1,13 @@
-import { describeBackups } from "@fornovia/domain/backups.js";
 import { ifThereIsRoom } from "../../fullDisk.js";
 
 /** Mails the caterers about a failure of the backups, once for as long as it stays the same. */
-export async function mailBackupFailure({ config, repo, live, backups, mailer, mailQueue }) {
+export async function mailBackupFailure({ repo, live, backups, notices }) {
   if (!backups.hasUnmailedFailure()) return;
   live.tellCaterers();
-  const { title: subject, lines } = describeBackups(backups.status());
-  const body = [...lines, `${config.publicUrl}/admin`].join("\n\n");
-  const caterers = repo.accounts.catererEmails();
+  const alert = notices.backupAlert(backups.status());
 
-  const isQueued = ifThereIsRoom(() =>
-    repo.transaction(() => {
-      for (const recipient of caterers) {
-        mailQueue.add({ audience: "caterer", recipient, replyTo: recipient, subject, body });
-      }
-    }),
-  );
+  const isQueued = ifThereIsRoom(() => repo.transaction(() => notices.toCaterers(alert)));
   // The likeliest failure is a full disk, where nothing can be queued.
-  if (!isQueued) await mailer.send({ to: caterers, subject, text: body });
+  if (!isQueued) await notices.sendNow(repo.accounts.catererEmails(), alert);
   if (backups.hasUnmailedFailure()) backups.noteFailureMailed();
 }

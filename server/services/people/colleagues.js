@@ -13,25 +13,11 @@ export function revokeCaterer(repo, email) {
 }
 
 /** Everyone with the caterer's role. Adding or removing someone twice is the same as once. */
-export function createColleagues({ config, repo, live, mailQueue }) {
+export function createColleagues({ repo, live, notices }) {
   const list = () =>
     repo.accounts
       .catererEmails()
       .map((email) => ({ email, isSignedIn: repo.accounts.sessionsOf(email).length > 0 }));
-
-  function welcome(email, addedBy) {
-    const { businessName } = repo.settings.read();
-    mailQueue.add({
-      audience: "caterer",
-      recipient: email,
-      replyTo: addedBy,
-      subject: `You can now use Admin for ${businessName}`,
-      body: [
-        `${addedBy} has added you as a colleague at ${businessName}. You can answer inquiries, and each new one is mailed to you.`,
-        `Sign in with this address:\n${config.publicUrl}/admin`,
-      ].join("\n\n"),
-    });
-  }
 
   const add = (email, addedBy) =>
     repo.transaction(() => {
@@ -41,7 +27,7 @@ export function createColleagues({ config, repo, live, mailQueue }) {
         throw conflict("too_many", `Up to ${MAX_COLLEAGUES} people can use Admin.`);
       }
       repo.accounts.setRole(email, "caterer");
-      welcome(email, addedBy);
+      notices.colleagueAdded(email, addedBy);
     });
 
   function remove(email) {

@@ -11,15 +11,8 @@ const MAX_TRIES = 5;
 // Six digits are quick to run through, so their hash is salted and slow.
 const hashCode = (code, salt) => promisify(scrypt)(code, salt, 32, { N: 2 ** 12, p: 4 });
 
-const mailText = (code, link) => `Your sign-in code is ${code}.
-
-Or open this link, or paste it where the code goes:
-${link}
-
-Each works once, for ${CODE_MINUTES} minutes. Don't pass them on. If you didn't ask to sign in, you can ignore this mail.`;
-
 /** Proves that someone reads an address's mail. Strangers can use up its code, but never its link. */
-export function createSignIn({ config, log, repo, mailer }, startSession) {
+export function createSignIn({ config, log, repo, notices }, startSession) {
   async function sendCode(email) {
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
     const [salt, secret] = [randomBytes(16), newSecret()];
@@ -27,11 +20,7 @@ export function createSignIn({ config, log, repo, mailer }, startSession) {
     repo.accounts.saveLink({ email, secretHash: hashSecret(secret), expiresAt });
     repo.accounts.saveCode({ email, salt, codeHash: await hashCode(code, salt), expiresAt });
     try {
-      await mailer.send({
-        to: email,
-        subject: `${code} is your ${repo.settings.read().businessName} sign-in code`,
-        text: mailText(code, signInLink(config.publicUrl, secret)),
-      });
+      await notices.signInCode(email, code, signInLink(config.publicUrl, secret));
     } catch (error) {
       log.warn({ error }, "A sign-in code wasn't sent");
       repo.accounts.spendLink(hashSecret(secret));
