@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
+import { moveSchema, moved } from "@fornovia/domain/catalog/order.js";
 import { requestIdSchema } from "@fornovia/domain/deals/requests.js";
 import { shape } from "@fornovia/domain/validation.js";
 import { Router } from "express";
 import * as v from "valibot";
-import { mustExist, parse, refuseConflicts } from "../errors.js";
+import { conflict, mustExist, parse, refuseConflicts } from "../errors.js";
 
 const repeatableSchema = shape({ requestId: v.nullish(requestIdSchema) });
 
@@ -42,7 +43,19 @@ export function recordRoutes(repo, name, { schema, upload, ...custom }) {
     response.status(201).json(record);
   }
 
-  return Router()
+  function move(request, response) {
+    const { id } = existing(request);
+    const wanted = parse(moveSchema, request.body);
+    if (!table.find(wanted.neighborId)) {
+      throw conflict("no_neighbor", "The one that it was to go beside has been deleted.");
+    }
+    table.keepOrder(moved(table.list(), { ...wanted, id }));
+    response.sendStatus(204);
+  }
+
+  const router = Router();
+  if (table.keepOrder) router.post(`${path}/:id/move`, move);
+  return router
     .get(path, (request, response) => response.json(list(request)))
     .post(path, upload?.read ?? [], createOnce)
     .get(`${path}/:id`, (request, response) => response.json(existing(request)))

@@ -1,3 +1,4 @@
+import { givenOrder, orderKeeper } from "./listOrder.js";
 import { recordTable } from "./table.js";
 
 const COLUMN_KINDS = {
@@ -14,11 +15,19 @@ function catalogTable(db, name, order) {
   return { ...table, listActive: table.where("active"), hasActive: () => Boolean(selectAny.get()) };
 }
 
+/** One that the caterer can put in order. Until they do, it has its `usualOrder`. */
+const orderedTable = (db, name, usualOrder = "rowid") => ({
+  ...catalogTable(db, name, `${givenOrder(name)}, ${usualOrder}`),
+  keepOrder: orderKeeper(db, name),
+});
+
+const PRICE_FOR_FIFTY = "baseCents + max(0, 50 - includedGuests) * pricePerGuestCents";
+
 export function catalogRepositories(db) {
   const priced = {
-    menu: catalogTable(db, "menuItems"),
-    packages: catalogTable(db, "packages", "pricePerGuestCents, baseCents, rowid"),
-    addOns: catalogTable(db, "addOns"),
+    menu: orderedTable(db, "menuItems"),
+    packages: orderedTable(db, "packages", `${PRICE_FOR_FIFTY}, rowid`),
+    addOns: orderedTable(db, "addOns"),
     priceRules: catalogTable(db, "priceRules"),
   };
   const selectTags = db

@@ -14,6 +14,7 @@ export function recordCalls({ ask, query, write }) {
     recordQuery: (table, id) => query(pathOf(table, id)),
     createRecord,
     updateRecord,
+    moveRecord: (table, { id, ...move }) => write("post", `${pathOf(table, id)}/move`, move),
     removeRecord: (table, id) => write("delete", pathOf(table, id)),
     uploadPhoto: (file) => ask("/photos", { file }),
   };
