@@ -66,13 +66,20 @@ function allowing(plan, menuPackage, { minGuests }) {
   };
 }
 
+// A plan keeps only the name and category of a dish that has since left the menu.
+const UNDESCRIBED = { description: "", dietaryTags: [], photoUrl: null };
+
 /** A price list that still allows what a quote was for, and at its prices if they `hold`. */
 export function keepingWhatItHas(priceList, { plan, quote: { prices } }, { hold }) {
   const asHeld = (today, held) => ({ ...today, ...held });
   const priced = hold ? asHeld : (today) => today;
   return {
     ...priceList,
-    menu: including(priceList.menu, plan.dishes, asHeld),
+    menu: including(priceList.menu, plan.dishes, (today, held) => ({
+      ...UNDESCRIBED,
+      ...today,
+      ...held,
+    })),
     addOns: including(priceList.addOns, prices.addOns, priced),
     packages: including(priceList.packages, [prices.package], (today, held) =>
       allowing(plan, priced(today, held), held),

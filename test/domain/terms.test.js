@@ -202,3 +202,12 @@ test("a draft carries its edits over to the revision that replaced its inquiry",
     "Cannoli 240",
   ]);
 });
+
+test("a dish that has left the menu is still offered to its deal, in the shape of any other", () => {
+  const { plan, estimate: quote } = inquiryFor({ dishIds: ["margherita"] }, somePriceList());
+  const { menu } = keepingWhatItHas(somePriceList({ menu: [] }), { plan, quote }, { hold: true });
+  assert.deepEqual(
+    menu.map(({ name, dietaryTags }) => [name, dietaryTags]),
+    [["Margherita", []]],
+  );
+});
