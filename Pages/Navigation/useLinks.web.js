@@ -72,7 +72,9 @@ function createBrowserHistory() {
   }
 
   function goBack() {
-    const step = takers.getState().at(-1) ?? navigation.goBack;
+    const step = takers.getState().at(-1) ?? (navigation.canGoBack() && navigation.goBack);
+    // The step that this entry was added for is over, so Back goes on out of the app.
+    if (!step) return history.back();
     step();
     // Chrome would skip an entry that was pushed now, so the one that was left is used again.
     if (depthOf(navigation.getRootState()) > entry.depth) travel(1);
@@ -91,7 +93,7 @@ function createBrowserHistory() {
 
   /** From its first entry Back would leave the app, so a step to go back needs an entry before it. */
   function addEntryBehind() {
-    if (entry.position > 0 || !entry.depth) return;
+    if (entry.position > 0 || entry.depth === undefined) return;
     entry = { ...entry, depth: entry.depth - 1 };
     history.replaceState(entry, "");
     followApp();
