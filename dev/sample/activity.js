@@ -3,6 +3,7 @@ import { newPlan, planDetails, venueChoices } from "@fornovia/domain/plans/plan.
 import { addDays, weekdayOf } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay, toInstant } from "@fornovia/domain/time/easternTime.js";
 import { LOGINS } from "../logins.js";
+import { seedChecklists } from "./checklists.js";
 import { seedConversations } from "./conversations.js";
 import { ADD_ONS, PRICE_RULES } from "./extras.js";
 import { sampleKeyOf } from "./guests.js";
@@ -39,16 +40,21 @@ const DISHES = {
 const INQUIRIES = [
   ["okafor", "Adaeze Okafor", "wedding", "oconee-bend-pavilion", 140, "tavolata", -12, 140, "confirmed"],
   ["lindqvist", "Per Lindqvist", "corporate", "magnolia-kiln-house", 180, "festa", -4, 104, "confirmed"],
+  ["pruitt", "Dale Pruitt", "corporate", "juniper-roof-garden", 70, "classico", -2, 80, "reviewing"],
   ["reyes", "Camila Reyes", "private", "the-glass-fig", 45, "festa", 0, 75, "confirmed"],
   ["nguyen", "Zoë Nguyễn", "wedding", "tre-colline-vineyard", 120, "gran-festa", 14, 66, "new"],
+  ["varga", "Ilona Varga", "rehearsal", "larkspur-carriage-hall", 55, "festa", 12, 58, "confirmed"],
+  ["fairbanks", "Owen Fairbanks", "wedding", "oconee-bend-pavilion", 90, "tavolata", 20, 50, "confirmed"],
+  ["haddad", "Samir Haddad", "private", "the-millrace-terrace", 65, "festa", 16, 45, "proposal_sent"],
   ["whitlock", "Grant Whitlock", "private", "heron-moss-courtyard", 60, "classico", 14, 40, "declined"],
   ["park", "Min-jun Park", "film", "backlot-nine", 260, "festa", 6, 33, "confirmed"],
-  ["abernathy", "June Abernathy", "wedding", "foxglove-meadow-farm", 160, "gran-festa", 22, 12, "new"],
   ["castellano", "Renata Castellano", "private", "heron-moss-courtyard", 70, "festa", 19, 23, "new"],
-  ["mbeki", "Thandiwe Mbeki", "corporate", "magnolia-kiln-house", 150, "festa", 11, 8, "new"],
-  ["fairbanks", "Owen Fairbanks", "wedding", "oconee-bend-pavilion", 90, "tavolata", 20, 50, "confirmed"],
+  ["lindqvist-again", "Per Lindqvist", "private", "the-glass-fig", 48, "festa", 3, 16, "new"],
   ["sato", "Emi Sato", "private", "the-glass-fig", 45, "classico", 8, 15, "new"],
-  ["varga", "Ilona Varga", "rehearsal", "larkspur-carriage-hall", 55, "festa", 12, 58, "confirmed"],
+  ["abernathy", "June Abernathy", "wedding", "foxglove-meadow-farm", 160, "gran-festa", 22, 12, "new"],
+  ["delacroix", "Noémie Delacroix", "wedding", "tre-colline-vineyard", 135, "gran-festa", 26, 9, "new"],
+  ["mbeki", "Thandiwe Mbeki", "corporate", "magnolia-kiln-house", 150, "festa", 11, 8, "new"],
+  ["spam", "Best SEO Offers", "other", "backlot-nine", 40, "classico", 5, 7, "new"],
   ["desai", "Priya Desai", "rehearsal", "larkspur-carriage-hall", 60, "tavolata", 17, 6, "reviewing"],
   ["holloway", "Marcus Holloway", "corporate", "juniper-roof-garden", 85, "festa", 9, 4, "reviewing"],
   ["bell", "Tamsin Bell", "private", "the-millrace-terrace", 50, "classico", 2, 2, "new"],
@@ -67,6 +73,7 @@ const EXTRAS = {
       { kind: "food", text: "Burrata" },
     ],
   },
+  "lindqvist-again": { email: "lindqvist@example.test", title: "Per's sixtieth" },
   bell: { email: "tamsin@exmaple.invalid" },
 };
 
@@ -133,11 +140,13 @@ export async function seedActivity(services) {
   }
 
   await seedConversations(services, revise);
-  revise("desai", { adults: 90 }, 1);
+  seedChecklists(services, today);
   apply(revise("reyes", { adults: 52 }, 3, null), {
     type: "confirm",
     message: "Final head count noted.",
   });
+  revise("desai", { adults: 90 }, 1);
+  revise("fairbanks", { adults: 96, children: 6 }, 0);
   apply(repo.deals.findInquiry("holloway"), {
     type: "saveNotes",
     notes: "Wants a tasting first. Call on Tuesday.",
