@@ -27,7 +27,7 @@ export function Hub() {
         <Grid least={400}>{linksTo("service", "tax", "base", "travel")}</Grid>
       </Section>
       <Section title="Running events">
-        <Grid least={400}>{linksTo("kitchen", "proposals")}</Grid>
+        <Grid least={400}>{linksTo("kitchen", "proposals", "checklist-items")}</Grid>
       </Section>
       <Section title="Customers">
         <Grid least={400}>

@@ -8,6 +8,11 @@ import {
   partnerSchema,
   windowSchema,
 } from "@fornovia/domain/catalog/records.js";
+import {
+  COUNTED_FROM,
+  checklistItemSchema,
+  describeTiming,
+} from "@fornovia/domain/deals/checklist.js";
 import { formatCount, formatDay, formatPrice } from "@fornovia/domain/format.js";
 import {
   DOCUMENT_KINDS,
@@ -162,6 +167,21 @@ export const EDITORS = {
         Control: EventField,
         Value: EventValue,
       },
+    ],
+  },
+  "checklist-items": {
+    title: "Booking checklist",
+    detail: "What each booking needs, and by when",
+    icon: "clipboard-check-outline",
+    tone: "basil",
+    noun: "item",
+    schema: checklistItemSchema,
+    describe: describeTiming,
+    onDelete: "It leaves every booking, except those where it is ticked.",
+    fields: [
+      { name: "name", label: "Name", hint: "Such as “Deposit in”. Guests never see it." },
+      { name: "days", label: "Days", kind: "integer" },
+      { name: "countedFrom", label: "Due that long", kind: "choice", options: COUNTED_FROM },
     ],
   },
   windows: {
