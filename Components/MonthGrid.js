@@ -17,25 +17,37 @@ import { MonthChoices } from "./MonthChoices.js";
 import { Text } from "./Text.js";
 import { Touch } from "./Touch.js";
 
-function Day({ date, isChosen, isDisabled, mark, onPress }) {
+function Day({ date, isChosen, isDisabled, content, onPress }) {
   const styles = useStyles(stylesFor);
+  const { isToday, words, marks } = content ?? {};
+  const name = [formatLongDay(date), isToday && "today", words, isChosen && "chosen"];
+  // Marks keep their own colors, so a day that has room for them is outlined and not filled.
+  const isFilled = content ? isToday : isChosen;
   const restingTone = isDisabled ? "outline" : "text";
   return (
     <Touch
-      aria-label={[formatLongDay(date), mark, isChosen && "chosen"].filter(Boolean).join(", ")}
+      aria-label={name.filter(Boolean).join(", ")}
       disabled={isDisabled}
       onPress={() => onPress(date)}
-      style={[styles.cell, styles.day, isChosen && styles.chosen]}
+      style={[
+        styles.cell,
+        content ? styles.roomyDay : styles.day,
+        isChosen && (content ? styles.outlined : styles.chosen),
+      ]}
     >
-      <Text kind={isChosen || mark ? "strong" : "body"} tone={isChosen ? "onTomato" : restingTone}>
+      <Text
+        kind={isFilled || words ? "strong" : "body"}
+        tone={isFilled ? "onTomato" : restingTone}
+        style={isToday && [styles.chosen, styles.today]}
+      >
         {splitDay(date).day}
       </Text>
-      {mark && <View style={[styles.dot, isChosen && styles.chosenDot]} />}
+      {marks}
     </Touch>
   );
 }
 
-function Days({ month, chosen, onChoose, earliest, markOf }) {
+function Days({ month, chosen, onChoose, earliest, contentOf }) {
   const styles = useStyles(stylesFor);
   const first = `${month}-01`;
   const parts = splitDay(first);
@@ -56,7 +68,7 @@ function Days({ month, chosen, onChoose, earliest, markOf }) {
           date={date}
           isChosen={date === chosen}
           isDisabled={date < earliest}
-          mark={markOf?.(date)}
+          content={contentOf?.(date)}
           onPress={onChoose}
         />
       ))}
@@ -66,7 +78,7 @@ function Days({ month, chosen, onChoose, earliest, markOf }) {
 
 /**
  * One month of days to choose from. Its name opens the year's months, to jump to another.
- * `markOf(date)` may give words, which a dot stands for.
+ * `contentOf(date)` may give `{isToday, marks, words}`: what to draw in a day, and how to say it.
  */
 export function MonthGrid({ month, onMonth, earliest = "", ...choice }) {
   const styles = useStyles(stylesFor);
@@ -133,13 +145,18 @@ const stylesFor = ({ color, radius, space, touch }) =>
     cell: { width: `${CELL_PERCENT}%`, minWidth: 0, paddingVertical: space.sm },
     day: { alignItems: "center", justifyContent: "center", borderRadius: radius.md },
     chosen: { backgroundColor: color.tomatoFill },
-    dot: {
-      position: "absolute",
-      bottom: 4,
-      width: 6,
-      height: 6,
-      borderRadius: 3,
-      backgroundColor: color.tomato,
+    roomyDay: {
+      alignItems: "center",
+      gap: 2,
+      paddingHorizontal: 2,
+      paddingVertical: space.xs,
+      borderTopWidth: 1,
+      borderColor: color.rule,
     },
-    chosenDot: { backgroundColor: color.onTomato },
+    outlined: {
+      borderRadius: radius.sm,
+      backgroundColor: color.card,
+      boxShadow: `inset 0 0 0 2px ${color.tomato}`,
+    },
+    today: { paddingHorizontal: 6, borderRadius: radius.md, overflow: "hidden" },
   });

@@ -3,6 +3,10 @@ const pathOf = (inquiryId, part = "") => `/inquiries/${encodeURIComponent(inquir
 export const dealCalls = ({ ask, file, query, write }) => ({
   overviewQuery: () => query("/overview"),
   inboxQuery: (filter) => query("/inquiries", filter),
+  inboxIds: (filter) => query("/inquiry-ids", filter).queryFn(),
+  leadsQuery: (month) => query("/leads", { month }),
+  closeLeads: (request) => write("post", "/inquiries/close", request),
+  undoClose: (ids) => write("post", "/inquiries/undo-close", { ids }),
   exportInquiries: () => file("/inquiries.csv"),
 
   inquiryQuery: (id) => query(pathOf(id)),
@@ -14,6 +18,11 @@ export const dealCalls = ({ ask, file, query, write }) => ({
   setStatus: (id, change) => write("patch", pathOf(id), change),
   confirm: (id, options) => write("post", pathOf(id, "/confirm"), options),
   cancelBooking: (id, options) => write("post", pathOf(id, "/cancel"), options),
+  closeLead: (id, options) => write("post", pathOf(id, "/close"), options),
+  hold: (id, options) => write("post", pathOf(id, "/hold"), options),
+  releaseHold: (id) => write("delete", pathOf(id, "/hold")),
+  tick: (id, itemId, details) => write("put", pathOf(id, `/checklist/${itemId}`), details),
+  untick: (id, itemId) => write("delete", pathOf(id, `/checklist/${itemId}`)),
   writeMessage: (id, message) => write("post", pathOf(id, "/messages"), message),
   markRead: (id, through) => write("post", pathOf(id, "/read"), { through }),
   saveNotes: (id, notes) => write("put", pathOf(id, "/notes"), notes),

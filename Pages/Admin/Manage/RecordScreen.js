@@ -2,6 +2,7 @@ import { describeVenue } from "@fornovia/domain/plans/facts.js";
 import { isDay } from "@fornovia/domain/time/calendarDay.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { eventSpan } from "@fornovia/domain/time/eventTime.js";
+import { describeHold } from "@fornovia/domain/time/windows.js";
 import { validate } from "@fornovia/domain/validation.js";
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../../Components/Button.js";
@@ -36,6 +37,10 @@ function RecordForm({ table, record, extras }) {
   const { dialog, ask } = useDialog();
   const { noun, schema, fields, upload, onDelete, onBooking } = EDITORS[table];
 
+  const owner = record.heldUntil
+    ? { title: "This is a hold", text: describeHold(record), label: "Go to the inquiry" }
+    : { title: "This belongs to a booking", text: onBooking, label: "Go to the booking" };
+
   const form = useForm({
     ...(upload && !record.id
       ? { fields: [upload, ...fields], check: withFile(schema) }
@@ -60,10 +65,10 @@ function RecordForm({ table, record, extras }) {
   return (
     <FormScreen form={form} title={`${record.id ? "Edit" : "New"} ${noun}`}>
       {record.inquiryId && (
-        <Notice title="This belongs to a booking" text={onBooking}>
+        <Notice title={owner.title} text={owner.text}>
           <Button
             kind="outline"
-            label="Go to the booking"
+            label={owner.label}
             onPress={() => navigation.navigate("Inquiry", { id: record.inquiryId })}
           />
         </Notice>
