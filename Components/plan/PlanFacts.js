@@ -16,11 +16,15 @@ export function SharedPreferences({ sharedPreferences }) {
   );
 }
 
-export const PlanFacts = memo(function PlanFacts({ plan, preferences = plan.sharedPreferences }) {
+export const PlanFacts = memo(function PlanFacts({
+  plan,
+  preferences = plan.sharedPreferences,
+  without,
+}) {
   return (
     <>
       <Section title="The event">
-        <DetailRows rows={planRows(plan)} />
+        <DetailRows rows={planRows(plan, { without })} />
       </Section>
       {preferences.length > 0 && (
         <Section title="Shared preferences">

@@ -7,8 +7,6 @@ import { IconTile } from "../Icon.js";
 import { Card, Column, Row } from "../Layout.js";
 import { Text } from "../Text.js";
 
-const FIRST_SHOWN = 20;
-
 const LOOKS = {
   inquiry: { icon: "send-outline", tone: "sky" },
   message: { icon: "message-text-outline", tone: "tomato" },
@@ -46,8 +44,10 @@ function Words({ kind, text, isNew }) {
  * A deal's entries, newest first. `names` says what to call the guest and the caterer. An entry may
  * also say that it `isNew`, and have a `ref` for its view.
  */
-export function Timeline({ entries, names }) {
-  const [shown, setShown] = useState(FIRST_SHOWN);
+export function Timeline({ entries, names, firstShown = 20 }) {
+  const [wanted, setShown] = useState(firstShown);
+  const oldestNew = entries.findIndex(({ isNew }) => isNew);
+  const shown = Math.max(wanted, oldestNew < 0 ? 0 : entries.length - oldestNew);
   return (
     <Card>
       {entries

@@ -76,11 +76,13 @@ export const needSchema = shape({ text: need });
 
 export const closingSchema = shape({
   reason: v.picklist(["lost", "junk"], "Choose lost or junk."),
+  latestInquiryId: inquiryId,
 });
 
 export const holdSchema = shape({
   until: dateTime("Choose when the hold ends."),
   force: flag(false),
+  latestInquiryId: inquiryId,
 });
 
 export const messageSchema = shape({

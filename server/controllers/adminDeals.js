@@ -19,8 +19,6 @@ import { inquiryDetail } from "../services/deals/inquiryDetail.js";
 import { inquiryIn, sendReceipt } from "./http.js";
 import { recordRoutes } from "./recordRoutes.js";
 
-const withLatestSeen = ({ entries }) =>
-  shape({ ...entries, latestInquiryId: confirmationSchema.entries.latestInquiryId });
 const readingSchema = shape({ through: v.optional(v.string("Name the message by its id.")) });
 
 /** What the caterer does to a deal. Any of its inquiries names it. */
@@ -74,8 +72,8 @@ export function adminDealsController(services) {
     .patch("/admin/inquiries/:id", command("setStatus", statusChangeSchema))
     .post("/admin/inquiries/:id/confirm", command("confirm", confirmationSchema))
     .post("/admin/inquiries/:id/cancel", command("cancel", cancellationSchema))
-    .post("/admin/inquiries/:id/close", command("close", withLatestSeen(closingSchema)))
-    .post("/admin/inquiries/:id/hold", act(withLatestSeen(holdSchema), hold))
+    .post("/admin/inquiries/:id/close", command("close", closingSchema))
+    .post("/admin/inquiries/:id/hold", act(holdSchema, hold))
     .delete("/admin/inquiries/:id/hold", command("releaseHold"))
     .post("/admin/inquiries/:id/messages", act(withRequestId(messageSchema), write))
     .post("/admin/inquiries/:id/read", act(readingSchema, messages.markRead))

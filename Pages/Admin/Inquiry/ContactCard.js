@@ -18,14 +18,30 @@ const FIELDS = [
   { name: "resend", label: "Send the latest mail again", kind: "toggle" },
 ];
 
+export function AddressRequest({ inquiry: { id, deal } }) {
+  const { email, requestedEmail } = deal;
+  const { adminApi } = useServices();
+  const moveTo = (address) => adminApi.correctEmail(id, { email: address, resend: true });
+  if (!requestedEmail) return null;
+  return (
+    <Notice
+      tone="crust"
+      title="A revision gave another email"
+      text={`It came from ${requestedEmail}. ${email ? `Mail and documents still go to ${email}. Moving them sends your latest mail there again.` : "No mail goes until you use it."}`}
+    >
+      <Button kind="outline" label="Use the new address" onPress={() => moveTo(requestedEmail)} />
+      {email !== "" && <Button kind="quiet" label="Keep this one" onPress={() => moveTo(email)} />}
+    </Notice>
+  );
+}
+
 export function ContactCard({ inquiry: { id, deal } }) {
-  const { contact, email, requestedEmail } = deal;
+  const { contact, email } = deal;
   const { adminApi } = useServices();
   const [isCorrecting, setIsCorrecting] = useState(false);
-  const moveTo = (address) => adminApi.correctEmail(id, { email: address, resend: true });
 
   return (
-    <Section title={contact.name}>
+    <Section title="Contact">
       {contact.phone !== "" && (
         <ListRow
           icon="phone-outline"
@@ -50,22 +66,6 @@ export function ContactCard({ inquiry: { id, deal } }) {
           />
         }
       />
-      {requestedEmail && (
-        <Notice
-          tone="crust"
-          title="A revision gave another email"
-          text={`It came from ${requestedEmail}. Mail and documents still go to ${email}. Moving them sends your latest mail there again.`}
-        >
-          <Button
-            kind="outline"
-            label="Use the new address"
-            onPress={() => moveTo(requestedEmail)}
-          />
-          {email !== "" && (
-            <Button kind="quiet" label="Keep this one" onPress={() => moveTo(email)} />
-          )}
-        </Notice>
-      )}
       {isCorrecting && (
         <FormSheet
           title="Correct the email"

@@ -6,6 +6,7 @@ import { useAction } from "../../../hooks/useAction.js";
 import { useWhenSeen } from "../../../hooks/useWhenSeen.js";
 import { Composer } from "./Composer.js";
 
+const FIRST_SHOWN = 6;
 const NAMES = { guest: "Guest", caterer: "You" };
 
 // It stays unread, and the next look tries again.
@@ -32,7 +33,7 @@ export function Conversation({ inquiry }) {
   return (
     <Section title="Timeline">
       <Composer inquiry={inquiry} />
-      <Timeline entries={entries} names={NAMES} />
+      <Timeline entries={entries} names={NAMES} firstShown={FIRST_SHOWN} />
     </Section>
   );
 }

@@ -1,79 +1,55 @@
 import { canConfirm } from "@fornovia/domain/deals/commands/booking.js";
-import { isReplaced } from "@fornovia/domain/deals/deal.js";
-import { cancellationSchema, statusChangeSchema } from "@fornovia/domain/deals/requests.js";
-import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
+import { currentProposal, isReplaced, stepOf } from "@fornovia/domain/deals/deal.js";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { Button } from "../../../Components/Button.js";
 import { Row } from "../../../Components/Layout.js";
-import { Text } from "../../../Components/Text.js";
-import { FormSheet } from "../../../Components/form/FormSheet.js";
 import { useServices } from "../../../context/AppContext.js";
+import { useSheet } from "../../../hooks/useSheet.js";
+import { useToday } from "../../../hooks/useToday.js";
 import { ConfirmSheet } from "./ConfirmSheet.js";
-import { messageField } from "./messageField.js";
+import { CancelSheet, StatusSheet } from "./StageSheets.js";
 
-const { confirmed, ...PLAIN_STATUSES } = INQUIRY_STATUSES;
-
-function StatusSheet({ inquiry, onClose }) {
-  const { adminApi } = useServices();
-  const fields = [
-    { name: "status", label: "New status", kind: "choice", options: PLAIN_STATUSES },
-    messageField(
-      inquiry.email,
-      `We mail ${inquiry.email} your message, and the news when you review, decline or reopen.`,
-    ),
-  ];
-  return (
-    <FormSheet
-      title="Change the status"
-      saveLabel="Save status"
-      fields={fields}
-      initial={inquiry}
-      schema={statusChangeSchema}
-      save={(change) => adminApi.setStatus(inquiry.id, change)}
-      onClose={onClose}
-    />
-  );
+/** The label of the button that takes a deal to its next stage. */
+function nextStepOf(inquiry, today) {
+  const { deal, booked, status } = inquiry;
+  const step = stepOf(deal);
+  if (booked) return step === "accepted" && canConfirm(deal, inquiry) ? "Confirm" : "Prep sheet";
+  if (isReplaced(deal, inquiry)) return null;
+  if (status === "declined") return deal.canUndoClose ? "Undo closing" : "Status";
+  if (step === "proposed" && currentProposal(deal)?.validUntil < today) return "Proposal";
+  // A booking's change is priced on the agreed terms, so it needs no proposal.
+  return deal.booking || status === "proposal_sent" ? "Confirm" : "Proposal";
 }
-
-function CancelSheet({ inquiry, onClose }) {
-  const { adminApi } = useServices();
-  return (
-    <FormSheet
-      title="Cancel this booking?"
-      saveLabel="Cancel the booking"
-      fields={[messageField(inquiry.email)]}
-      schema={cancellationSchema}
-      save={(options) => adminApi.cancelBooking(inquiry.id, options)}
-      onClose={onClose}
-    >
-      <Text>This frees the time in your calendar and cancels the guest's event.</Text>
-    </FormSheet>
-  );
-}
-
-const SHEETS = { status: StatusSheet, confirm: ConfirmSheet, cancel: CancelSheet };
 
 export function InquiryActions({ inquiry }) {
+  const { adminApi } = useServices();
   const navigation = useNavigation();
-  const [sheet, setSheet] = useState(null);
-  const OpenSheet = SHEETS[sheet];
-  const open = (screen) => () => navigation.navigate(screen, { id: inquiry.id });
-  const { deal, booked } = inquiry;
+  const { sheet, open } = useSheet({ inquiry });
+  const { id, deal, booked } = inquiry;
   const isInPlay = !isReplaced(deal, inquiry);
+  const next = nextStepOf(inquiry, useToday());
+
+  const actions = [
+    booked && { label: "Cancel booking", kind: "quiet", onPress: () => open(CancelSheet) },
+    isInPlay && !booked && { label: "Status", onPress: () => open(StatusSheet) },
+    isInPlay && { label: "Proposal", onPress: () => navigation.navigate("Proposal", { id }) },
+    booked && { label: "Prep sheet", onPress: () => navigation.navigate("PrepSheet", { id }) },
+    canConfirm(deal, inquiry) && { label: "Confirm", onPress: () => open(ConfirmSheet) },
+    deal.canUndoClose && { label: "Undo closing", onPress: () => adminApi.undoClose([id]) },
+  ]
+    .filter(Boolean)
+    .sort((one, other) => (one.label === next) - (other.label === next));
 
   return (
     <Row wrap>
-      {booked && <Button kind="quiet" label="Cancel booking" onPress={() => setSheet("cancel")} />}
-      {isInPlay && !booked && (
-        <Button kind="outline" label="Status" onPress={() => setSheet("status")} />
-      )}
-      {isInPlay && <Button grow kind="outline" label="Proposal" onPress={open("Proposal")} />}
-      {booked && <Button grow label="Prep sheet" onPress={open("PrepSheet")} />}
-      {canConfirm(deal, inquiry) && (
-        <Button grow label="Confirm" onPress={() => setSheet("confirm")} />
-      )}
-      {OpenSheet && <OpenSheet inquiry={inquiry} onClose={() => setSheet(null)} />}
+      {actions.map(({ kind = "outline", ...action }) => (
+        <Button
+          key={action.label}
+          {...action}
+          {...(action.label === next ? { grow: true } : { kind })}
+        />
+      ))}
+      {sheet}
     </Row>
   );
 }

@@ -2,20 +2,27 @@ import { baselineFor, versionName } from "@fornovia/domain/deals/changes.js";
 import { findInquiry, quoteOf } from "@fornovia/domain/deals/deal.js";
 import { preferencesWith } from "@fornovia/domain/deals/dietaryNeeds.js";
 import { formatInstant } from "@fornovia/domain/format.js";
-import { Button } from "../../../Components/Button.js";
+import { Badge } from "../../../Components/Badge.js";
+import { Button, IconButton } from "../../../Components/Button.js";
 import { Column, Row, Section } from "../../../Components/Layout.js";
 import { Text } from "../../../Components/Text.js";
 import { ChangeList } from "../../../Components/plan/ChangeList.js";
 import { PlanFacts } from "../../../Components/plan/PlanFacts.js";
 import { QuoteCard } from "../../../Components/plan/QuoteCard.js";
+import { callPhone } from "../../../utils/contactLinks.js";
+import { BookingChecklist } from "./BookingChecklist.js";
 import { ClashNotice } from "./ClashNotice.js";
-import { ContactCard } from "./ContactCard.js";
+import { AddressRequest, ContactCard } from "./ContactCard.js";
 import { Conversation } from "./Conversation.js";
 import { DietaryNeeds } from "./DietaryNeeds.js";
+import { Glance } from "./Glance.js";
 import { MailProblems } from "./MailProblems.js";
+import { OtherEvents } from "./OtherEvents.js";
 import { Paperwork } from "./Paperwork.js";
 import { PrivateNotes } from "./PrivateNotes.js";
 import { VersionBadge, VersionNotices, Versions } from "./Versions.js";
+
+const AT_A_GLANCE = ["Date", "Time", "Venue", "Guests", "Package"];
 
 function Changes({ inquiry: { id, deal, booked, changes }, onOpen }) {
   const baseline = baselineFor(deal, findInquiry(deal, id));
@@ -31,38 +38,98 @@ function Changes({ inquiry: { id, deal, booked, changes }, onOpen }) {
   );
 }
 
-export function InquiryDetail({ inquiry, action, onOpen }) {
+function Heading({ inquiry, action }) {
   const { deal, plan, createdAt } = inquiry;
   return (
+    <Column gap="xs">
+      <Row top>
+        <Column gap="none" grow>
+          <Text kind="title" level={2}>
+            {deal.contact.name}
+          </Text>
+          <Text kind="strong">{plan.title}</Text>
+        </Column>
+        {deal.contact.phone !== "" && (
+          <IconButton
+            label={`Call ${deal.contact.name}`}
+            icon="phone-outline"
+            tone="basil"
+            onPress={() => callPhone(deal.contact.phone)}
+          />
+        )}
+        {action}
+      </Row>
+      <Row wrap role="group" aria-label="Status">
+        <VersionBadge deal={deal} version={inquiry} />
+        {deal.unreadCount > 0 && <Badge isLoud label={`${deal.unreadCount} unread`} />}
+        <Text kind="small" tone="muted" selectable>
+          {deal.reference} · {versionName(inquiry)} · {formatInstant(createdAt)}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+/** With `hasRoom`, what was asked for stands beside what has happened since. */
+export function InquiryDetail({ inquiry, hasRoom, action, onOpen }) {
+  const { deal, plan } = inquiry;
+  const news = (
     <>
-      <Column gap="sm">
-        <Row top>
-          <Text kind="title" level={2} grow>
-            {plan.title}
-          </Text>
-          {action}
-        </Row>
-        <Row wrap role="group" aria-label="Status">
-          <VersionBadge deal={deal} version={inquiry} />
-          <Text kind="small" tone="muted" selectable>
-            {deal.reference} · {versionName(inquiry)} · {formatInstant(createdAt)}
-          </Text>
-        </Row>
-        <VersionNotices inquiry={inquiry} onOpen={onOpen} />
-        <ClashNotice clashes={inquiry.clashes} />
-        <MailProblems problems={inquiry.mailProblems} />
-      </Column>
-      <Changes inquiry={inquiry} onOpen={onOpen} />
-      <ContactCard inquiry={inquiry} />
-      <Conversation key={deal.id} inquiry={inquiry} />
+      <VersionNotices inquiry={inquiry} onOpen={onOpen} />
+      <ClashNotice clashes={deal.closedReason ? [] : inquiry.clashes} />
+      <MailProblems problems={inquiry.mailProblems} />
+      <AddressRequest inquiry={inquiry} />
+    </>
+  );
+  const changes = <Changes inquiry={inquiry} onOpen={onOpen} />;
+  const glance = <Glance inquiry={inquiry} />;
+  const conversation = <Conversation key={deal.id} inquiry={inquiry} />;
+  const details = (
+    <>
+      <BookingChecklist inquiry={inquiry} />
       <DietaryNeeds inquiry={inquiry} />
-      <PlanFacts plan={plan} preferences={preferencesWith([], plan)} />
+      <PlanFacts plan={plan} preferences={preferencesWith([], plan)} without={AT_A_GLANCE} />
       <Section title="Price">
         <QuoteCard {...quoteOf(deal, inquiry)} seenTotalCents={inquiry.seenTotalCents} />
       </Section>
+    </>
+  );
+  const records = (
+    <>
+      <ContactCard inquiry={inquiry} />
       <PrivateNotes inquiry={inquiry} />
       <Paperwork inquiry={inquiry} />
       <Versions inquiry={inquiry} onOpen={onOpen} />
+      <OtherEvents lines={inquiry.otherDeals} onOpen={onOpen} />
     </>
+  );
+
+  return (
+    <Column>
+      <Heading inquiry={inquiry} action={action} />
+      {hasRoom ? (
+        <Row top gap="md">
+          <Column grow>
+            {glance}
+            {changes}
+            {details}
+          </Column>
+          <Column grow>
+            {news}
+            {conversation}
+            {records}
+          </Column>
+        </Row>
+      ) : (
+        <Column>
+          {news}
+          {changes}
+          {glance}
+          {conversation}
+          {details}
+          {records}
+        </Column>
+      )}
+    </Column>
   );
 }

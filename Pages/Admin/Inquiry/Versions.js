@@ -7,7 +7,7 @@ import {
   shownInquiry,
 } from "@fornovia/domain/deals/deal.js";
 import { formatDay, formatGuests, formatInstant, formatMoney } from "@fornovia/domain/format.js";
-import { CLOSED_REASONS, INQUIRY_STATUSES, STAGES } from "@fornovia/domain/labels.js";
+import { INQUIRY_STATUSES } from "@fornovia/domain/labels.js";
 import { describePrice } from "@fornovia/domain/prices/quoteRows.js";
 import { useNavigation } from "@react-navigation/native";
 import { Badge } from "../../../Components/Badge.js";
@@ -15,6 +15,7 @@ import { Button } from "../../../Components/Button.js";
 import { Row, Section } from "../../../Components/Layout.js";
 import { ListRow } from "../../../Components/ListRow.js";
 import { Notice } from "../../../Components/Notice.js";
+import { stageName } from "../dealWords.js";
 
 export function VersionBadge({ deal, version }) {
   if (isReplaced(deal, version)) return <Badge label="Replaced" />;
@@ -22,9 +23,7 @@ export function VersionBadge({ deal, version }) {
   if (version.id !== shownInquiry(deal).id) {
     return <Badge status={status} label={INQUIRY_STATUSES[status]} />;
   }
-  return (
-    <Badge status={deal.stage} label={CLOSED_REASONS[deal.closedReason] ?? STAGES[deal.stage]} />
-  );
+  return <Badge status={deal.stage} label={stageName(deal)} />;
 }
 
 /** How this inquiry stands among the deal's others. */
