@@ -24,6 +24,7 @@ export function LongList({
   footer,
   width = "column",
   columnWidth = Infinity,
+  isDense,
   ...props
 }) {
   const styles = useStyles(stylesFor);
@@ -34,8 +35,8 @@ export function LongList({
   // A keystroke or a tapped filter paints first, and the rows follow.
   const shown = useDeferredValue(items);
   const renderCell = useCallback(
-    ({ item }) => <View style={styles.cell}>{renderItem(item)}</View>,
-    [renderItem, styles],
+    ({ item }) => <View style={[styles.cell, isDense && styles.dense]}>{renderItem(item)}</View>,
+    [isDense, renderItem, styles],
   );
 
   const ending = items.length + shown.length === 0 ? empty : footer;
@@ -75,5 +76,6 @@ const stylesFor = ({ space }) =>
   StyleSheet.create({
     list: { flex: 1, width: "100%", alignSelf: "center" },
     cell: { flexGrow: 1, padding: CELL_PADDING },
+    dense: { paddingVertical: 2 },
     header: { gap: 12, padding: CELL_PADDING, paddingBottom: space.sm },
   });

@@ -1,41 +1,35 @@
 import { useDeferredValue } from "react";
-import { Button } from "../../Components/Button.js";
-import { Chips } from "../../Components/Chips.js";
-import { FilterBar } from "../../Components/FilterBar.js";
-import { BrandHeader } from "../../Components/Header.js";
 import { Frame } from "../../Components/Screen.js";
+import { useBackStep } from "../../hooks/useBackStep.js";
+import { useKept } from "../../hooks/useKept.js";
+import { AdminHeader } from "./AdminHeader.js";
 import { Calendar } from "./Calendar/Calendar.js";
-import { Inbox } from "./Inbox/Inbox.js";
+import { Inbox, NO_FILTER } from "./Inbox/Inbox.js";
 import { Hub } from "./Manage/Hub.js";
+import { Today } from "./Today/Today.js";
 
-const SECTIONS = { inbox: "Inbox", calendar: "Calendar", manage: "Manage" };
-const VIEWS = { inbox: Inbox, calendar: Calendar, manage: Hub };
+const VIEWS = { today: Today, inbox: Inbox, calendar: Calendar, manage: Hub };
 
-export function AdminScreen({ route, navigation }) {
-  const section = Object.hasOwn(SECTIONS, route.params?.section) ? route.params.section : "inbox";
+function sectionOf({ section, inquiry }) {
+  if (Object.hasOwn(VIEWS, section)) return section;
+  return inquiry ? "inbox" : "today";
+}
+
+export function AdminScreen({ route: { params = {} }, navigation }) {
+  const section = sectionOf(params);
   const View = VIEWS[useDeferredValue(section)];
-  const takeCall = (
-    <Button
-      kind="paper"
-      icon="phone-outline"
-      label="Phone inquiry"
-      onPress={() => navigation.navigate("PhoneInquiry")}
-    />
-  );
+  const [filter, setFilter] = useKept("filter", NO_FILTER);
+  const show = (chosen) => navigation.replaceParams({ section: chosen });
+  useBackStep(Boolean(params.from) && !params.inquiry, () => show(params.from));
+
+  function showInInbox(wanted) {
+    setFilter({ ...NO_FILTER, ...wanted });
+    navigation.replaceParams({ section: "inbox", from: section });
+  }
 
   return (
-    <Frame width="page" header={<BrandHeader title="Admin" width="page" action={takeCall} />}>
-      <FilterBar>
-        <Chips
-          scrolls
-          role="tab"
-          label="Admin sections"
-          options={SECTIONS}
-          value={section}
-          onChange={(chosen) => navigation.replaceParams({ section: chosen })}
-        />
-      </FilterBar>
-      <View />
+    <Frame width="page" header={<AdminHeader section={section} onSection={show} />}>
+      <View filter={filter} onFilter={setFilter} onShowInInbox={showInInbox} />
     </Frame>
   );
 }

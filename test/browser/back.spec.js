@@ -148,7 +148,7 @@ test("a search, a month and the place in a list are still there after a reload a
     await page.reload();
     await app.tap("Go back");
   }
-  await page.goto("/admin");
+  await page.goto("/admin?section=inbox");
   await app.search("holloway");
   await app.tap("Calendar", "tab");
   await app.tap("Next year");
@@ -170,10 +170,10 @@ test("on a wide screen, Back closes the inquiry beside the inbox", async ({
   page,
 }) => {
   await page.setViewportSize({ width: 1280, height: 800 });
-  await page.goto("/admin");
-  await app.tap(/^Marcus Holloway Corporate/);
+  await page.goto("/admin?section=inbox");
+  await app.tap(/^Marcus Holloway/);
   await app.sees("Close the inquiry");
   await page.goBack();
   await app.doesNotSee("Close the inquiry");
-  await expect(page).toHaveURL("/admin");
+  await expect(page).toHaveURL("/admin?section=inbox");
 });

@@ -37,6 +37,16 @@ export function drive(page) {
       for (const [name, text] of Object.entries(values)) await control(name, "textbox").fill(text);
     },
 
+    async tapsTakenBy(work) {
+      const taps = await page.evaluateHandle(() => {
+        const counted = { count: 0 };
+        addEventListener("pointerdown", () => counted.count++, true);
+        return counted;
+      });
+      await work();
+      return (await taps.jsonValue()).count;
+    },
+
     search: (text) => page.getByRole("searchbox").fill(text),
 
     async pickDate(date) {

@@ -67,7 +67,7 @@ test("a caterer sets up an empty server, and books a guest who sees it with no r
   await app.tap("Save");
   await app.sees("$30 a guest");
   await app.tap("Go back");
-  await app.sees("No inquiries yet");
+  await app.sees("Nothing needs you");
   await app.doesNotSee("Set up your business");
 
   await guest.page.goto("/");
@@ -77,7 +77,7 @@ test("a caterer sets up an empty server, and books a guest who sees it with no r
   await guest.tap("Send inquiry");
   await guest.statusReads("Submitted");
 
-  await app.tap(/^Maria Rossi \$2,525\.25/);
+  await app.tap(/^Maria Rossi New inquiry.*\$2,525\.25/);
   await app.tap("Confirm");
   await app.tap("Confirm booking");
   await guest.statusReads("Confirmed");

@@ -9,10 +9,17 @@ beforeEach(async () => {
 });
 
 test("the caterer previews and sends a proposal, then books it", async () => {
-  await tap("By month", "Marcus Holloway", "Proposal", "Preview");
+  await tap("Inbox", "Marcus Holloway", "Proposal", "Preview");
   expect((await shownPdf()).content).toMatch(WHOLE_PDF);
   await tap("Send proposal", "Confirm", "Confirm booking", "Prep sheet");
   await sees("Pizzas");
+});
+
+test("the caterer works through Today", async () => {
+  await tap("Nudge: Noémie Delacroix", "Send nudge");
+  await sees(/Your nudge is on its way/);
+  await tap("Answer: Priya Desai", "Hold this date", "Hold the date");
+  await sees(/^Held until/);
 });
 
 test("each Admin screen opens", async () => {

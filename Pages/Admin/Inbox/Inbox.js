@@ -1,98 +1,82 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../Components/Button.js";
+import { Centered } from "../../../Components/Centered.js";
 import { EmptyState } from "../../../Components/EmptyState.js";
-import { LongList } from "../../../Components/LongList.js";
-import { Awaiting } from "../../../Components/Remote.js";
-import { SearchField } from "../../../Components/form/TextField.js";
+import { useServices } from "../../../context/AppContext.js";
 import { useStyles } from "../../../context/ThemeContext.js";
 import { useBackStep } from "../../../hooks/useBackStep.js";
-import { useInbox } from "../../../hooks/useInbox.js";
 import { useIsWide } from "../../../hooks/useIsWide.js";
-import { useKept } from "../../../hooks/useKept.js";
+import { usePagedSearch } from "../../../hooks/usePagedSearch.js";
+import { useRemote } from "../../../hooks/useRemote.js";
 import { InquiryPane } from "../Inquiry/InquiryScreen.js";
-import { InboxRow, StatusTiles } from "./InboxParts.js";
-import { Overview } from "./Overview.js";
+import { StageChips } from "./InboxFilters.js";
+import { InboxList } from "./InboxList.js";
 
-const NO_ITEMS = [];
+export const NO_FILTER = { stage: "", task: "", q: "", sort: "newest" };
 
-function NoInquiries({ inbox, isFiltered }) {
-  if (!inbox.data) return <Awaiting source={inbox} />;
-  return isFiltered ? (
-    <EmptyState icon="magnify" title="No inquiries match" hint="Try another word or status." />
-  ) : (
-    <EmptyState
-      icon="inbox-outline"
-      title="No inquiries yet"
-      hint="They show here the moment a guest sends one, and you get a mail too."
-    />
-  );
-}
+const LIST_WIDTH = 410;
 
-export function Inbox() {
+export function Inbox({ filter, onFilter }) {
   const styles = useStyles(stylesFor);
+  const { adminApi } = useServices();
   const navigation = useNavigation();
   const { params } = useRoute();
   const isWide = useIsWide();
-  const [status, setStatus] = useKept("status", "");
-  const [query, setQuery] = useKept("query", "");
-  const inbox = useInbox(status, query);
+  const inbox = usePagedSearch((page) => adminApi.inboxQuery({ ...filter, ...page }), filter.q);
+  const change = (changes) => onFilter({ ...filter, ...changes });
 
   const openId = isWide ? params?.inquiry : undefined;
-  const open = useCallback(
-    (id) =>
-      isWide ? navigation.setParams({ inquiry: id }) : navigation.navigate("Inquiry", { id }),
-    [isWide, navigation],
-  );
+  const opened = useRemote({ ...adminApi.inquiryQuery(openId), enabled: Boolean(openId) });
+  const open = (id) =>
+    isWide
+      ? navigation.setParams({ section: "inbox", inquiry: id })
+      : navigation.navigate("Inquiry", { id });
   useBackStep(Boolean(openId), open);
-  const renderRow = useCallback(
-    (item) => <InboxRow item={item} isOpen={item.id === openId} onOpen={open} />,
-    [open, openId],
-  );
-
-  const header = (
-    <>
-      {!openId && <Overview onOpen={open} />}
-      {inbox.data && <StatusTiles counts={inbox.data.counts} value={status} onChange={setStatus} />}
-      <SearchField label="Search inquiries" value={query} onChange={setQuery} />
-    </>
-  );
 
   return (
-    <View style={styles.split}>
-      <View style={openId ? styles.beside : styles.fill}>
-        <LongList
-          width="page"
-          items={inbox.data?.items ?? NO_ITEMS}
-          renderItem={renderRow}
-          topKey={Boolean(openId)}
-          header={header}
-          empty={<NoInquiries inbox={inbox} isFiltered={Boolean(status || query)} />}
-          footer={
-            inbox.loadMore && <Button kind="outline" label="Show more" onPress={inbox.loadMore} />
-          }
-          onEndReached={inbox.loadMore}
-        />
-      </View>
-      {openId && (
-        <View style={styles.fill}>
-          <InquiryPane key={openId} id={openId} onOpen={open} />
+    <View style={styles.page}>
+      <Centered width="page" style={styles.chips}>
+        <StageChips filter={filter} page={inbox.data} onChange={change} />
+      </Centered>
+      <View style={styles.split}>
+        <View style={isWide ? styles.beside : styles.fill}>
+          <InboxList
+            inbox={inbox}
+            filter={filter}
+            onChange={change}
+            openDealId={opened.data?.deal.id}
+            onOpen={open}
+          />
         </View>
-      )}
+        {isWide && (
+          <View style={styles.pane}>
+            {openId ? (
+              <InquiryPane key={openId} source={opened} besideWidth={LIST_WIDTH} onOpen={open} />
+            ) : (
+              <EmptyState icon="inbox-outline" title="Choose an inquiry" hint="It opens here." />
+            )}
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
-const stylesFor = ({ color, width }) =>
+const stylesFor = ({ color, radius, space, width }) =>
   StyleSheet.create({
-    split: {
-      flex: 1,
-      flexDirection: "row",
-      width: "100%",
-      maxWidth: width.page,
-      alignSelf: "center",
-    },
+    page: { flex: 1, width: "100%", maxWidth: width.page, alignSelf: "center" },
+    chips: { paddingVertical: space.sm },
+    split: { flex: 1, flexDirection: "row" },
     fill: { flex: 1 },
-    beside: { width: 390, borderRightWidth: 1, borderColor: color.rule },
+    beside: { width: LIST_WIDTH },
+    pane: {
+      flex: 1,
+      justifyContent: "center",
+      marginRight: space.md,
+      borderWidth: 1,
+      borderBottomWidth: 0,
+      borderColor: color.rule,
+      borderTopLeftRadius: radius.lg,
+      borderTopRightRadius: radius.lg,
+    },
   });

@@ -9,9 +9,12 @@ function toneOf({ isDaily, lastBackupAt, failure }) {
   return isDaily && lastBackupAt ? "basil" : "crust";
 }
 
+export function BackupNotice({ backups }) {
+  const { title, lines } = describeBackups(backups);
+  return <Notice tone={toneOf(backups)} title={title} text={lines.join("\n")} />;
+}
+
 export function BackupStatus() {
   const backups = useRemote(useServices().adminApi.backupsQuery());
-  if (!backups.data) return <Awaiting source={backups} />;
-  const { title, lines } = describeBackups(backups.data);
-  return <Notice tone={toneOf(backups.data)} title={title} text={lines.join("\n")} />;
+  return backups.data ? <BackupNotice backups={backups.data} /> : <Awaiting source={backups} />;
 }

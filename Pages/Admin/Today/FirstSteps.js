@@ -4,7 +4,7 @@ import { AdminLink } from "../Manage/AdminLink.js";
 const DONE = { icon: "check-circle", tone: "basil", detail: "Done" };
 
 /** What a new business still has to fill in. It goes away once all is done. */
-export function Checklist({ done }) {
+export function FirstSteps({ done }) {
   const steps = Object.keys(done);
   const doneCount = steps.filter((step) => done[step]).length;
   if (doneCount === steps.length) return null;
