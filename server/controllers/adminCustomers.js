@@ -21,7 +21,7 @@ export function adminCustomersController({ repo, customers, documents, linkedEve
   return Router()
     .use(recordRoutes(repo, "events", { schema: linkedEventSchema, ...linkedEvents }))
     .use(recordRoutes(repo, "documents", { schema: documentSchema, ...documents, upload }))
-    .delete("/admin/inquiries/:id", (request, response) => {
+    .post("/admin/inquiries/:id/erase", (request, response) => {
       customers.eraseDeal(inquiryIn(repo, request).dealId);
       response.sendStatus(204);
     })

@@ -222,11 +222,11 @@ test("a deal with no email is erased by itself, once no booking is still to come
     await take({}, { contact: NO_EMAIL, book: true }),
   ];
   await admin.post(`${erased.path}/proposal`);
-  await assert.rejects(admin.delete(erased.path), { code: "booked" });
-  await assert.rejects(admin.delete((await take()).path), { code: "has_email" });
+  await assert.rejects(admin.post(`${erased.path}/erase`), { code: "booked" });
+  await assert.rejects(admin.post(`${(await take()).path}/erase`), { code: "has_email" });
 
   await admin.post(`${erased.path}/cancel`);
-  await admin.delete(erased.path);
+  await admin.post(`${erased.path}/erase`);
   const lists = ["inquiries", "events", "documents"].map((name) => admin.get(`/admin/${name}`));
   assert.doesNotMatch(JSON.stringify(await Promise.all(lists)), /Forget me/);
   assert.ok((await admin.get(other.path)).eventId);
