@@ -15,7 +15,7 @@ export const MAX_SHARED_PREFERENCES = 100;
 export const MAX_ADD_ON_QUANTITY = 1000;
 export const MAX_FOLLOWED_PLANS = 100;
 export const MAX_COLLEAGUES = 50;
-export const MAX_KITCHEN_SHEET_EVENTS = 500;
+export const MAX_KITCHEN_SHEET_EVENTS = 200;
 
 // For each deal.
 export const MAX_VERSIONS = 100;

@@ -184,6 +184,6 @@ test("a kitchen sheet refuses days that make no span, and too many events", asyn
   );
   await assert.rejects(
     admin.get("/admin/kitchen-sheet?from=2099-01-01&to=2099-01-01"),
-    /at most 500 events/,
+    /at most 200 events/,
   );
 });
