@@ -1,4 +1,4 @@
-const pathOf = (inquiryId, part = "") => `/inquiries/${encodeURIComponent(inquiryId)}${part}`;
+import { inquiryPath } from "./requests.js";
 
 export const dealCalls = ({ ask, file, query, write }) => ({
   overviewQuery: () => query("/overview"),
@@ -9,28 +9,24 @@ export const dealCalls = ({ ask, file, query, write }) => ({
   undoClose: (ids) => write("post", "/inquiries/undo-close", { ids }),
   exportInquiries: () => file("/inquiries.csv"),
 
-  inquiryQuery: (id) => query(pathOf(id)),
-  availabilityQuery: (id, event) => query(pathOf(id, "/availability"), event),
-  prepSheetQuery: (id) => query(pathOf(id, "/prep-sheet")),
-  prepSheetPdf: (id) => file(pathOf(id, "/prep-sheet.pdf")),
+  inquiryQuery: (id) => query(inquiryPath(id)),
 
-  takeInquiry: (inquiry) => write("post", "/inquiries", inquiry),
-  setStatus: (id, change) => write("patch", pathOf(id), change),
-  confirm: (id, options) => write("post", pathOf(id, "/confirm"), options),
-  cancelBooking: (id, options) => write("post", pathOf(id, "/cancel"), options),
-  closeLead: (id, options) => write("post", pathOf(id, "/close"), options),
-  hold: (id, options) => write("post", pathOf(id, "/hold"), options),
-  releaseHold: (id) => write("delete", pathOf(id, "/hold")),
-  tick: (id, itemId, details) => write("put", pathOf(id, `/checklist/${itemId}`), details),
-  untick: (id, itemId) => write("delete", pathOf(id, `/checklist/${itemId}`)),
-  writeMessage: (id, message) => write("post", pathOf(id, "/messages"), message),
-  markRead: (id, through) => write("post", pathOf(id, "/read"), { through }),
-  saveNotes: (id, notes) => write("put", pathOf(id, "/notes"), notes),
-  correctEmail: (id, email) => write("put", pathOf(id, "/email"), email),
-  removeNeed: (id, text) => write("post", pathOf(id, "/dietary-needs/remove"), { text }),
-  sendProposal: (id, draft) => write("post", pathOf(id, "/proposal"), draft),
+  setStatus: (id, change) => write("patch", inquiryPath(id), change),
+  confirm: (id, options) => write("post", inquiryPath(id, "/confirm"), options),
+  cancelBooking: (id, options) => write("post", inquiryPath(id, "/cancel"), options),
+  closeLead: (id, options) => write("post", inquiryPath(id, "/close"), options),
+  hold: (id, options) => write("post", inquiryPath(id, "/hold"), options),
+  releaseHold: (id) => write("delete", inquiryPath(id, "/hold")),
+  tick: (id, itemId, details) => write("put", inquiryPath(id, `/checklist/${itemId}`), details),
+  untick: (id, itemId) => write("delete", inquiryPath(id, `/checklist/${itemId}`)),
+  writeMessage: (id, message) => write("post", inquiryPath(id, "/messages"), message),
+  markRead: (id, through) => write("post", inquiryPath(id, "/read"), { through }),
+  saveNotes: (id, notes) => write("put", inquiryPath(id, "/notes"), notes),
+  correctEmail: (id, email) => write("put", inquiryPath(id, "/email"), email),
+  removeNeed: (id, text) => write("post", inquiryPath(id, "/dietary-needs/remove"), { text }),
+  sendProposal: (id, draft) => write("post", inquiryPath(id, "/proposal"), draft),
   previewProposal: (id, draft) =>
-    file(pathOf(id, "/proposal/preview"), { method: "post", data: draft }),
+    file(inquiryPath(id, "/proposal/preview"), { method: "post", data: draft }),
 
   countCustomer: (customer) => ask("/customers/count", customer),
   eraseCustomer: (customer) => write("post", "/customers/erase", customer),

@@ -1,6 +1,9 @@
 import { calendarCalls } from "./calendar.js";
+import { colleagueCalls } from "./colleagues.js";
 import { dealCalls } from "./deals.js";
+import { kitchenCalls } from "./kitchen.js";
 import { operationsCalls } from "./operations.js";
+import { phoneCalls } from "./phone.js";
 import { recordCalls } from "./records.js";
 import { createAdminRequests } from "./requests.js";
 import { settingsCalls } from "./settings.js";
@@ -10,8 +13,11 @@ export function createAdminApi(http, queryClient) {
   const requests = createAdminRequests(http, queryClient);
   return {
     ...calendarCalls(requests),
+    ...colleagueCalls(requests),
     ...dealCalls(requests),
+    ...kitchenCalls(requests),
     ...operationsCalls(requests),
+    ...phoneCalls(requests),
     ...recordCalls(requests),
     ...settingsCalls(requests),
   };

@@ -1,5 +1,7 @@
 import { download, upload } from "../transfers.js";
 
+export const inquiryPath = (id, part = "") => `/inquiries/${encodeURIComponent(id)}${part}`;
+
 /** The kinds of request that go to a path under /admin. */
 export function createAdminRequests(http, queryClient) {
   const send = (method, path, data) =>
