@@ -7,6 +7,7 @@ import { Notice } from "../../../Components/Notice.js";
 import { FormSheet } from "../../../Components/form/FormSheet.js";
 import { useServices } from "../../../context/AppContext.js";
 import { callPhone, writeMail } from "../../../utils/contactLinks.js";
+import { NoEmail } from "./NoEmail.js";
 
 const FIELDS = [
   {
@@ -35,7 +36,8 @@ export function AddressRequest({ inquiry: { id, deal } }) {
   );
 }
 
-export function ContactCard({ inquiry: { id, deal } }) {
+export function ContactCard({ inquiry }) {
+  const { id, deal } = inquiry;
   const { contact, email } = deal;
   const { adminApi } = useServices();
   const [isCorrecting, setIsCorrecting] = useState(false);
@@ -51,21 +53,25 @@ export function ContactCard({ inquiry: { id, deal } }) {
           onPress={() => callPhone(contact.phone)}
         />
       )}
-      <ListRow
-        icon="email-outline"
-        tone="sky"
-        title="Mail"
-        detail={email || "No address, so no mail goes"}
-        onPress={email ? () => writeMail(email) : undefined}
-        action={
-          <IconButton
-            label="Correct the email"
-            icon="pencil-outline"
-            tone="muted"
-            onPress={() => setIsCorrecting(true)}
-          />
-        }
-      />
+      {email ? (
+        <ListRow
+          icon="email-outline"
+          tone="sky"
+          title="Mail"
+          detail={email}
+          onPress={() => writeMail(email)}
+          action={
+            <IconButton
+              label="Correct the email"
+              icon="pencil-outline"
+              tone="muted"
+              onPress={() => setIsCorrecting(true)}
+            />
+          }
+        />
+      ) : (
+        <NoEmail inquiry={inquiry} />
+      )}
       {isCorrecting && (
         <FormSheet
           title="Correct the email"

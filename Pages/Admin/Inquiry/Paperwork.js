@@ -8,19 +8,26 @@ export function Paperwork({ inquiry }) {
   const link = (table) => () =>
     navigation.navigate("Record", { table, id: "new", inquiry: inquiry.id });
   return (
-    <Section title="Documents">
+    <Section
+      title="Documents"
+      hint={!inquiry.email && "A document is linked to an email, so add one first."}
+    >
       {inquiry.documents.map((document) => (
         <DocumentRow key={document.id} document={document} />
       ))}
-      <Row wrap>
-        <Button
-          kind="outline"
-          icon="paperclip"
-          label="Link a document"
-          onPress={link("documents")}
-        />
-        {!inquiry.eventId && <Button kind="quiet" label="Link an event" onPress={link("events")} />}
-      </Row>
+      {inquiry.email !== "" && (
+        <Row wrap>
+          <Button
+            kind="outline"
+            icon="paperclip"
+            label="Link a document"
+            onPress={link("documents")}
+          />
+          {!inquiry.eventId && (
+            <Button kind="quiet" label="Link an event" onPress={link("events")} />
+          )}
+        </Row>
+      )}
     </Section>
   );
 }
