@@ -60,15 +60,11 @@ export function useReviewOn(source, plan) {
 }
 
 /** The same at today's prices. A revision of a `deal` is checked and priced on that deal's terms. */
-export const usePlanReview = (plan, { sharedPreferences, deal }) =>
-  useReviewOn(usePriceListFor(deal, useToday()), { ...plan, sharedPreferences });
+export const usePlanReview = (plan, deal) => useReviewOn(usePriceListFor(deal, useToday()), plan);
 
-/** The same for one of this device's plans. Its `isOwn` tells it from one that is taken by phone. */
+/** The same for one of this device's plans. */
 export function useOwnPlanReview(plan) {
   const deal = useSaved((state) => selectDossier(state, plan.id)?.deal);
-  const review = usePlanReview(plan, {
-    sharedPreferences: useSharedPreferences(plan),
-    deal: deal?.isFromFormat1 ? null : deal,
-  });
-  return { ...review, isOwn: true };
+  const sharedPreferences = useSharedPreferences(plan);
+  return usePlanReview({ ...plan, sharedPreferences }, deal?.isFromFormat1 ? null : deal);
 }

@@ -7,17 +7,31 @@ import { useRemote } from "../../hooks/useRemote.js";
 import { Button } from "../Button.js";
 import { Notice } from "../Notice.js";
 
+/** What the calendar is told about a plan. */
+export function eventToCheck(plan) {
+  const zip = plan.venuePending ? "" : tidyZip(plan.address.zip);
+  return { ...wallSpan(plan), ...(isZip(zip) && { zip }), setup: plan.setup };
+}
+
+export function FreeTimes({ spans, onMove }) {
+  return spans
+    .map(eventTimesOf)
+    .map((times) => (
+      <Button
+        key={times.date + times.startTime}
+        kind="outline"
+        label={`${formatDay(times.date)}, ${formatTime(times.startTime)}`}
+        onPress={() => void onMove(times)}
+      />
+    ));
+}
+
 /** Whether the plan's time is free. When it isn't, `onMove` gets the free time that is chosen. */
 export const Availability = memo(function Availability({ plan, onMove }) {
-  const { guestApi, adminApi } = useServices();
-  const zip = plan.venuePending ? "" : tidyZip(plan.address.zip);
-  const span = { ...wallSpan(plan), ...(isZip(zip) && { zip }), setup: plan.setup };
-  const { planKey, inquiryId } = plan;
-  // A plan's own booking doesn't count. The caterer has no key, and names it by an inquiry.
+  const { guestApi } = useServices();
+  // With its key, a plan's own booking doesn't count.
   const { data, error, refresh } = useRemote(
-    inquiryId
-      ? adminApi.availabilityQuery(inquiryId, span)
-      : guestApi.availabilityQuery(span, planKey),
+    guestApi.availabilityQuery(eventToCheck(plan), plan.planKey),
   );
 
   if (error) {
@@ -53,14 +67,7 @@ export const Availability = memo(function Availability({ plan, onMove }) {
       title="Overlaps reserved time"
       text={`You can still ask for it${data.alternatives.length > 0 ? ", or take a free time:" : "."}`}
     >
-      {data.alternatives.map(eventTimesOf).map((times) => (
-        <Button
-          key={times.date + times.startTime}
-          kind="outline"
-          label={`${formatDay(times.date)}, ${formatTime(times.startTime)}`}
-          onPress={() => void onMove(times)}
-        />
-      ))}
+      <FreeTimes spans={data.alternatives} onMove={onMove} />
     </Notice>
   );
 });

@@ -8,6 +8,7 @@ import { useReducer, useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
 import { usePlanReview } from "../../hooks/usePlanReview.js";
 import { useTypedCounts } from "../../hooks/useTypedCounts.js";
+import { conceded } from "../../utils/conceded.js";
 import { Button } from "../Button.js";
 import { DISCARD_CHANGES, useDialog } from "../Dialog.js";
 import { Card, Column, Grid } from "../Layout.js";
@@ -16,6 +17,7 @@ import { Awaiting } from "../Remote.js";
 import { Sheet } from "../Sheet.js";
 import { Text } from "../Text.js";
 import { Stepper } from "../form/Stepper.js";
+import { MinimumWaiver } from "./MinimumWaiver.js";
 
 function describeDifference(cents) {
   if (cents === 0) return "No change in price";
@@ -72,12 +74,15 @@ function Totals({ from, price, review: { snapshot, estimate }, isReady }) {
 /**
  * Changes only the guests of one of a deal's inquiries, `from`, and prices that on the deal's terms.
  * `save` gets the new version, `{contact, plan, estimate}`. The sheet closes once it has succeeded.
+ * The caterer may also keep the count as it is, or waive a minimum. An `obstacle` says why it can't be saved.
  */
 export function GuestCountSheet({
   deal,
   from = currentInquiry(deal),
   title = "Update guest count",
   hint,
+  obstacle,
+  isCaterer,
   saveLabel,
   save,
   onClose,
@@ -87,16 +92,23 @@ export function GuestCountSheet({
   const counts = useTypedCounts();
   const { dialog, ask } = useDialog();
   const plan = newPlan({}, { ...choicesOfDeal(deal, from), ...edits });
-  const review = usePlanReview(plan, { sharedPreferences: plan.sharedPreferences, deal });
+  const concessions = edits.waivesMinimum ? { waivesMinimum: true } : {};
+  const review = conceded(usePlanReview(plan, deal), concessions);
 
-  const isEdited = Object.entries(edits).some(([name, count]) => count !== from.plan[name]);
+  const isEdited = ["adults", "children"].some((name) => plan[name] !== from.plan[name]);
   const hasTypo = Object.keys(counts.problems).length > 0;
   const [problem] = review.priceList.data && !hasTypo ? Object.values(review.problems) : [];
-  const isReady = isEdited && !hasTypo && !problem && Boolean(review.estimate);
+  const isReady =
+    (isEdited || isCaterer) && !obstacle && !hasTypo && !problem && Boolean(review.estimate);
 
   const { run: submit } = useAction(async () => {
     setFailure(null);
-    await save({ contact: plan.contact, plan: review.snapshot, estimate: review.estimate });
+    await save({
+      contact: plan.contact,
+      plan: review.snapshot,
+      estimate: review.estimate,
+      ...concessions,
+    });
     onClose();
   }, setFailure);
 
@@ -126,7 +138,10 @@ export function GuestCountSheet({
       ) : (
         <Awaiting source={review.priceList} title="Connect to see prices" />
       )}
-      {trouble && <Notice tone="tomato" text={trouble} />}
+      {obstacle || (trouble && <Notice tone="tomato" text={trouble} />)}
+      {isCaterer && (review.isBelowFewestGuests || review.isBelowLeastSpend) && (
+        <MinimumWaiver plan={plan} review={review} onChange={edit} />
+      )}
       <Card>
         {stepper("adults", "Adults")}
         {stepper("children", "Children")}

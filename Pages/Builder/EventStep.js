@@ -29,12 +29,33 @@ function NoDateYet({ snapshot, onSkip }) {
   );
 }
 
-export function EventStep({ plan, review, onChange }) {
-  const { problems, warnings } = review;
+export function TimeFields({ plan, review: { problems }, onChange }) {
   const moveStart = useSteady((startTime) =>
     onChange({ startTime, endTime: addMinutes(startTime, durationMinutes(plan)) }),
   );
   const moveEnd = useSteady((time) => onChange({ endTime: time }));
+
+  return (
+    <Grid least={170}>
+      <TimeField
+        label="Start time (Eastern)"
+        value={plan.startTime}
+        error={problems.startTime}
+        onChange={moveStart}
+      />
+      <TimeField
+        label="End time"
+        startTime={plan.startTime}
+        value={plan.endTime}
+        error={problems.endTime}
+        onChange={moveEnd}
+      />
+    </Grid>
+  );
+}
+
+export function EventStep({ plan, review, onChange }) {
+  const { problems, warnings } = review;
 
   return (
     <ScrollingBody>
@@ -58,25 +79,11 @@ export function EventStep({ plan, review, onChange }) {
           error={plan.date && problems.date}
           onChange={(date) => onChange({ date })}
         />
-        {review.isOwn && plan.date === "" && (
+        {plan.date === "" && (
           <NoDateYet snapshot={review.snapshot} onSkip={() => onChange({ step: plan.step + 1 })} />
         )}
         {warnings.date && <Notice tone="crust" icon="clock-outline" text={warnings.date} />}
-        <Grid least={170}>
-          <TimeField
-            label="Start time (Eastern)"
-            value={plan.startTime}
-            error={problems.startTime}
-            onChange={moveStart}
-          />
-          <TimeField
-            label="End time"
-            startTime={plan.startTime}
-            value={plan.endTime}
-            error={problems.endTime}
-            onChange={moveEnd}
-          />
-        </Grid>
+        <TimeFields plan={plan} review={review} onChange={onChange} />
         {!problems.date && !problems.startTime && <Availability plan={plan} onMove={onChange} />}
       </Column>
       <TextField

@@ -19,8 +19,8 @@ const UntilLeft = memo(
   (_before, { isLeaving }) => isLeaving,
 );
 
-/** The seven steps, over a plan that the caller keeps. `LastStep` may take the seventh's place. */
-export function PlanWizard({ header, plan, review, onChange, onFinish, LastStep }) {
+/** The seven steps, over a plan that the caller keeps. */
+export function PlanWizard({ header, plan, review, onChange, onFinish }) {
   const [{ step, direction }, setMove] = useState({ step: plan.step, direction: 0 });
   if (step !== plan.step) setMove({ step: plan.step, direction: Math.sign(plan.step - step) });
   const isCramped = useIsCramped();
@@ -29,7 +29,7 @@ export function PlanWizard({ header, plan, review, onChange, onFinish, LastStep 
   const isLast = plan.step === STEPS.length - 1;
   // The dots and the footer answer a tap at once, and the new step follows.
   const shownStep = useDeferredValue(plan.step);
-  const Step = (shownStep === STEPS.length - 1 && LastStep) || STEPS[shownStep].Step;
+  const { Step } = STEPS[shownStep];
 
   const goTo = useSteady((wanted) => onChange({ step: wanted }));
   useBackStep(plan.step > 0, () => goTo(plan.step - 1));

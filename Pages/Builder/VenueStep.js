@@ -1,12 +1,11 @@
 import { VENUE_NOT_CHOSEN } from "@fornovia/domain/plans/facts.js";
 import { venueChoices } from "@fornovia/domain/plans/plan.js";
 import { useState } from "react";
-import { Chips } from "../../Components/Chips.js";
 import { Column } from "../../Components/Layout.js";
 import { Notice } from "../../Components/Notice.js";
 import { ScrollingBody } from "../../Components/Screen.js";
 import { AddressFields } from "../../Components/form/AddressFields.js";
-import { Labelled } from "../../Components/form/Labelled.js";
+import { ChipsField } from "../../Components/form/ChipsField.js";
 import { TextField } from "../../Components/form/TextField.js";
 import { Toggle } from "../../Components/form/Toggle.js";
 import { PlaceNotice } from "../../Components/plan/PlaceNotice.js";
@@ -14,7 +13,7 @@ import { VenuePicker } from "./VenuePicker.js";
 
 const SETTINGS = { outdoors: "Outdoors", indoors: "Indoors" };
 
-function VenueFields({ plan, review: { problems, place, priceList, snapshot }, onChange }) {
+export function VenueFields({ plan, review: { problems, place, priceList, snapshot }, onChange }) {
   // A part's error waits until the person has left it, so it doesn't scold mid-word.
   const [partsLeft, setPartsLeft] = useState([]);
   const errors = Object.fromEntries(partsLeft.map((part) => [part, problems[`address.${part}`]]));
@@ -42,6 +41,17 @@ function VenueFields({ plan, review: { problems, place, priceList, snapshot }, o
   );
 }
 
+export function SettingField({ plan, onChange }) {
+  return (
+    <ChipsField
+      label="Where will we cook?"
+      options={SETTINGS}
+      value={plan.indoor ? "indoors" : "outdoors"}
+      onChange={(setting) => onChange({ indoor: setting === "indoors" })}
+    />
+  );
+}
+
 export function VenueStep(props) {
   const { plan, review, onChange } = props;
   return (
@@ -53,14 +63,7 @@ export function VenueStep(props) {
         onChange={(venuePending) => onChange({ venuePending })}
       />
       {!plan.venuePending && <VenueFields {...props} />}
-      <Labelled label="Where will we cook?">
-        <Chips
-          label="Where will we cook?"
-          options={SETTINGS}
-          value={plan.indoor ? "indoors" : "outdoors"}
-          onChange={(setting) => onChange({ indoor: setting === "indoors" })}
-        />
-      </Labelled>
+      <SettingField {...props} />
       {plan.setup && review.problems.setup && (
         <Notice tone="crust" text={`${review.problems.setup} Choose another setup in step 5.`} />
       )}

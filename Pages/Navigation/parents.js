@@ -24,7 +24,8 @@ const PARENTS = {
   Inquiry: () => INBOX,
   Proposal: ({ id }) => inquiry(id),
   PrepSheet: ({ id }) => inquiry(id),
-  PhoneInquiry: ({ revises }) => (revises ? inquiry(revises) : INBOX),
+  PhoneInquiry: ({ revises, repeats }) =>
+    revises || repeats ? inquiry(revises || repeats) : INBOX,
   CalendarFeed: () => CALENDAR,
   WindowImport: () => CALENDAR,
   TaxRates: () => SALES_TAX,

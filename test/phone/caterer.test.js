@@ -11,7 +11,10 @@ beforeEach(async () => {
 test("the caterer previews and sends a proposal, then books it", async () => {
   await tap("Inbox", "Marcus Holloway", "Proposal", "Preview");
   expect((await shownPdf()).content).toMatch(WHOLE_PDF);
-  await tap("Send proposal", "Confirm", "Confirm booking", "Prep sheet");
+  await tap("Send proposal", "Confirm", "Confirm booking");
+  await tap("Final count", "More adults", "Confirm final count");
+  await sees("Final count saved.");
+  await tap("Prep sheet");
   await sees("Pizzas");
 });
 
@@ -24,7 +27,7 @@ test("the caterer works through Today", async () => {
 
 test("each Admin screen opens", async () => {
   const visits = [
-    [["Phone inquiry"], "Event and date"],
+    [["Phone inquiry"], "Who is calling"],
     [["Calendar", "Reserve a time"], "Start date"],
     [["Show in your own calendar"], "Copy address"],
     [["Manage", "Erase a customer"], "Find their records"],

@@ -3,6 +3,7 @@ import { holdOf } from "@fornovia/domain/deals/holds.js";
 import { formatDay, formatGuests, formatMoney, formatTimeRange } from "@fornovia/domain/format.js";
 import { describeVenue } from "@fornovia/domain/plans/facts.js";
 import { totalLabel } from "@fornovia/domain/prices/quoteRows.js";
+import { addDays } from "@fornovia/domain/time/calendarDay.js";
 import {
   PLAN_HAS_MOVED,
   describeHeldUntil,
@@ -16,9 +17,13 @@ import { Text } from "../../../Components/Text.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { useToday } from "../../../hooks/useToday.js";
+import { FinalCountSheet } from "../Call/FinalCountSheet.js";
 import { HoldSheet } from "./HoldSheet.js";
 import { NudgeSheet } from "./NudgeSheet.js";
 import { CloseSheet } from "./StageSheets.js";
+
+// Heads may be counted on the day, and reported after it.
+const LATE_COUNT_DAYS = 7;
 
 function Fact({ icon, tone, children }) {
   return (
@@ -58,9 +63,9 @@ function HoldNotice({ inquiry: { id, deal }, hold: { until, hasMoved }, onChange
 }
 
 /** The price and the event in a few lines, with what keeps a lead moving. */
-export function Glance({ inquiry }) {
+export function Glance({ inquiry, onOpen }) {
   const { deal, plan } = inquiry;
-  const { sheet, open } = useSheet({ inquiry });
+  const { sheet, open } = useSheet({ inquiry, onOpen });
   const today = useToday();
   const price = priceOf(deal, inquiry);
   const isCurrent = currentInquiry(deal).id === inquiry.id;
@@ -71,6 +76,8 @@ export function Glance({ inquiry }) {
     isLead && !hold && plan.date >= today && ["Hold this date", HoldSheet],
     isCurrent && stepOf(deal) === "proposed" && ["Nudge", NudgeSheet],
     isLead && ["Close lead", CloseSheet],
+    inquiry.booked &&
+      today <= addDays(plan.date, LATE_COUNT_DAYS) && ["Final count", FinalCountSheet],
   ].filter(Boolean);
 
   return (

@@ -82,7 +82,7 @@ export function InquiryDetail({ inquiry, hasRoom, action, onOpen }) {
     </>
   );
   const changes = <Changes inquiry={inquiry} onOpen={onOpen} />;
-  const glance = <Glance inquiry={inquiry} />;
+  const glance = <Glance inquiry={inquiry} onOpen={onOpen} />;
   const conversation = <Conversation key={deal.id} inquiry={inquiry} />;
   const details = (
     <>
@@ -100,7 +100,7 @@ export function InquiryDetail({ inquiry, hasRoom, action, onOpen }) {
       <PrivateNotes inquiry={inquiry} />
       <Paperwork inquiry={inquiry} />
       <Versions inquiry={inquiry} onOpen={onOpen} />
-      <OtherEvents lines={inquiry.otherDeals} onOpen={onOpen} />
+      <OtherEvents inquiry={inquiry} onOpen={onOpen} />
     </>
   );
 

@@ -1,12 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
 import { Badge } from "../../../Components/Badge.js";
+import { Button } from "../../../Components/Button.js";
 import { Section } from "../../../Components/Layout.js";
 import { ListRow } from "../../../Components/ListRow.js";
 import { dayAndGuests, shortPrice, stageName } from "../dealWords.js";
 
-export function OtherEvents({ lines, onOpen }) {
-  if (lines.length === 0) return null;
+export function OtherEvents({ inquiry: { id, otherDeals: lines }, onOpen }) {
+  const navigation = useNavigation();
+  const bookAgain = () => navigation.navigate("PhoneInquiry", { repeats: id });
   return (
-    <Section title="Their other events">
+    <Section
+      title="Their other events"
+      hint={lines.length === 0 && "None yet."}
+      action={<Button kind="quiet" label="Book again" onPress={bookAgain} />}
+    >
       {lines.map((line) => (
         <ListRow
           key={line.dealId}

@@ -1,5 +1,8 @@
+import { FINAL_COUNT_ITEM } from "@fornovia/domain/deals/calls.js";
 import { formatCount } from "@fornovia/domain/format.js";
 import { daysBetween } from "@fornovia/domain/time/calendarDay.js";
+import { useNavigation } from "@react-navigation/native";
+import { FinalCountSheet } from "../Call/FinalCountSheet.js";
 import { TickSheet } from "../Inquiry/BookingChecklist.js";
 import { ConfirmSheet } from "../Inquiry/ConfirmSheet.js";
 import { HoldSheet } from "../Inquiry/HoldSheet.js";
@@ -7,6 +10,12 @@ import { NudgeSheet } from "../Inquiry/NudgeSheet.js";
 import { fromToday } from "../dealWords.js";
 
 const NUDGE = { tone: "crust", action: "Nudge", Sheet: NudgeSheet };
+
+function CountFromToday(sheet) {
+  const navigation = useNavigation();
+  const open = (id) => navigation.navigate("Inquiry", { id });
+  return <FinalCountSheet {...sheet} onOpen={open} onSaved={sheet.onClose} />;
+}
 
 function inquiryLook({ since, hasWritten }, { status, revisionOf }, today) {
   const when = fromToday(since, today);
@@ -69,9 +78,9 @@ const LOOKS = {
       icon: "clipboard-check-outline",
       tone: "sky",
       words: `${first.name}: due ${fromToday(first.dueOn, today)}${more}`,
-      action: "Tick off",
-      Sheet: TickSheet,
-      itemId: first.id,
+      ...(first.id === FINAL_COUNT_ITEM
+        ? { action: "Take count", Sheet: CountFromToday }
+        : { action: "Tick off", Sheet: TickSheet, itemId: first.id }),
     };
   },
   expired: ({ validUntil }, _line, today) => ({
