@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 import { useStores } from "../context/AppContext.js";
 
 /** Loads what is saved, then runs the background work. True once screens may show. */
@@ -10,7 +10,8 @@ export function useStartup() {
     stores.load().then(() => setHasLoaded(true));
   }, [stores]);
 
-  useEffect(() => (hasLoaded ? stores.run() : undefined), [hasLoaded, stores]);
+  // Before the navigator tidies the address, which would drop a link's secret from it.
+  useLayoutEffect(() => (hasLoaded ? stores.run() : undefined), [hasLoaded, stores]);
 
   return hasLoaded;
 }

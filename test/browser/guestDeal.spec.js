@@ -158,7 +158,7 @@ test("a link that can't be opened says why, and can be tried again after a reloa
   await page.goto(link.slice(0, -3));
   await app.sees("This link isn't complete");
   await page.route("**/follow", (route) => route.abort());
-  await page.goto(link);
+  await page.goto(link.replace("#", "/?from=mail#"));
   await app.sees("We couldn't open your plan");
   await page.reload();
   await app.sees("We can't reach the server");
