@@ -2,6 +2,8 @@ import { changedPlan, duplicatePlan, newPlan } from "@fornovia/domain/plans/plan
 import { blankChoices, rebased } from "@fornovia/domain/plans/unsentEdits.js";
 import { selectDossier, sentChoices } from "./selectors.js";
 
+const LINK_ENDED = { code: "link_ended", message: "The link had ended.", isTemporary: false };
+
 export function createPlansStore({ device }, saved) {
   const dossierOf = (id) => selectDossier(saved.getState(), id);
   const find = (id) => dossierOf(id)?.plan;
@@ -42,8 +44,10 @@ export function createPlansStore({ device }, saved) {
 
   /** Leaves nothing of the deal in a plan whose link has ended, only the guest's own unsent edits. */
   function forgetDeal(planId) {
-    const sends = dossierOf(planId).commands.filter(({ type }) => type === "send");
-    sends.forEach(takeBack);
+    for (const command of dossierOf(planId).commands) {
+      if (command.type === "send") takeBack(command);
+      else saved.put("commands", command.id, { ...command, state: "failed", failure: LINK_ENDED });
+    }
     put(rebased(find(planId), blankChoices()));
     return saved.drop("deals", planId);
   }

@@ -16,8 +16,7 @@ const TITLES = {
 };
 
 /** Why one of a plan's commands is still in the outbox. */
-export function reasonUnsent(command, { plan, commands, hasEnded }) {
-  if (hasEnded) return "The link has ended.";
+export function reasonUnsent(command, { plan, commands }) {
   if (command.state === "failed") return command.failure.message;
   const ahead = commands.slice(0, commands.indexOf(command));
   if (ahead.some(({ failure }) => failure?.isTemporary)) {
@@ -60,7 +59,7 @@ export function UnsentActions({ command, kind, children }) {
 /** A command that waits in the outbox, failed or was refused. `onEdit` opens a failed version. */
 export function Unsent({ command, dossier, onEdit }) {
   const { type, state, body } = command;
-  const isFailed = state === "failed" || dossier.hasEnded;
+  const isFailed = state === "failed";
   return (
     <Notice
       {...(isFailed ? { tone: "tomato" } : { tone: "crust", icon: "clock-outline" })}

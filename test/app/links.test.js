@@ -94,7 +94,10 @@ test("an ended link leaves only what the guest hadn't sent, which a new link tak
 
   assert.equal(await device.links.open(await linkTo(inquiry, true)), planId);
   const { plan, commands } = dossierOf(device, planId);
-  assert.deepEqual([plan.notes, plan.adults, commands.length], ["Side gate", 60, 1]);
+  assert.deepEqual(
+    [plan.notes, plan.adults, commands.map(({ failure }) => failure.code)],
+    ["Side gate", 60, ["link_ended"]],
+  );
   await device.sending.retry(commands[0].id);
   assert.deepEqual(
     (await inquiry.deal()).timeline.slice(1).map(({ text }) => text),
