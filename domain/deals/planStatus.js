@@ -1,4 +1,4 @@
-import { currentInquiry } from "./deal.js";
+import { currentInquiry, standingProposal } from "./deal.js";
 
 export const PLAN_STATUSES = {
   draft: "Draft",
@@ -20,8 +20,9 @@ export const PLAN_STATUSES = {
 function dealStatus(deal) {
   if (deal.closedReason === "declined" && !deal.wasRefused) return "closed";
   if (deal.closedReason) return deal.closedReason;
-  if (deal.stage === "accepted") return "accepted";
-  const { status, revisionOf } = currentInquiry(deal);
+  const { id, status, revisionOf } = currentInquiry(deal);
+  const { acceptedAt, inquiryId } = standingProposal(deal) ?? {};
+  if (status === "proposal_sent" && acceptedAt && inquiryId === id) return "accepted";
   if (status in PLAN_STATUSES) return status;
   return revisionOf ? "revised" : "submitted";
 }

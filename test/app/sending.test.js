@@ -139,6 +139,17 @@ test("a booked plan shows the booked date, and a declined change doesn't come ba
   assert.deepEqual([plan.date, plan.contact.email], [DAY, "right@example.test"]);
 });
 
+test("a yes to the proposal for a booking's change reads Accepted, and the booking stands", async (t) => {
+  const { admin, device, planId, path, chipReads, inquiries } = await withSentPlan(t);
+  await admin.post(`${path}/confirm`);
+  await send(device, planId, { adults: 80 });
+  await chipReads("Revised");
+  const { id } = await admin.post(`/admin/inquiries/${inquiries().at(-1).id}/proposal`);
+  await device.sending.accept(planId, { proposalId: id });
+  await chipReads("Accepted");
+  assert.equal(overviewOf(device, planId).guests, 60);
+});
+
 test("after an erasure the plan says so, and only the guest sends it again", async (t) => {
   const { admin, device, planId, chipReads, inquiries } = await withSentPlan(t);
   await admin.post("/admin/customers/erase", CONTACT);

@@ -183,12 +183,14 @@ test("the chip reads from a plan's outbox, and else from its deal", () => {
   const dealOf = (statuses, more) => ({
     deal: {
       inquiries: statuses.map((status, at) => ({ id: at, revisionOf: at > 0, status })),
+      proposals: [],
       ...more,
     },
   });
   const booking = { inquiryId: 0 };
   const cases = [
     [{}, "Draft"],
+    [{ hasEnded: true }, "Link ended"],
     [{ send: { state: "pending" } }, "Pending"],
     [{ ...dealOf(["new"]), send: { state: "failed" } }, "Not sent"],
     [dealOf(["reviewing"]), "Submitted"],
