@@ -10,6 +10,7 @@ import { DueDates } from "./DueDates.js";
 import { HomeHero, StatusBarBackdrop } from "./HomeHero.js";
 import { MenuTaste } from "./MenuTaste.js";
 import { QuickPrice } from "./QuickPrice.js";
+import { UnreadNews } from "./UnreadNews.js";
 
 const RECENT_PLANS = 3;
 
@@ -32,6 +33,7 @@ export function HomeScreen({ navigation }) {
   const open = (name) => () => navigation.navigate(name);
   return (
     <Screen width="page" header={<StatusBarBackdrop />} top={<HomeHero />}>
+      <UnreadNews />
       <DueDates />
       <Grid least={400} gap="lg">
         <Column gap="lg">
