@@ -45,7 +45,7 @@ export function Cover({ proposal: { quote, validUntil }, plan, state }) {
             <ProposalBadge state={state} />
           )}
         </Column>
-        <OvenTruck width={84} />
+        <OvenTruck width={76} />
       </Row>
     </EmberGradient>
   );
