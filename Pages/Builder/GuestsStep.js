@@ -1,18 +1,21 @@
 import { guestCount } from "@fornovia/domain/plans/plan.js";
-import { packageProblem } from "@fornovia/domain/plans/planChecks.js";
+import { packageProblem, partyProblem } from "@fornovia/domain/plans/planChecks.js";
 import { Button } from "../../Components/Button.js";
 import { Card } from "../../Components/Layout.js";
 import { Notice } from "../../Components/Notice.js";
 import { ScrollingBody } from "../../Components/Screen.js";
 import { Stepper } from "../../Components/form/Stepper.js";
+import { AskUsDirectly } from "../../Components/plan/AskUsDirectly.js";
 
 export function GuestsStep({
   plan,
-  review: { problems, warnings, chosenPackage },
+  review: { problems, warnings, chosenPackage, priceList, snapshot, isOwn },
   counts,
   onChange,
 }) {
-  const isBelowChosenMinimum = chosenPackage && packageProblem(plan, chosenPackage);
+  const hasProblem = guestCount(plan) > 0 && problems.adults && !counts.problems.adults;
+  const suitsNone = partyProblem(plan, priceList.data?.packages ?? []);
+  const suitsAnother = !suitsNone && chosenPackage && packageProblem(plan, chosenPackage);
   return (
     <ScrollingBody>
       <Card gap="lg">
@@ -28,9 +31,9 @@ export function GuestsStep({
           {...counts.field("children", plan.children, (children) => onChange({ children }))}
         />
       </Card>
-      {guestCount(plan) > 0 && problems.adults && !counts.problems.adults && (
+      {hasProblem && (
         <Notice tone="tomato" text={problems.adults}>
-          {isBelowChosenMinimum && (
+          {suitsAnother && (
             <Button
               kind="outline"
               label="Choose another package"
@@ -39,6 +42,7 @@ export function GuestsStep({
           )}
         </Notice>
       )}
+      {hasProblem && suitsNone && isOwn && <AskUsDirectly reason="partySize" plan={snapshot} />}
       {warnings.guests && <Notice tone="crust" text={warnings.guests} />}
     </ScrollingBody>
   );

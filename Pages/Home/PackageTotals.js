@@ -1,7 +1,7 @@
 import { formatCount } from "@fornovia/domain/format.js";
 import { HOME_STATE } from "@fornovia/domain/people/address.js";
 import { newPlan, packageChoices, planDetails } from "@fornovia/domain/plans/plan.js";
-import { packageProblem, suitableFirst } from "@fornovia/domain/plans/planChecks.js";
+import { packageProblem, partyProblem, suitableFirst } from "@fornovia/domain/plans/planChecks.js";
 import { describePackagePrice } from "@fornovia/domain/prices/priceWords.js";
 import { quoteCaveats } from "@fornovia/domain/prices/quoteRows.js";
 import { durationMinutes } from "@fornovia/domain/time/eventTime.js";
@@ -10,6 +10,7 @@ import { Column, Row } from "../../Components/Layout.js";
 import { Skeleton } from "../../Components/Skeleton.js";
 import { Text } from "../../Components/Text.js";
 import { Touch } from "../../Components/Touch.js";
+import { AskUsDirectly } from "../../Components/plan/AskUsDirectly.js";
 import { TotalFigure } from "../../Components/plan/TotalFigure.js";
 import { usePlace } from "../../hooks/useCatalog.js";
 import { useLowestPrice } from "../../hooks/useLowestPrice.js";
@@ -55,7 +56,8 @@ export function PackageTotals({ adults, zip, priceList }) {
   if (!place && loading) return <Skeleton cards={1} />;
 
   const address = { street: "", city: place?.city ?? "", state: place?.state ?? HOME_STATE, zip };
-  const offers = suitableFirst({ adults, children: 0 }, priceList.packages).map((menuPackage) => {
+  const party = planDetails(newPlan({}, { adults, address }));
+  const offers = suitableFirst(party, priceList.packages).map((menuPackage) => {
     // The very plan that a tap opens, so that the Builder goes on from the same total.
     const choices = { adults, address, ...packageChoices(menuPackage) };
     const details = planDetails(newPlan({}, choices));
@@ -68,9 +70,13 @@ export function PackageTotals({ adults, zip, priceList }) {
       {offers.map((offer) => (
         <PackageTotal key={offer.menuPackage.id} {...offer} />
       ))}
-      <Text kind="small" tone="muted">
-        {smallPrint(offers.map(({ estimate }) => estimate))}
-      </Text>
+      {partyProblem(party, priceList.packages) ? (
+        <AskUsDirectly reason="partySize" plan={party} />
+      ) : (
+        <Text kind="small" tone="muted">
+          {smallPrint(offers.map(({ estimate }) => estimate))}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -47,6 +47,9 @@ test("too few guests disable Continue and name the minimum", async ({ app }) => 
   await app.fill({ Adults: "30" });
   await app.sees("Festa has a minimum of 40 guests.");
   await expect(app.control("Continue")).toBeDisabled();
+  await app.doesNotSee("Choose another package");
+
+  await app.openDraft("edit", { step: 2, packageId: "gran-festa" });
   await app.tap("Choose another package");
   await expect(app.control(/^Gran Festa.*minimum of 75/, "radio")).toBeDisabled();
 });

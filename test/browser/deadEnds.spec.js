@@ -1,0 +1,33 @@
+import { addDays } from "@fornovia/domain/time/calendarDay.js";
+import { easternDay } from "@fornovia/domain/time/easternTime.js";
+import { expect, test } from "./fixtures.js";
+
+/** The mail that Email us would open. */
+async function offeredMail({ page, tap }) {
+  await page.evaluate(() => void (window.open = (address) => (window.opened = address)));
+  await tap("Email us");
+  const { pathname, searchParams } = new URL(await page.evaluate(() => window.opened));
+  return `${pathname}\n${searchParams.get("body")}`;
+}
+
+test("a small party and a plan with no date get a mail that holds them, and short notice can be sent", async ({
+  app,
+  page,
+}) => {
+  await page.goto("/");
+  await app.fill({ Guests: "4", "Event ZIP code": "30308" });
+  expect(await offeredMail(app)).toMatch(/^hello@fornovia.test.*4 adults.*Atlanta 30308/s);
+
+  await app.openDraft("edit", { date: "", adults: 4, notes: "Salt & pepper? 100% #1" });
+  await app.tap("No date yet?");
+  expect(await offeredMail(app)).toMatch(/date yet.*Quince Hall.*Salt & pepper\? 100% #1/s);
+  await app.pickDate(addDays(easternDay(Date.now()), 2));
+  await app.sees("we usually need 3 days");
+  await app.tap(/^Step 3/);
+  expect(await offeredMail(app)).toMatch(/size of our party.*4 adults/s);
+  await app.fill({ Adults: "60" });
+  await app.tap("See estimate");
+  await app.sees("short notice");
+  await app.tap("Send inquiry");
+  await app.statusReads("Submitted");
+});
