@@ -53,10 +53,10 @@ export function Frame({ title, action, header, footer, width, children }) {
   );
 }
 
-export function Screen({ top, children, ...frame }) {
+export function Screen({ top, scroller, children, ...frame }) {
   return (
     <Frame {...frame}>
-      <ScrollingBody width={frame.width} top={top}>
+      <ScrollingBody ref={scroller} width={frame.width} top={top}>
         {children}
       </ScrollingBody>
     </Frame>

@@ -2,6 +2,7 @@ import { quoteOf, shownInquiry } from "@fornovia/domain/deals/deal.js";
 import { preferencesWith } from "@fornovia/domain/deals/dietaryNeeds.js";
 import { nextStepOf } from "@fornovia/domain/deals/nextStep.js";
 import { describeVenue } from "@fornovia/domain/plans/facts.js";
+import { useEffect, useRef } from "react";
 import { AddToCalendar } from "../../Components/AddToCalendar.js";
 import { Button } from "../../Components/Button.js";
 import { Column, Grid, Row, Section } from "../../Components/Layout.js";
@@ -57,12 +58,22 @@ function Heading({ dossier: { deal, overview } }) {
   );
 }
 
+/** A withdrawal is made at the foot of the screen, and what comes of it shows at the top. */
+function useTopAfter(commandId) {
+  const scroller = useRef(null);
+  useEffect(() => {
+    if (commandId) scroller.current.scrollTo({ y: 0, animated: false });
+  }, [commandId]);
+  return scroller;
+}
+
 function SentPlan({ dossier, navigation }) {
   const { plan, deal, commands, decision, isReadOnly, overview } = dossier;
   const { plans } = useStores();
   const { actions, sheet } = useDealActions(dossier);
   const today = useToday();
   const isWide = useIsWide();
+  const scroller = useTopAfter(decision?.id);
   const shown = versionShown(dossier);
   // While a decision is on its way, what comes next isn't known, and no other can be taken.
   const step = deal && !decision && NEXT_STEPS[nextStepOf(deal, today)](deal);
@@ -95,6 +106,7 @@ function SentPlan({ dossier, navigation }) {
     <Screen
       title={isReadOnly ? "Shared plan" : "Your plan"}
       width="page"
+      scroller={scroller}
       footer={!isReadOnly && footer}
       action={!isReadOnly && shown && share}
     >

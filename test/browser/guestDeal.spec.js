@@ -167,7 +167,7 @@ test("a link that can't be opened says why, and can be tried again after a reloa
   await app.tap("Withdraw inquiry");
   await inquiry.revise({ adults: 70 });
   await app.tap("Withdraw");
-  await app.sees("This plan has been revised since");
+  await expect(page.getByText("This plan has been revised since")).toBeInViewport();
   await app.tap("Withdraw inquiry");
   await app.tap("Withdraw");
   await app.statusReads("Withdrawn");
