@@ -83,7 +83,7 @@ export function PrivacyScreen() {
           icon="notebook-outline"
           tone="sky"
           title={formatCount(sizeOf(plans), "plan")}
-          detail={`With their messages and history${visitCount > 0 ? `. ${visitCount} only in this tab` : ""}`}
+          detail={`With their messages and history${visitCount > 0 ? `\n${visitCount} only in this tab` : ""}`}
           action={eraseButton(sizeOf(plans), "all plans", personal.erasePlans, UNSENT_GOES)}
         />
         <ListRow

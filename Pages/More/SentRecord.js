@@ -40,9 +40,8 @@ export function SentRecord({ sendings }) {
       )}
       {sent.length === 0 && <Text>This device has no record of sending an inquiry.</Text>}
       <Text kind="small" tone="muted">
-        We also keep each message, yes and withdrawal that you send. They show in the plan's
-        Messages, to you and to anyone with a link that can act. End those links under the plan's
-        Share.
+        We keep each message, yes and withdrawal that you send. They show in the plan's Messages, to
+        you and to anyone with a link that can act. End those links under the plan's Share.
       </Text>
     </Section>
   );

@@ -1,4 +1,5 @@
-import { MAX_GUEST_MESSAGES_AN_HOUR } from "@fornovia/domain/limits.js";
+import { formatNumber } from "@fornovia/domain/format.js";
+import { MAX_GUEST_MESSAGES_AN_HOUR, MAX_NOTES_LENGTH } from "@fornovia/domain/limits.js";
 import { useRef, useState } from "react";
 import { Button } from "../../../Components/Button.js";
 import { Frame, ScrollingBody } from "../../../Components/Screen.js";
@@ -49,7 +50,8 @@ export function MessagesScreen({ dossier }) {
           <Text kind="small" tone="muted" centered>
             About {dossier.overview.title}. Our replies come here
             {email && `, and to ${email}`}. You can write up to {MAX_GUEST_MESSAGES_AN_HOUR}{" "}
-            messages an hour. Times are Eastern.
+            messages an hour, of {formatNumber(MAX_NOTES_LENGTH)} characters each. Times are
+            Eastern.
           </Text>
         )}
         <Thread entries={timeline.slice(-shown)} firstNewId={firstNewId} dossier={dossier} />
