@@ -34,8 +34,10 @@ export function LongList({
   const { bottom } = useSafeAreaInsets();
   // A keystroke or a tapped filter paints first, and the rows follow.
   const shown = useDeferredValue(items);
+  // FlashList keeps the rows of a deferred render that React abandoned, which may lie past the end.
   const renderCell = useCallback(
-    ({ item }) => <View style={[styles.cell, isDense && styles.dense]}>{renderItem(item)}</View>,
+    ({ item }) =>
+      item && <View style={[styles.cell, isDense && styles.dense]}>{renderItem(item)}</View>,
     [isDense, renderItem, styles],
   );
 

@@ -9,6 +9,20 @@ async function inDrawer(app, panel, work) {
   if (await app.page.getByRole("dialog").isVisible()) await app.page.keyboard.press("Escape");
 }
 
+test("the drawer opens the sample's deals as their guests, and the watch follows", async ({
+  app,
+  page,
+}) => {
+  await page.goto("/plans");
+  await app.tap("Open the dev drawer");
+  await app.tap("Guests", "tab");
+  await app.tap("Add them all");
+  await app.sees("Added to Plans");
+  await inDrawer(app, "Watch", () =>
+    expect(page.getByRole("dialog")).toContainText("Proposal sent"),
+  );
+});
+
 test("March 14 with a week's notice is scheduled for March 7, once permission is given", async ({
   app,
   page,
