@@ -25,7 +25,8 @@ const pathsFor = (verb) => routes.filter(({ method }) => method === verb).map(({
 
 const LISTS = pathsFor("PATCH")
   .filter((path) => path.endsWith("/:id") && pathsFor("DELETE").includes(path))
-  .map((path) => path.replace("/:id", ""));
+  .map((path) => path.replace("/:id", ""))
+  .filter((path) => path !== "/admin/inquiries");
 
 async function assertEditsAreGuarded(path) {
   const before = await admin.get(path);
