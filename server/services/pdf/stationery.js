@@ -12,12 +12,26 @@ export const MARGIN = 54;
 export const WIDTH = 612 - 2 * MARGIN;
 
 const PAPER = { size: "LETTER", margin: MARGIN, bufferPages: true, lang: "en-US" };
-const PLAIN = { font: "body", size: 11, color: INK.text, x: MARGIN, width: WIDTH };
+const PLAIN = { font: "body", size: 11, color: INK.text, width: WIDTH };
 const LABEL_WIDTH = 96;
 const MOST_KEPT_TOGETHER = 320;
 
 /** The pieces that the proposal and the prep sheet share. Each draws at `pdf.y` and moves it on. */
-function createPen({ pdf, write, heightOf }) {
+function createPen({ pdf, setLines }) {
+  const lines = (text, look) => setLines(text, { ...PLAIN, ...look });
+
+  const heightOf = (text, look) => lines(text, look).reduce((sum, { height }) => sum + height, 0);
+
+  function write(text, { x = MARGIN, y = pdf.y, ...look } = {}) {
+    let top = y;
+    for (const line of lines(text, look)) {
+      if (top + line.height > pdf.page.maxY()) top = pdf.addPage().y;
+      line.draw(x, top);
+      top += line.height;
+    }
+    pdf.y = top;
+  }
+
   /** Starts a new page unless this much fits. Something very tall just runs over. */
   function makeRoom(height) {
     if (pdf.y + Math.min(height, MOST_KEPT_TOGETHER) > pdf.page.maxY()) pdf.addPage();
@@ -72,7 +86,7 @@ function createPen({ pdf, write, heightOf }) {
 export async function renderPdf(title, draw) {
   // Loaded here, so that only the process for heavy jobs holds it.
   const { createTypesetter } = await import("./typesetter.js");
-  const pen = createPen(createTypesetter({ ...PAPER, info: { Title: title } }, PLAIN));
+  const pen = createPen(createTypesetter({ ...PAPER, info: { Title: title } }));
   draw(pen);
   pen.footers(title);
   pen.pdf.end();

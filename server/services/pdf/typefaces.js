@@ -10,29 +10,21 @@ function fileOf(family, weight) {
   return fileURLToPath(import.meta.resolve(`@expo-google-fonts/${folder}/${weight}/${name}.ttf`));
 }
 
-// A right-to-left run is turned around whole, so it holds the spaces and numbers of its phrase.
-const phraseIn = (script) =>
-  String.raw`\p{sc=${script}}(?:[ \d.,:!/-]*[\p{scx=${script}}\d\u200c\u200d])*`;
-
 // What the brand's faces would print as boxes. The first family that matches prints it.
-const OTHER_FAMILIES = [
-  { family: "Source Sans 3", run: String.raw`[\p{sc=Greek}\p{sc=Cyrillic}Ɓ-Ɵɐ-ʿ]+` },
-  { family: "Nanum Gothic", run: String.raw`\p{sc=Hangul}+` },
-  { family: "Noto Sans Arabic", run: phraseIn("Arabic"), isRightToLeft: true },
-  { family: "Noto Sans Hebrew", run: phraseIn("Hebrew"), isRightToLeft: true },
-  { family: "Noto Sans Devanagari", run: phraseIn("Devanagari") },
-  {
-    family: "Noto Emoji",
-    run: String.raw`(?:(?![©®™\d#*])[\p{Emoji}\p{Emoji_Component}]|[\d#*]\ufe0f)+`,
-  },
-  { family: "Noto Sans SC", run: String.raw`[\p{sc=Han}\u3000-\u30ff\uff00-\uffef←-↓★☆♡✓]+` },
-];
-const OTHER_RUN = new RegExp(OTHER_FAMILIES.map(({ run }) => `(${run})`).join("|"), "u");
+const OTHER_FAMILIES = {
+  "Source Sans 3": /^[\p{sc=Greek}\p{sc=Cyrillic}Ɓ-Ɵɐ-ʿ]/u,
+  "Nanum Gothic": /^\p{sc=Hangul}/u,
+  "Noto Sans Arabic": /^\p{scx=Arabic}/u,
+  "Noto Sans Hebrew": /^\p{scx=Hebrew}/u,
+  "Noto Sans Devanagari": /^\p{scx=Devanagari}/u,
+  "Noto Emoji": /^(?![©®™\d#*](?!\ufe0f))\p{Emoji}/u,
+  "Noto Sans SC": /^[\p{sc=Han}\u3000-\u30ff\uff00-\uffef←-↓★☆♡✓]/u,
+};
 
 const otherFonts = (weight) =>
-  OTHER_FAMILIES.map(({ family, isRightToLeft }) => ({
+  Object.entries(OTHER_FAMILIES).map(([family, letters]) => ({
     file: fileOf(family, weight),
-    isRightToLeft,
+    letters,
   }));
 
 export const FACES = {
@@ -41,18 +33,6 @@ export const FACES = {
   bold: { file: fileOf("Source Sans 3", BOLD), others: otherFonts(BOLD) },
 };
 
-/** Turned around twice, they read from left to right again. */
-const withNumbersTurned = (text) =>
-  text.replace(/\p{Nd}(?:[.,:/٫٬-]?\p{Nd})*/gu, (number) => [...number].reverse().join(""));
-
-/** Cuts a line into `{text, file, isRightToLeft}` runs, because pdfkit has no fallback fonts. */
-export function runsOf(line, { file, others }) {
-  // `split` gives the text before each match, then one entry for each family's group.
-  const fonts = [{ file }, ...others];
-  return line
-    .normalize()
-    .split(OTHER_RUN)
-    .map((text, at) => ({ text, ...fonts[at % fonts.length] }))
-    .filter(({ text }) => text)
-    .map((run) => (run.isRightToLeft ? { ...run, text: withNumbersTurned(run.text) } : run));
-}
+/** The font file that prints a letter with its marks, because pdfkit has no fallback fonts. */
+export const fileFor = (letter, face) =>
+  (face.others.find(({ letters }) => letters.test(letter)) ?? face).file;

@@ -1,47 +1,72 @@
 import { openSync } from "fontkit";
 import { PDFDocument } from "pdfkit";
-import { FACES, runsOf } from "./typefaces.js";
+import { linesOf } from "./lineBreaks.js";
+import { FACES, fileFor } from "./typefaces.js";
+
+// How much of a line's spare room lies to its left.
+const ALIGNMENTS = { center: 0.5, right: 1 };
 
 /**
- * A new PDF, with the one way to put text on it. A `look` has a face as `font`, a `size` and a
- * `color`, a place as `x` and `y`, and any of pdfkit's text options. `plainLook` fills its gaps.
+ * A new PDF, with the one way to set text for it. A `look` has a face as `font`, a `size`, a `color`
+ * and a `width`, and may have `align`, and `leading` and `tracking` in ems.
  */
-export function createTypesetter(documentOptions, plainLook) {
+export function createTypesetter(documentOptions) {
+  // In Chinese each letter is a word, and the cache of their layouts can take 100 MB.
+  const pdf = new PDFDocument({ ...documentOptions, fontLayoutCache: false });
   const fonts = {};
   const open = (file) => (fonts[file] ??= openSync(file));
-  // In Chinese each letter is a word, and the cache of their layouts can take 100 MB.
-  const newPaper = () => new PDFDocument({ ...documentOptions, fontLayoutCache: false });
-  const pdf = newPaper();
-  // pdfkit measures one font at a time, so mixed text is measured by writing it here.
-  const scrap = newPaper();
 
-  function writeOn(paper, text, look) {
-    const { font, size, color, x, y = paper.y, ...options } = { ...plainLook, ...look };
-    const face = FACES[font];
-    const lineHeight = paper.font(open(face.file), size).fillColor(color).currentLineHeight(true);
-    Object.assign(paper, { x, y });
-    // pdfkit misplaces what follows a line break in continued text.
-    for (const line of text.split("\n")) {
-      const runs = runsOf(line || " ", face);
-      for (const run of runs) {
-        paper.font(open(run.file)).text(run.text, {
-          ...options,
-          continued: run !== runs.at(-1),
-          baseline: -size,
-          lineGap: lineHeight - paper.currentLineHeight(true),
-          // With any list here, a line is shaped whole, which orders right-to-left words.
-          features: run.isRightToLeft ? [] : undefined,
+  function shape({ letters, font, isRightToLeft }, { size, tracking = 0 }) {
+    const { advanceWidth, direction } = font.layout(letters.join(""));
+    // fontkit turns a run around by its script alone, which is wrong for digits and punctuation.
+    const isTurnedWrong = (direction === "rtl") !== isRightToLeft;
+    return {
+      text: (isTurnedWrong ? letters.toReversed() : letters).join(""),
+      width: size * (advanceWidth / font.unitsPerEm + tracking * letters.length),
+    };
+  }
+
+  /** In reading order, so that text which is copied or read aloud makes sense. */
+  function drawRuns(runs, look, left, baseline) {
+    const { size, color, tracking = 0 } = look;
+    const shaped = runs.map((run) => ({ ...run, ...shape(run, look) }));
+    for (const { text, font, place } of shaped) {
+      const x = shaped.reduce((sum, other) => sum + (other.place < place ? other.width : 0), left);
+      pdf
+        .font(font, size)
+        .fillColor(color)
+        .text(text, x, baseline, {
+          lineBreak: false,
+          baseline: "alphabetic",
+          characterSpacing: tracking * size,
         });
-      }
     }
   }
 
-  return {
-    pdf,
-    write: (text, look) => writeOn(pdf, text, look),
-    heightOf(text, look) {
-      writeOn(scrap, text, { ...look, y: 0, height: Infinity });
-      return scrap.y;
-    },
-  };
+  /** Each line as `{height, draw(x, y)}`. It is as tall in any script. */
+  function setLines(text, look) {
+    const { size, width, align, leading } = look;
+    const face = FACES[look.font];
+    const { ascent, descent, unitsPerEm } = open(face.file);
+    const lines = text.split("\n").flatMap((paragraph) =>
+      linesOf(paragraph, {
+        width,
+        fontFor: (letter) => open(fileFor(letter, face)),
+        widthOfRun: (run) => shape(run, look).width,
+      }),
+    );
+    // Right-to-left lines hang from the widest, so that a short name stays under its label.
+    const widest = Math.max(...lines.map((line) => line.width));
+    function indentOf(line) {
+      if (align) return ALIGNMENTS[align] * (width - line.width);
+      return line.isRightToLeft ? widest - line.width : 0;
+    }
+
+    return lines.map((line) => ({
+      height: size * (leading ?? (ascent - descent) / unitsPerEm),
+      draw: (x, y) => drawRuns(line.runs, look, x + indentOf(line), y + size),
+    }));
+  }
+
+  return { pdf, setLines };
 }
