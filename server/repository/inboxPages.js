@@ -18,8 +18,8 @@ const SORTS = {
 const conditionsOf = ({ stage, status, task, words }) => [
   stage ? "@stage IN (stage, step)" : words.length === 0 && "stage != 'junk'",
   status && "status = @status",
-  task && `latestSequence IN (SELECT latestSequence FROM tasks WHERE ${IS_ON_TODAY})`,
   ...words.map(() => "instr(searchText, ?)"),
+  task && `latestSequence IN (SELECT latestSequence FROM tasks WHERE ${IS_ON_TODAY})`,
 ];
 
 /** Reads the inbox by `{stage, status, task, words, sort, after, limit, today}`. */

@@ -5,7 +5,8 @@ const { toRow, fromRow } = rowCodec({ json: ["letter"] });
 const FIRST_IN_LINE = `(
   SELECT min(rowid) FROM mail AS queued WHERE recipient = mail.recipient AND state = 'queued')`;
 
-// Mail with a problem of its own, and the mail that waits behind it.
+// Mail with a problem of its own, and the mail that waits behind it. CROSS fixes the order of
+// the join, which would otherwise start by reading all the mail that ever went.
 const inTroubleWhere = (condition) => `
   SELECT mail.id, mail.recipient, subject, state, stuck.problem, createdAt, inquiryId
   FROM (
@@ -16,7 +17,7 @@ const inTroubleWhere = (condition) => `
     WHERE mail.problem IS NOT NULL AND mail.rowid = ${FIRST_IN_LINE}
       AND behind.state = 'queued' AND behind.problem IS NULL
   ) AS stuck
-  JOIN mail USING (id) LEFT JOIN inbox USING (dealId)
+  CROSS JOIN mail USING (id) LEFT JOIN inbox USING (dealId)
   WHERE ${condition} ORDER BY createdAt DESC, mail.rowid DESC LIMIT 100`;
 
 export function mailRepository(db) {
