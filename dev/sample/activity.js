@@ -5,7 +5,7 @@ import { easternDay, toInstant } from "@fornovia/domain/time/easternTime.js";
 import { LOGINS } from "../logins.js";
 import { seedChecklists } from "./checklists.js";
 import { seedConversations } from "./conversations.js";
-import { ADD_ONS, PRICE_RULES } from "./extras.js";
+import { seedExtras } from "./extras.js";
 import { sampleKeyOf } from "./guests.js";
 import { PARTNERS } from "./partners.js";
 
@@ -88,8 +88,7 @@ const instantOf = (daysAgo) => new Date(Date.now() - daysAgo * 86_400_000).toISO
 
 export async function seedActivity(services) {
   const { repo, calendar, deals, inquiries } = services;
-  ADD_ONS.forEach(repo.addOns.save);
-  PRICE_RULES.forEach(repo.priceRules.save);
+  seedExtras(services);
   const today = easternDay(Date.now());
   const saturdayIn = (weeks) => addDays(today, 6 - weekdayOf(today) + 7 * weeks);
 

@@ -38,7 +38,7 @@ export const ADD_ONS = [
 const NEW_YEARS_EVE = { from: "2026-12-31", to: "2026-12-31", yearly: true };
 
 // prettier-ignore
-export const PRICE_RULES = [
+const PRICE_RULES = [
   ["saturday-minimum", "Saturday minimum", "minimum", { amountCents: 450_000, weekdays: [6], packageIds: ["gran-festa"] }],
   ["truck-fee", "Truck fee", "fee", { amountCents: 15_000, setups: ["truck"], packageIds: ["piazza"] }],
   ["midweek", "Midweek discount", "percent", { rate: -0.1, weekdays: [2, 3], packageIds: ["piazza"] }],

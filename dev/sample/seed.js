@@ -11,7 +11,7 @@ import { picture } from "../art/shapes.js";
 import { LOGINS } from "../logins.js";
 import { seededRandom } from "../seededRandom.js";
 import { seedActivity } from "./activity.js";
-import { ADD_ONS, seedExtras } from "./extras.js";
+import { ADD_ONS } from "./extras.js";
 import { MENU, PACKAGES } from "./menu.js";
 import { PARTNERS } from "./partners.js";
 
@@ -81,7 +81,6 @@ export function seedPictures({ repo, uploads }) {
 
 export async function seedEverything(services) {
   seedBusiness(services);
-  seedExtras(services);
   await Promise.all([seedPictures(services), seedActivity(services)]);
 }
 
