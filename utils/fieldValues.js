@@ -13,6 +13,9 @@ import { readCount, readDecimal, readMoney, readPercent, shiftPoint } from "./ty
 const same = (value) => value;
 const startingAs = (blank) => ({ show: (value) => value ?? blank, read: same });
 
+// A picker has no use for null, so "" stands for no choice.
+const picked = { show: (value) => value ?? "", read: (value) => (value === "" ? null : value) };
+
 const number = (readText, format = String) => ({
   show: (value) => (typeof value === "number" ? format(value) : ""),
   read(text) {
@@ -34,8 +37,8 @@ const KINDS = {
   percent: number(readPercent, percentText),
   toggle: startingAs(false),
   choices: startingAs([]),
-  // A picker has no use for null, so "" stands for no choice.
-  select: { show: (value) => value ?? "", read: (value) => (value === "" ? null : value) },
+  select: picked,
+  day: picked,
   custom: startingAs(null),
   dateTime: { show: (instant) => Object.values(toWallTime(instant)).join("T"), read: same },
   address: startingAs(blankAddress()),

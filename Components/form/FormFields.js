@@ -12,7 +12,7 @@ import { TextField } from "./TextField.js";
 import { DateTimeField } from "./TimeField.js";
 import { Toggle } from "./Toggle.js";
 
-function ChipsField({ hint, error, ...chips }) {
+export function ChipsField({ hint, error, ...chips }) {
   return (
     <Labelled label={chips.label} hint={hint} error={error}>
       <Chips {...chips} />

@@ -3,11 +3,11 @@ import { Screen } from "../Screen.js";
 import { FormProblem } from "./FormFields.js";
 import { LeaveGuard } from "./LeaveGuard.js";
 
-/** A screen around a form, with its save button below. Leaving it edited asks first. */
-export function FormScreen({ form, saveLabel = "Save", children, ...screen }) {
+/** A screen around a form, with any `summary` and its save button below. Leaving it edited asks first. */
+export function FormScreen({ form, saveLabel = "Save", summary, children, ...screen }) {
   const footer = (
     <>
-      <FormProblem form={form} />
+      {form.problem ? <FormProblem form={form} /> : summary}
       <Button label={saveLabel} onPress={form.submit} />
     </>
   );

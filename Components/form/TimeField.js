@@ -17,19 +17,20 @@ function timesAfter(time, firstMinutes, lastMinutes) {
   return Array.from({ length }, (_time, at) => addMinutes(time, firstMinutes + at * STEP_MINUTES));
 }
 
-/** With a `startTime`, it offers the times at which an event that starts then may end. */
-export const TimeField = memo(function TimeField({ startTime, ...select }) {
+/**
+ * With a `startTime`, it offers the times at which an event that starts then may end. One that may
+ * be left empty has `blank`: what no time means.
+ */
+export const TimeField = memo(function TimeField({ startTime, blank, ...select }) {
   const times = startTime
     ? timesAfter(startTime, SHORTEST_EVENT_MINUTES, LONGEST_EVENT_MINUTES)
     : timesAfter("00:00", 0, 24 * 60 - STEP_MINUTES);
   const format = (time) =>
     startTime ? formatEndTime({ startTime, endTime: time }) : formatTime(time);
-  return (
-    <SelectField
-      {...select}
-      options={[...new Set([...times, select.value])].map((time) => [time, format(time)])}
-    />
-  );
+  const options = [...new Set([...times, select.value])]
+    .filter(Boolean)
+    .map((time) => [time, format(time)]);
+  return <SelectField {...select} options={blank ? [["", blank], ...options] : options} />;
 });
 
 /** Its value is Eastern wall time, such as "2027-06-12T17:00". */
