@@ -35,6 +35,8 @@ export const STACK = {
   TaxImport: "admin/tax-table",
   EraseCustomer: "admin/erase",
   Settings: "admin/settings/:group(business|base|travel|tax|service|kitchen|proposals)",
-  Records: "admin/:table(menu|packages|partners|events|documents|checklist-items)",
-  Record: "admin/:table(menu|packages|partners|events|documents|checklist-items|windows)/:id",
+  Records:
+    "admin/:table(menu|packages|add-ons|price-rules|partners|events|documents|checklist-items)",
+  Record:
+    "admin/:table(menu|packages|add-ons|price-rules|partners|events|documents|checklist-items|windows)/:id",
 };

@@ -21,10 +21,10 @@ export function Hub() {
   return (
     <ScrollingBody width="page">
       <Section title="What guests see">
-        <Grid least={400}>{linksTo("menu", "packages", "partners", "business")}</Grid>
+        <Grid least={400}>{linksTo("menu", "packages", "add-ons", "partners", "business")}</Grid>
       </Section>
       <Section title="Pricing">
-        <Grid least={400}>{linksTo("service", "tax", "base", "travel")}</Grid>
+        <Grid least={400}>{linksTo("price-rules", "service", "tax", "base", "travel")}</Grid>
       </Section>
       <Section title="Running events">
         <Grid least={400}>{linksTo("kitchen", "proposals", "checklist-items")}</Grid>

@@ -1,95 +1,22 @@
 import { describeVenue } from "@fornovia/domain/plans/facts.js";
 import { isDay } from "@fornovia/domain/time/calendarDay.js";
-import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { eventSpan } from "@fornovia/domain/time/eventTime.js";
-import { describeHold } from "@fornovia/domain/time/windows.js";
-import { validate } from "@fornovia/domain/validation.js";
-import { useNavigation } from "@react-navigation/native";
-import { Button } from "../../../Components/Button.js";
-import { useDialog } from "../../../Components/Dialog.js";
-import { DocumentRow } from "../../../Components/DocumentRow.js";
-import { Notice } from "../../../Components/Notice.js";
 import { AwaitingScreen } from "../../../Components/Remote.js";
-import { FormFields } from "../../../Components/form/FormFields.js";
-import { FormScreen } from "../../../Components/form/FormScreen.js";
 import { useServices } from "../../../context/AppContext.js";
-import { useToast } from "../../../context/ToastContext.js";
-import { useForm } from "../../../hooks/useForm.js";
 import { useRemoteOnce } from "../../../hooks/useRemote.js";
+import { useToday } from "../../../hooks/useToday.js";
+import { RecordForm } from "./RecordForm.js";
 import { EDITORS } from "./editors.js";
 
-const NEW_RECORD = { active: true, status: "confirmed" };
+const asCopy = ({ id, name, ...fields }) => ({ ...fields, name: `${name} copy` });
 
-const withFile =
-  (schema) =>
-  ({ file, ...input }) => {
-    const { value, fields } = validate(schema, input);
-    return file && value
-      ? { value: { ...value, file } }
-      : { fields: { ...fields, ...(!file && { file: "Choose a file." }) } };
-  };
-
-/** `extras` are saved with a new record, beside what the form holds. */
-function RecordForm({ table, record, extras }) {
-  const { adminApi } = useServices();
-  const navigation = useNavigation();
-  const toast = useToast();
-  const { dialog, ask } = useDialog();
-  const { noun, schema, fields, upload, onDelete, onBooking } = EDITORS[table];
-
-  const owner = record.heldUntil
-    ? { title: "This is a hold", text: describeHold(record), label: "Go to the inquiry" }
-    : { title: "This belongs to a booking", text: onBooking, label: "Go to the booking" };
-
-  const form = useForm({
-    ...(upload && !record.id
-      ? { fields: [upload, ...fields], check: withFile(schema) }
-      : { fields, schema }),
-    initial: { ...NEW_RECORD, ...record },
-    async save(values, attempt) {
-      await (record.id
-        ? adminApi.updateRecord(table, record.id, attempt.edit)
-        : adminApi.createRecord(table, { ...extras, ...values }, attempt));
-      toast("Saved.");
-    },
-    onSaved: () => navigation.goBack(),
-  });
-
-  async function remove() {
-    if (!(await ask({ title: `Delete this ${noun}?`, text: onDelete, yes: "Delete" }))) return;
-    await adminApi.removeRecord(table, record.id);
-    toast("Deleted.");
-    form.finish();
-  }
-
-  return (
-    <FormScreen form={form} title={`${record.id ? "Edit" : "New"} ${noun}`}>
-      {record.inquiryId && (
-        <Notice title={owner.title} text={owner.text}>
-          <Button
-            kind="outline"
-            label={owner.label}
-            onPress={() => navigation.navigate("Inquiry", { id: record.inquiryId })}
-          />
-        </Notice>
-      )}
-      {record.fileUrl && <DocumentRow document={record} />}
-      <FormFields form={form} />
-      {record.id && !record.inquiryId && (
-        <Button kind="quiet" icon="trash-can-outline" label={`Delete ${noun}`} onPress={remove} />
-      )}
-      {dialog}
-    </FormScreen>
-  );
-}
-
-function ExistingRecord({ table, id }) {
+function ExistingRecord({ table, id, isCopied }) {
   const { adminApi } = useServices();
   const record = useRemoteOnce(adminApi.recordQuery(table, id));
   return record.data ? (
-    <RecordForm table={table} record={record.data} />
+    <RecordForm table={table} record={isCopied ? asCopy(record.data) : record.data} />
   ) : (
-    <AwaitingScreen title={`Edit ${EDITORS[table].noun}`} source={record} />
+    <AwaitingScreen title={`${isCopied ? "New" : "Edit"} ${EDITORS[table].noun}`} source={record} />
   );
 }
 
@@ -111,13 +38,17 @@ function RecordForInquiry({ table, inquiryId }) {
 }
 
 export function RecordScreen({ route }) {
-  const { table, id, inquiry, date } = route.params;
+  const { table, id, copyOf, template, inquiry, date } = route.params;
+  const today = useToday();
   if (id !== "new") return <ExistingRecord table={table} id={id} />;
+  if (copyOf) return <ExistingRecord isCopied table={table} id={copyOf} />;
   if (inquiry) return <RecordForInquiry table={table} inquiryId={inquiry} />;
   const evening = eventSpan({
-    date: isDay(date) ? date : easternDay(new Date()),
+    date: isDay(date) ? date : today,
     startTime: "17:00",
     endTime: "21:00",
   });
-  return <RecordForm table={table} record={evening} />;
+  return (
+    <RecordForm table={table} record={EDITORS[table].templates?.(today)[template] ?? evening} />
+  );
 }

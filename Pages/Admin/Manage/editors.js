@@ -1,10 +1,8 @@
 // Everything that the caterer keeps a list of. One list screen and one form screen serve them all.
-import { DIETARY_TAGS } from "@fornovia/domain/catalog/diets.js";
 import {
   documentSchema,
   linkedEventSchema,
   menuItemSchema,
-  packageSchema,
   partnerSchema,
   windowSchema,
 } from "@fornovia/domain/catalog/records.js";
@@ -13,7 +11,7 @@ import {
   checklistItemSchema,
   describeTiming,
 } from "@fornovia/domain/deals/checklist.js";
-import { formatCount, formatDay, formatPrice } from "@fornovia/domain/format.js";
+import { formatDay } from "@fornovia/domain/format.js";
 import {
   DOCUMENT_KINDS,
   LINKED_EVENT_STATUSES,
@@ -22,18 +20,21 @@ import {
   SETUPS,
 } from "@fornovia/domain/labels.js";
 import { describePartner } from "../../Partners/describePartner.js";
-import { EventField, EventValue, PdfField, PhotoField, PhotoValue } from "./editorFields.js";
+import { ADD_ON_EDITOR } from "../Prices/addOnEditor.js";
+import { PACKAGE_EDITOR } from "../Prices/packageEditor.js";
+import { RULE_EDITOR } from "../Prices/ruleEditor.js";
+import {
+  OLD_INQUIRIES_STAY,
+  active,
+  description,
+  dietaryTags,
+  name,
+  photo,
+} from "./commonFields.js";
+import { EventField, EventValue, PdfField } from "./editorFields.js";
 import { EndField, StartField } from "./windowFields.js";
 
-const name = { name: "name", label: "Name", autoCapitalize: "words" };
 const title = { name: "title", label: "Title" };
-const description = { name: "description", label: "Description", kind: "paragraphs" };
-const active = {
-  name: "active",
-  label: "Shown to guests",
-  kind: "toggle",
-  hint: "Turn off to retire it. Old inquiries keep it.",
-};
 const customerEmail = {
   name: "customerEmail",
   label: "Customer's email",
@@ -41,8 +42,10 @@ const customerEmail = {
   hint: "They see it when they sign in with this address.",
 };
 
-const OLD_INQUIRIES_STAY = "Inquiries that already name it don't change.";
-
+/**
+ * `describe` words a record, given the list that it `mentions`. One of the `fields` may be a fold of
+ * others. An editor with `pricing` reads its price back and has Try a price: see PricedFormScreen.
+ */
 export const EDITORS = {
   menu: {
     title: "Menu",
@@ -52,44 +55,19 @@ export const EDITORS = {
     schema: menuItemSchema,
     describe: ({ category }) => MENU_CATEGORIES[category],
     onDelete: OLD_INQUIRIES_STAY,
+    isOrdered: true,
     fields: [
       name,
       { name: "category", label: "Category", kind: "choice", options: MENU_CATEGORIES },
       description,
-      { name: "dietaryTags", label: "Dietary tags", kind: "choices", options: DIETARY_TAGS },
-      { name: "photoUrl", label: "Photo", kind: "custom", Control: PhotoField, Value: PhotoValue },
+      dietaryTags,
+      photo,
       active,
     ],
   },
-  packages: {
-    title: "Packages",
-    detail: "Prices per guest, and what they include",
-    icon: "tag-outline",
-    noun: "package",
-    schema: packageSchema,
-    describe: ({ pricePerGuestCents, minGuests }) =>
-      `${formatPrice(pricePerGuestCents)} a guest · from ${formatCount(minGuests, "guest")}`,
-    onDelete: OLD_INQUIRIES_STAY,
-    fields: [
-      name,
-      description,
-      {
-        name: "pricePerGuestCents",
-        label: "Price per guest",
-        kind: "money",
-        hint: "Children are half price.",
-      },
-      { name: "minGuests", label: "Fewest guests", kind: "integer" },
-      { name: "maxDishes", label: "Most dishes", kind: "integer" },
-      {
-        name: "includedCategories",
-        label: "Categories included",
-        kind: "choices",
-        options: MENU_CATEGORIES,
-      },
-      active,
-    ],
-  },
+  packages: PACKAGE_EDITOR,
+  "add-ons": ADD_ON_EDITOR,
+  "price-rules": RULE_EDITOR,
   partners: {
     title: "Partners",
     detail: "Venues and collaborators",
