@@ -9,7 +9,7 @@ import { AskUsDirectly } from "../../Components/plan/AskUsDirectly.js";
 
 export function GuestsStep({
   plan,
-  review: { problems, warnings, chosenPackage, priceList, snapshot, isOwn },
+  review: { problems, warnings, chosenPackage, priceList, snapshot },
   counts,
   onChange,
 }) {
@@ -42,7 +42,7 @@ export function GuestsStep({
           )}
         </Notice>
       )}
-      {hasProblem && suitsNone && isOwn && <AskUsDirectly reason="partySize" plan={snapshot} />}
+      {hasProblem && suitsNone && <AskUsDirectly reason="partySize" plan={snapshot} />}
       {warnings.guests && <Notice tone="crust" text={warnings.guests} />}
     </ScrollingBody>
   );
