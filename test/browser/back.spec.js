@@ -25,7 +25,8 @@ for (const role of Object.keys(TOUR)) {
         await app.control("Go back").press("Enter");
         await expect(page).not.toHaveTitle(title);
       }
-      const tab = ["admin", "plans", "partners"].includes(first) ? first : "more";
+      const tab =
+        { admin: "admin", plans: "plans", open: "plans", partners: "partners" }[first] ?? "more";
       await expect(page, name).toHaveURL(({ pathname }) => pathname === `/${tab}`);
     });
   });
