@@ -1,24 +1,15 @@
 import { useController } from "react-hook-form";
-import { Chips } from "../Chips.js";
 import { Column } from "../Layout.js";
 import { Notice } from "../Notice.js";
 import { AddressFields } from "./AddressFields.js";
+import { ChipsField } from "./ChipsField.js";
 import { Conflict } from "./Conflict.js";
 import { DateField } from "./DateField.js";
-import { Labelled } from "./Labelled.js";
 import { PercentField } from "./PercentField.js";
 import { SelectField } from "./SelectField.js";
 import { TextField } from "./TextField.js";
 import { DateTimeField } from "./TimeField.js";
 import { Toggle } from "./Toggle.js";
-
-export function ChipsField({ hint, error, ...chips }) {
-  return (
-    <Labelled label={chips.label} hint={hint} error={error}>
-      <Chips {...chips} />
-    </Labelled>
-  );
-}
 
 // The control for each kind of field, and what it is given besides the field's own description.
 const CONTROLS = {

@@ -2,8 +2,8 @@
 import { formatTime } from "@fornovia/domain/format.js";
 import { useWatch } from "react-hook-form";
 import { Text } from "../../../Components/Text.js";
+import { ChipsField } from "../../../Components/form/ChipsField.js";
 import { DateField } from "../../../Components/form/DateField.js";
-import { ChipsField } from "../../../Components/form/FormFields.js";
 import { TimeField } from "../../../Components/form/TimeField.js";
 import { useRecords } from "../Manage/useRecords.js";
 

@@ -1,7 +1,7 @@
 // A rule's kind, and the one figure that the kind needs.
 import { useWatch } from "react-hook-form";
 import { Chips } from "../../../Components/Chips.js";
-import { ChipsField } from "../../../Components/form/FormFields.js";
+import { ChipsField } from "../../../Components/form/ChipsField.js";
 import { PercentField } from "../../../Components/form/PercentField.js";
 import { TextField } from "../../../Components/form/TextField.js";
 
