@@ -5,6 +5,7 @@ import { easternDay, toInstant } from "@fornovia/domain/time/easternTime.js";
 import { LOGINS } from "../logins.js";
 import { seedChecklists } from "./checklists.js";
 import { seedConversations } from "./conversations.js";
+import { seedCrewWork } from "./crewWork.js";
 import { seedExtras } from "./extras.js";
 import { sampleKeyOf } from "./guests.js";
 import { PARTNERS } from "./partners.js";
@@ -139,6 +140,7 @@ export async function seedActivity(services) {
   }
 
   await seedConversations(services, revise);
+  seedCrewWork(services, saturdayIn(0));
   seedChecklists(services, today);
   apply(revise("reyes", { adults: 52 }, 3, null), {
     type: "confirm",

@@ -12,7 +12,7 @@ export function seedChecklists({ repo, checklists, deals }, today) {
     .map((item) => ({ ...item, addedOn: addDays(today, -365) }));
   for (const item of items) checklists.save(item, item);
 
-  for (const id of ["okafor", "lindqvist", "reyes", "nguyen", "park", "fairbanks"]) {
+  for (const id of ["okafor", "lindqvist", "reyes", "nguyen", "park", "fairbanks", "marchetti"]) {
     const deal = repo.deals.find(repo.deals.findInquiry(id).dealId);
     for (const item of checklistOf(deal, items)) {
       if (item.dueOn >= today || STILL_DUE[id] === item.id) continue;
