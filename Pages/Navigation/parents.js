@@ -26,6 +26,7 @@ const PARENTS = {
   PrepSheet: ({ id }) => inquiry(id),
   PhoneInquiry: ({ revises, repeats }) =>
     revises || repeats ? inquiry(revises || repeats) : INBOX,
+  KitchenSheet: () => CALENDAR,
   CalendarFeed: () => CALENDAR,
   WindowImport: () => CALENDAR,
   TaxRates: () => SALES_TAX,

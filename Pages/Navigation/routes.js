@@ -28,11 +28,13 @@ export const STACK = {
   Inquiry: "admin/inquiries/:id",
   Proposal: "admin/inquiries/:id/proposal",
   PrepSheet: "admin/inquiries/:id/prep-sheet",
+  KitchenSheet: "admin/kitchen-sheet",
   PhoneInquiry: "admin/phone",
   CalendarFeed: "admin/feed",
   WindowImport: "admin/calendar-import",
   TaxRates: "admin/tax-rates",
   TaxImport: "admin/tax-table",
+  Colleagues: "admin/colleagues",
   EraseCustomer: "admin/erase",
   Settings: "admin/settings/:group(business|base|travel|tax|service|kitchen|proposals)",
   Records:

@@ -6,7 +6,9 @@ import { CalendarFeedScreen } from "../Admin/Calendar/CalendarFeedScreen.js";
 import { WindowImportScreen } from "../Admin/Calendar/WindowImportScreen.js";
 import { PhoneInquiryScreen } from "../Admin/Call/PhoneInquiryScreen.js";
 import { InquiryScreen } from "../Admin/Inquiry/InquiryScreen.js";
+import { KitchenSheetScreen } from "../Admin/Kitchen/KitchenSheetScreen.js";
 import { PrepSheetScreen } from "../Admin/Kitchen/PrepSheetScreen.js";
+import { ColleaguesScreen } from "../Admin/Manage/ColleaguesScreen.js";
 import { EraseCustomerScreen } from "../Admin/Manage/EraseCustomerScreen.js";
 import { RecordScreen } from "../Admin/Manage/RecordScreen.js";
 import { RecordsScreen } from "../Admin/Manage/RecordsScreen.js";
@@ -57,11 +59,13 @@ export const SCREENS = {
   Inquiry: forCaterer(InquiryScreen),
   Proposal: forCaterer(ProposalScreen),
   PrepSheet: forCaterer(PrepSheetScreen),
+  KitchenSheet: forCaterer(KitchenSheetScreen),
   PhoneInquiry: forCaterer(PhoneInquiryScreen),
   CalendarFeed: forCaterer(CalendarFeedScreen),
   WindowImport: forCaterer(WindowImportScreen),
   TaxRates: forCaterer(TaxRatesScreen),
   TaxImport: forCaterer(TaxImportScreen),
+  Colleagues: forCaterer(ColleaguesScreen),
   EraseCustomer: forCaterer(EraseCustomerScreen),
   Settings: forCaterer(SettingsScreen),
   Records: forCaterer(RecordsScreen),

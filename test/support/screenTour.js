@@ -5,7 +5,7 @@ import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { LOGINS } from "../../dev/logins.js";
 import { sampleKeyOf } from "../../dev/sample/guests.js";
 import { deviceDump, somePlan } from "./deviceDump.js";
-import { CONTACT, sendInquiry } from "./examples.js";
+import { CONTACT, DAY, sendInquiry } from "./examples.js";
 import { seen } from "./seen.js";
 
 const STEP_TEXTS = [
@@ -52,6 +52,11 @@ export const TOUR = {
     ["proposal", "/admin/inquiries/abernathy-revision/proposal", "Early booking discount"],
     ["prep-sheet", "/admin/inquiries/nguyen/prep-sheet", "Pizzas"],
     ["phone-inquiry", "/admin/phone?revises=nguyen", "Available"],
+    ["book-again", "/admin/phone?repeats=okafor", "Who is calling"],
+    ["booking-by-phone", "/admin/inquiries/marchetti", "Add an email"],
+    ["kitchen-sheet", `/admin/kitchen-sheet?from=2020-01-01&to=${DAY}`, "Other dishes"],
+    ["colleagues", "/admin/colleagues", "Signed in"],
+    ["capacity", "/admin/settings/kitchen", "Pizza trucks"],
     ["calendar", "/admin?section=calendar", "Reserve a time"],
     ["window", "/admin/windows/window-4", "Start date"],
     ["feed", "/admin/feed", "Copy address"],

@@ -118,6 +118,12 @@ export function Calendar({ onShowInInbox }) {
           <Column gap="sm">
             <Button
               kind="outline"
+              icon="chef-hat"
+              label="Kitchen sheet"
+              onPress={() => navigation.navigate("KitchenSheet")}
+            />
+            <Button
+              kind="outline"
               icon="calendar-import"
               label="Import a calendar"
               onPress={() => navigation.navigate("WindowImport")}

@@ -27,7 +27,16 @@ export function Hub() {
         <Grid least={400}>{linksTo("price-rules", "service", "tax", "base", "travel")}</Grid>
       </Section>
       <Section title="Running events">
-        <Grid least={400}>{linksTo("kitchen", "proposals", "checklist-items")}</Grid>
+        <Grid least={400}>
+          {linksTo("kitchen", "proposals", "checklist-items")}
+          <ListRow
+            icon="account-group-outline"
+            tone="basil"
+            title="Colleagues"
+            detail="Who else can use Admin"
+            onPress={() => navigation.navigate("Colleagues")}
+          />
+        </Grid>
       </Section>
       <Section title="Customers">
         <Grid least={400}>

@@ -3,6 +3,7 @@ import { formatNumber } from "@fornovia/domain/format.js";
 import { STAGES } from "@fornovia/domain/labels.js";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
+import { Button } from "../../../Components/Button.js";
 import { Card, Column, Row, Section, cardLook } from "../../../Components/Layout.js";
 import { Text } from "../../../Components/Text.js";
 import { Touch } from "../../../Components/Touch.js";
@@ -33,7 +34,16 @@ export function OpenLeads({ counts, onShowInInbox }) {
 export function ComingUp({ bookings, today }) {
   const navigation = useNavigation();
   return (
-    <Section title="Coming up">
+    <Section
+      title="Coming up"
+      action={
+        <Button
+          kind="quiet"
+          label="Kitchen sheet"
+          onPress={() => navigation.navigate("KitchenSheet")}
+        />
+      }
+    >
       <Card gap="xs">
         {bookings.length === 0 && <Text tone="muted">No bookings ahead.</Text>}
         {bookings.map((line) => (
