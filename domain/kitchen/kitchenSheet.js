@@ -1,15 +1,13 @@
 import * as v from "valibot";
 import { bookedInquiry } from "../deals/deal.js";
-import { formatCount, formatDay, formatNumber } from "../format.js";
+import { WEEKDAY_NAMES, formatCount, formatDay, formatNumber, formatTime } from "../format.js";
 import { SETUPS } from "../labels.js";
 import { pick } from "../pick.js";
 import { guestCount } from "../plans/plan.js";
+import { daysBetween, weekdayOf } from "../time/calendarDay.js";
 import { day, ruleFor, shape } from "../validation.js";
 import { prepSheet } from "./prepSheet.js";
 import { sumOf } from "./soldItems.js";
-
-// More days than this would make a paragraph under each total.
-const MOST_DAYS_LISTED = 7;
 
 export const daySpanSchema = v.pipe(
   shape({ from: day("Choose the first day."), to: day("Choose the last day.") }),
@@ -18,10 +16,12 @@ export const daySpanSchema = v.pipe(
 
 export const describeDays = ({ from, to }) => [...new Set([from, to])].map(formatDay).join(" – ");
 
-/** "Sat, Jun 12: 40 · Sun, Jun 13: 22", or nothing when the sheet has one day's events or many. */
+/** "40 for Sat · 22 for Sun" */
 export const describeShares = ({ byDay = [] }) =>
   byDay
-    .map(({ date, qty }) => `${formatDay(date).replace(/, \d{4}$/, "")}: ${formatNumber(qty)}`)
+    .map(
+      ({ date, qty }) => `${formatNumber(qty)} for ${WEEKDAY_NAMES[weekdayOf(date)].slice(0, 3)}`,
+    )
     .join(" · ");
 
 function grouped(items, keyOf) {
@@ -31,8 +31,9 @@ function grouped(items, keyOf) {
 }
 
 function addUp(sheets, group) {
-  const dayCount = new Set(sheets.map(({ date }) => date)).size;
-  const listsDays = dayCount > 1 && dayCount <= MOST_DAYS_LISTED;
+  // A total is shared out by day only when its events fall on several days of one week.
+  const spread = sheets.length > 0 ? daysBetween(sheets[0].date, sheets.at(-1).date) : 0;
+  const listsDays = spread > 0 && spread < WEEKDAY_NAMES.length;
   const dated = sheets.flatMap(({ date, sold }) =>
     sold[group].map(({ qty, ...what }) => ({ what, qty, date })),
   );
@@ -58,9 +59,7 @@ const eventOf = (sheet, plan) => ({
     sheet.guestNotes && `From the guest: ${sheet.guestNotes}`,
     sheet.crewNote && `For the crew: ${sheet.crewNote}`,
   ].filter(Boolean),
-  times: [sheet.departure, ...sheet.figures.slice(0, 2)]
-    .map(({ label, value }) => `${label}: ${value}`)
-    .join(" · "),
+  times: `${sheet.departure.label}: ${sheet.departure.value} · Serve: ${formatTime(plan.startTime)}`,
   size: [
     formatCount(guestCount(plan), "guest"),
     formatCount(sumOf(sheet.sold.pizzas), "pizza"),

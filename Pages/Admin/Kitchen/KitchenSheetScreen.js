@@ -69,7 +69,7 @@ function EventRow({ event }) {
   return (
     <ListRow
       title={title}
-      detail={[`${formatDay(date)} · ${size}`, times].join("\n")}
+      detail={[formatDay(date), times, size].join("\n")}
       onPress={() => navigation.navigate("PrepSheet", { id: inquiryId })}
     >
       <Column gap="xs" grow>
