@@ -15,13 +15,6 @@ function Price({ call }) {
   const { estimate, priceList } = review;
   return (
     <Section title="Price" hint={priceList.data.terms && "On the terms that they already have."}>
-      <Card gap="sm">
-        {estimate ? (
-          quoteRows(estimate).map((row, at) => <PriceRow key={at} {...row} />)
-        ) : (
-          <Text tone="muted">Choose a package to see it.</Text>
-        )}
-      </Card>
       {estimate && (
         <Card>
           {review.isBelowLeastSpend && !review.isBelowFewestGuests && <MinimumWaiver {...call} />}
@@ -37,6 +30,13 @@ function Price({ call }) {
           />
         </Card>
       )}
+      <Card gap="sm">
+        {estimate ? (
+          quoteRows(estimate).map((row, at) => <PriceRow key={at} {...row} />)
+        ) : (
+          <Text tone="muted">Choose a package to see it.</Text>
+        )}
+      </Card>
     </Section>
   );
 }
