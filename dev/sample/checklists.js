@@ -3,7 +3,7 @@ import { checklistOf } from "@fornovia/domain/deals/checklist.js";
 import { addDays } from "@fornovia/domain/time/calendarDay.js";
 import { toInstant } from "@fornovia/domain/time/easternTime.js";
 
-const STILL_DUE = { park: "deposit", reyes: "venue-approval" };
+const STILL_DUE = { park: "deposit", reyes: "venue-approval", marchetti: "final-count" };
 const NOTES = { deposit: "By check", "venue-approval": "Agreed with their events manager" };
 
 export function seedChecklists({ repo, checklists, deals }, today) {

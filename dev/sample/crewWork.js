@@ -1,5 +1,6 @@
 import { newPlan, planDetails, venueChoices } from "@fornovia/domain/plans/plan.js";
 import { addDays } from "@fornovia/domain/time/calendarDay.js";
+import { toInstant } from "@fornovia/domain/time/easternTime.js";
 import { PARTNERS } from "./partners.js";
 
 const VENUE = PARTNERS.find(({ id }) => id === "foxglove-meadow-farm");
@@ -33,7 +34,7 @@ export function seedCrewWork({ repo, deals, inquiries }, saturday) {
     agreedCents: 140_000,
     book: true,
   };
-  inquiries.receive(call, { id: "marchetti" });
+  inquiries.receive(call, { id: "marchetti", now: toInstant(`${addDays(saturday, -35)}T11:20`) });
 
   const notes = {
     marchetti: "Bring the low table and a spare apron.",
