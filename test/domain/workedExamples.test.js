@@ -3,15 +3,19 @@ import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { formatMoney } from "@fornovia/domain/format.js";
 import { topUpOf } from "@fornovia/domain/prices/lines.js";
+import { createLowestPrice } from "@fornovia/domain/prices/lowestPrice.js";
 import { sumLines } from "@fornovia/domain/prices/money.js";
 import { estimatePlan } from "@fornovia/domain/prices/pricing.js";
+import { priceProposal } from "@fornovia/domain/prices/proposal.js";
 import { quoteRows } from "@fornovia/domain/prices/quoteRows.js";
+import { keepingWhatItHas } from "@fornovia/domain/prices/terms.js";
 import { someDetails } from "../support/examples.js";
 import { between, holds } from "../support/properties.js";
 import { somePackage, somePriceList, someRule } from "../support/samplePrices.js";
 
 const SATURDAY = "2027-06-12";
 const PLACE = { distanceMiles: 65, taxRate: 0.08 };
+const SIMPLE = { children: 9, serviceOptions: { staffHours: 10, disposables: true } };
 const CANNOLI = { id: "cannoli", name: "Cannoli", per: "guest", unitCents: 500 };
 
 const price = (changes, prices) =>
@@ -30,13 +34,10 @@ function documented(heading) {
 }
 
 const rowsOf = (quote) => quoteRows(quote).map(({ label, amount }) => [label, amount]);
+const withTotal = (quote) => [...rowsOf(quote), ["Total", formatMoney(quote.totalCents)]];
 
 test("the pricing page's simple price is what the pipeline gives", () => {
-  const quote = price({ children: 9, serviceOptions: { staffHours: 10, disposables: true } });
-  assert.deepEqual(documented("A simple price"), [
-    ...rowsOf(quote),
-    ["Total", formatMoney(quote.totalCents)],
-  ]);
+  assert.deepEqual(documented("A simple price"), withTotal(price(SIMPLE)));
 });
 
 test("the pricing page's fuller price list is what the pipeline gives", () => {
@@ -77,6 +78,40 @@ test("the pricing page's fuller price list is what the pipeline gives", () => {
       "18% of $2,650.00. For every event.",
     ],
   );
+});
+
+test("the pricing page's price with no date is what the search gives", () => {
+  const priceRules = [
+    someRule("Weekend", "minimum", { amountCents: 250_000, weekdays: [5, 6, 0] }),
+    someRule("Weekday", "minimum", { amountCents: 180_000, weekdays: [1, 2, 3, 4] }),
+    someRule("Tuesday", "percent", { rate: -0.1, weekdays: [2] }),
+  ];
+  const lowestPrice = createLowestPrice(somePriceList({ priceRules }), "2027-01-07");
+  const days = {
+    Saturday: SATURDAY,
+    Monday: "2027-06-14",
+    Tuesday: "2027-06-15",
+    "No date yet": "",
+  };
+  assert.deepEqual(
+    documented("A price with no date"),
+    Object.entries(days).map(([day, date]) => {
+      const { lines, isFrom } = lowestPrice(someDetails({ date }), {});
+      return [day, `${isFrom ? "from " : ""}${formatMoney(sumLines(lines))}`];
+    }),
+  );
+});
+
+test("the pricing page's revised booking is what its terms give", () => {
+  const inquiry = { plan: someDetails({ ...SIMPLE, dishes: [] }), estimate: price(SIMPLE) };
+  const lines = [...inquiry.estimate.lines, { label: "Tent", qty: 1, unitCents: 45_000 }];
+  const terms = {
+    plan: inquiry.plan,
+    quote: priceProposal({ ...inquiry.estimate, lines }, inquiry),
+  };
+  const risen = somePriceList({ packages: [somePackage({ pricePerGuestCents: 3400 })], terms });
+  const revised = price({ ...SIMPLE, adults: 64 }, keepingWhatItHas(risen, terms, { hold: true }));
+  assert.deepEqual(documented("A revised booking"), withTotal(revised));
 });
 
 test("the guests that a top-up would feed fit within the minimum, and one more wouldn't", () => {
