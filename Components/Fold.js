@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { useStyles } from "../context/ThemeContext.js";
 import { Icon } from "./Icon.js";
 import { Column } from "./Layout.js";
-import { Text } from "./Text.js";
+import { TitleAndHint } from "./TitleAndHint.js";
 import { Touch } from "./Touch.js";
 
 /** Keeps out of the way what few people need. It opens by itself once it `mustOpen`. */
@@ -15,14 +15,7 @@ export function Fold({ title, detail, startsOpen = false, mustOpen, children }) 
   return (
     <Column gap="none" style={styles.fold}>
       <Touch aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.heading}>
-        <Column gap="none" grow>
-          <Text kind="strong">{title}</Text>
-          {detail && (
-            <Text kind="small" tone="muted">
-              {detail}
-            </Text>
-          )}
-        </Column>
+        <TitleAndHint grow title={title} hint={detail} />
         <Icon name={isOpen ? "chevron-up" : "chevron-down"} tone="muted" />
       </Touch>
       {isOpen && <Column style={styles.content}>{children}</Column>}

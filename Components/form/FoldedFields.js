@@ -22,15 +22,26 @@ function FieldFold({ form, record, fold: { fields, ...words } }) {
   );
 }
 
+/** The layout, with each run of fields between its folds as one list of names. */
+function inRuns(layout) {
+  const runs = [];
+  for (const entry of layout) {
+    if (entry.fields) runs.push(entry);
+    else if (Array.isArray(runs.at(-1))) runs.at(-1).push(entry.name);
+    else runs.push([entry.name]);
+  }
+  return runs;
+}
+
 /** Draws a form whose folds are open where the `record` uses them, or where something is wrong. */
 export function FoldedFields({ form, layout, record }) {
   return (
     <Column>
-      {layout.map((entry) =>
-        entry.fields ? (
-          <FieldFold key={entry.title} form={form} record={record} fold={entry} />
+      {inRuns(layout).map((run, at) =>
+        run.fields ? (
+          <FieldFold key={at} form={form} record={record} fold={run} />
         ) : (
-          <FormFields key={entry.name} form={form} names={[entry.name]} />
+          <FormFields key={at} form={form} names={run} />
         ),
       )}
     </Column>

@@ -7,7 +7,8 @@ import { LeaveGuard } from "./LeaveGuard.js";
 export function FormScreen({ form, saveLabel = "Save", summary, children, ...screen }) {
   const footer = (
     <>
-      {form.problem ? <FormProblem form={form} /> : summary}
+      {summary}
+      <FormProblem form={form} />
       <Button label={saveLabel} onPress={form.submit} />
     </>
   );

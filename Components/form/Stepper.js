@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 import { useStyles } from "../../context/ThemeContext.js";
 import { readCount } from "../../utils/typedNumbers.js";
 import { IconButton } from "../Button.js";
-import { Column, Row } from "../Layout.js";
-import { Text } from "../Text.js";
+import { Row } from "../Layout.js";
+import { TitleAndHint } from "../TitleAndHint.js";
 import { Labelled } from "./Labelled.js";
 import { Input } from "./TextField.js";
 
@@ -16,14 +16,7 @@ export function Stepper({ label, name = label, hint, error, value, onChange, ste
   return (
     <Labelled error={error}>
       <Row wrap spread>
-        <Column gap="none" style={styles.words}>
-          <Text kind="strong">{label}</Text>
-          {hint && (
-            <Text kind="small" tone="muted">
-              {hint}
-            </Text>
-          )}
-        </Column>
+        <TitleAndHint title={label} hint={hint} style={styles.words} />
         <Row gap="xs">
           <IconButton
             outlined

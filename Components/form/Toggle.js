@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useStyles } from "../../context/ThemeContext.js";
-import { Column } from "../Layout.js";
-import { Text } from "../Text.js";
+import { TitleAndHint } from "../TitleAndHint.js";
 import { Touch } from "../Touch.js";
 
 /** The whole row is the switch, so it is easy to hit. */
@@ -15,14 +14,7 @@ export function Toggle({ label, hint, value, onChange }) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <Column gap="none" grow>
-        <Text kind="strong">{label}</Text>
-        {hint && (
-          <Text kind="small" tone="muted">
-            {hint}
-          </Text>
-        )}
-      </Column>
+      <TitleAndHint grow title={label} hint={hint} />
       <View style={[styles.track, value && styles.on]}>
         <View style={styles.thumb} />
       </View>

@@ -2,9 +2,10 @@ import { formatCount, formatPrice } from "@fornovia/domain/format.js";
 import { suggestStaff } from "@fornovia/domain/plans/plan.js";
 import { Button } from "../../Components/Button.js";
 import { Icon } from "../../Components/Icon.js";
-import { Card, Column, Row } from "../../Components/Layout.js";
+import { Card, Row } from "../../Components/Layout.js";
 import { Notice } from "../../Components/Notice.js";
 import { Text } from "../../Components/Text.js";
+import { TitleAndHint } from "../../Components/TitleAndHint.js";
 import { Labelled } from "../../Components/form/Labelled.js";
 import { Stepper } from "../../Components/form/Stepper.js";
 import { Toggle } from "../../Components/form/Toggle.js";
@@ -16,12 +17,11 @@ const rateHint = (cents, unit) => (cents === 0 ? "No charge" : `${formatPrice(ce
 function IncludedStaff({ packageName }) {
   return (
     <Row>
-      <Column gap="none" grow>
-        <Text kind="strong">Staff included</Text>
-        <Text kind="small" tone="muted">
-          The price of {packageName} covers our crew.
-        </Text>
-      </Column>
+      <TitleAndHint
+        grow
+        title="Staff included"
+        hint={`The price of ${packageName} covers our crew.`}
+      />
       <Icon name="check-circle" tone="basil" />
     </Row>
   );
