@@ -35,6 +35,7 @@ export const TOUR = {
     ["proposal-pdf", "/plans/abernathy/proposals/2/pdf", "Page 1. Fornovia"],
     ["messages", "/plans/abernathy/messages", "gravel pad"],
     ["plan-by-link", `/open#${sampleKeyOf("nguyen")}`, "Your event is booked"],
+    ["dead-link", "/open#cut-off", "This link isn't complete"],
     ["celebrations", "/celebrations", "Plan this celebration"],
     ["calendar-import", "/celebrations/import", "Choose a calendar file"],
     ["privacy", "/privacy", "Saved on this device"],
