@@ -6,14 +6,14 @@ import { ApiError } from "../../errors.js";
 
 const IDLE_MS = 30_000;
 const TIME_LIMIT_MS = 60_000;
-const MOST_BYTES_KEPT = 120e6;
+const MOST_BYTES_KEPT = 95e6;
 
 const inTurn = pLimit(1);
 const pool = new Tinypool({
   filename: import.meta.resolve("./worker.js"),
   runtime: "child_process",
   serialization: "advanced",
-  execArgv: ["--optimize-for-size"],
+  execArgv: ["--optimize-for-size", "--expose-gc"],
   // Left to itself, glibc keeps much of the memory that a job frees.
   env: { MALLOC_MMAP_THRESHOLD_: "65536", MALLOC_ARENA_MAX: "1" },
   minThreads: 0,

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { ApiError } from "../../apiError.js";
 
 async function outcomeOf({ module, name, values }) {
@@ -10,5 +11,9 @@ async function outcomeOf({ module, name, values }) {
 }
 
 export default async function runJob(job) {
-  return { ...(await outcomeOf(job)), bytesHeld: process.memoryUsage.rss() };
+  const outcome = await outcomeOf(job);
+  // One job's garbage would otherwise lie under the next one's peak. Buffers go a turn later.
+  globalThis.gc();
+  await nextTurn();
+  return { ...outcome, bytesHeld: process.memoryUsage.rss() };
 }
