@@ -11,7 +11,7 @@ const storing =
   async (uploads, fileOrBytes, id = randomUUID()) => {
     const urls = copiesFor(kind, id);
     for (const [copy, bytes] of Object.entries(await makeCopies(kind, fileOrBytes))) {
-      uploads.store(path.basename(urls[copy]), bytes);
+      await uploads.write(path.basename(urls[copy]), bytes);
     }
     return urls.full;
   };

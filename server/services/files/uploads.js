@@ -7,7 +7,7 @@ import {
   statSync,
   writeFileSync,
 } from "node:fs";
-import { readdir } from "node:fs/promises";
+import { readdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { copiesOf, kindOfPicture } from "@fornovia/domain/catalog/photos.js";
 import { nullIfMissing } from "../operations/disk.js";
@@ -43,11 +43,11 @@ export function createUploads({ config, repo }) {
   const pathOf = (name) => path.join(folder, name);
   const remove = (name) => rmSync(pathOf(name), { force: true });
 
-  /** Has `write` make the file, then runs `record` in a transaction. If either fails, neither remains. */
-  function put(name, write, record = () => {}) {
+  /** Has `make` write the file, then runs `record` in a transaction. If either fails, neither remains. */
+  function put(name, make, record) {
     try {
       // A backup in another process must never see half of it.
-      write(pathOf(name + BEING_WRITTEN));
+      make(pathOf(name + BEING_WRITTEN));
       renameSync(pathOf(name + BEING_WRITTEN), pathOf(name));
       return repo.transaction(record);
     } catch (error) {
@@ -61,6 +61,17 @@ export function createUploads({ config, repo }) {
 
   /** Stores a file that `readUpload` has put in `incomingDir`. */
   const adopt = (name, incoming, record) => put(name, (file) => renameSync(incoming, file), record);
+
+  /** Stores a file that has no record yet, without keeping other requests waiting for the disk. */
+  async function write(name, bytes) {
+    const unfinished = name + BEING_WRITTEN;
+    try {
+      await writeFile(pathOf(unfinished), bytes, { flush: true });
+      renameSync(pathOf(unfinished), pathOf(name));
+    } finally {
+      remove(unfinished);
+    }
+  }
 
   /** The file of one of a picture's copies. Null for none, one kept elsewhere, or one that was lost. */
   function pictureFile(url, copy = "full") {
@@ -77,5 +88,5 @@ export function createUploads({ config, repo }) {
     }
   }
 
-  return { folder, incomingDir, pathOf, pictureFile, store, adopt, remove, removeUnclaimed };
+  return { folder, incomingDir, pathOf, pictureFile, store, adopt, write, remove, removeUnclaimed };
 }
