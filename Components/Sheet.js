@@ -2,6 +2,7 @@ import { MotiView } from "moti";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RISE } from "../constants/motion.js";
+import { useReport } from "../context/ScreenContext.js";
 import { useStyles } from "../context/ThemeContext.js";
 import { useIsWide } from "../hooks/useIsWide.js";
 import { takeTap } from "../utils/doubleTaps";
@@ -16,6 +17,7 @@ export function Sheet({ title, onClose, notice, footer, isSmall, children }) {
   const styles = useStyles(stylesFor);
   const { top, bottom } = useSafeAreaInsets();
   const floats = useIsWide() || isSmall;
+  useReport("openSheets", true);
 
   return (
     <Overlay label={title} onClose={onClose}>

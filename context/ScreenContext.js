@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState } from "react";
 import { createStore, useStore } from "zustand";
 
-const createLists = () => createStore(() => ({ staleReads: [], unsavedForms: [] }));
+const createLists = () => createStore(() => ({ openSheets: [], staleReads: [], unsavedForms: [] }));
 
 const ScreenContext = createContext(createLists());
 

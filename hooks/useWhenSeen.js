@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { AppState, Dimensions } from "react-native";
+import { useReported } from "../context/ScreenContext.js";
 import { useSteady } from "./useSteady.js";
 
 const LOOK_EVERY_MS = 500;
@@ -10,7 +11,8 @@ const COVERED = 110;
 /** A ref for a view. While `isWanted`, `onSeen` is called again and again when it is in sight. */
 export function useWhenSeen(isWanted, onSeen) {
   const view = useRef(null);
-  const isWatched = useIsFocused() && isWanted;
+  const isUnderSheet = useReported("openSheets").length > 0;
+  const isWatched = useIsFocused() && !isUnderSheet && isWanted;
   const tell = useSteady(onSeen);
 
   useEffect(() => {

@@ -34,7 +34,11 @@ test("messages go both ways on a deal, and one is read only once it has been in 
   await app.sees("And gluten-free dough?");
   await page.clock.runFor(2000);
   expect(await unread()).toBe(1);
+  await app.tap("Confirm");
   await page.getByText("And gluten-free dough?").scrollIntoViewIfNeeded();
+  await page.clock.runFor(2000);
+  expect(await unread()).toBe(1);
+  await app.tap("Close");
   await expect.poll(unread).toBe(0);
 });
 

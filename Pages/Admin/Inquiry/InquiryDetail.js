@@ -2,6 +2,7 @@ import { baselineFor, versionName } from "@fornovia/domain/deals/changes.js";
 import { findInquiry, quoteOf } from "@fornovia/domain/deals/deal.js";
 import { preferencesWith } from "@fornovia/domain/deals/dietaryNeeds.js";
 import { formatInstant } from "@fornovia/domain/format.js";
+import { useState } from "react";
 import { Badge } from "../../../Components/Badge.js";
 import { Button, IconButton } from "../../../Components/Button.js";
 import { Column, Row, Section } from "../../../Components/Layout.js";
@@ -73,6 +74,7 @@ function Heading({ inquiry, action }) {
 /** With `hasRoom`, what was asked for stands beside what has happened since. */
 export function InquiryDetail({ inquiry, hasRoom, action, onOpen }) {
   const { deal, plan } = inquiry;
+  const [openedUnread] = useState(deal.unreadCount > 0);
   const news = (
     <>
       <VersionNotices inquiry={inquiry} onOpen={onOpen} />
@@ -122,10 +124,11 @@ export function InquiryDetail({ inquiry, hasRoom, action, onOpen }) {
         </Row>
       ) : (
         <Column>
+          {openedUnread && conversation}
           {news}
           {changes}
           {glance}
-          {conversation}
+          {!openedUnread && conversation}
           {details}
           {records}
         </Column>
