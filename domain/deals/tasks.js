@@ -21,8 +21,8 @@ export const TASK_KINDS = {
   old: "Old leads",
 };
 
-export const QUIET_DAYS = 4;
 export const OLD_DAYS = 30;
+const QUIET_DAYS = 4;
 const ANSWER_DAYS = 2;
 const WARNING_DAYS = 2;
 const SOON_DAYS = 7;
@@ -128,6 +128,10 @@ export const tasksOn = (tasks, today) =>
   tasks
     .filter(({ dueOn, lastOn }) => dueOn <= today && today <= lastOn)
     .sort((one, other) => rankOf(one) - rankOf(other));
+
+/** Mail that still waits stays on Today. A refusal grows old like a lead, and stays on its deal. */
+export const isMailOnToday = ({ state, createdAt }, today) =>
+  state === "queued" || today <= addDays(easternDay(createdAt), OLD_DAYS);
 
 /** An event up to this day comes before all others, whatever it needs. */
 export const soonUntil = (today) => addDays(today, SOON_DAYS);

@@ -32,7 +32,7 @@ export function mailRepository(db) {
     SELECT * FROM mail
     WHERE state = 'queued' AND recipient NOT IN (SELECT value FROM json_each(?)) AND rowid = ${FIRST_IN_LINE}
     ORDER BY dueAt, attempts, rowid LIMIT 1`);
-  const selectInTrouble = db.prepare(inTroubleWhere("true"));
+  const selectInTrouble = db.prepare(inTroubleWhere("stage IS NOT 'junk'"));
   const selectInTroubleOfDeal = db.prepare(inTroubleWhere("mail.dealId = ?"));
   // A mail that was readdressed during the attempt stays queued for its new recipient.
   const updateAttempted = db.prepare(`

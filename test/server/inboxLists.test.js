@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { seedBusiness } from "../../dev/sample/seed.js";
 import { seededRandom } from "../../dev/seededRandom.js";
 import { dayIn, noonIn } from "../support/deskInProcess.js";
+import { eventually } from "../support/eventually.js";
 import { CONTACT, DAY, sendInquiry, someInquiry } from "../support/examples.js";
 import { serverFor } from "../support/realServer.js";
 
@@ -109,6 +110,16 @@ test("many leads close at once with no mail, junk leaves the figures, and undo p
     admin.post("/admin/inquiries/close", { ids: Array(501).fill("a"), reason: "lost" }),
     /up to 500/,
   );
+});
+
+test("the bounced receipt of an inquiry leaves Today with it, once it is junk", async (t) => {
+  const server = await serverFor(t);
+  const admin = await server.signIn();
+  const { path } = await sendInquiry(server, {}, { contact: { ...CONTACT, email: "a@b.invalid" } });
+  const stuck = async () => (await admin.get("/admin/overview")).mailProblems.length;
+  await eventually(stuck);
+  await admin.post(`${path}/close`, { reason: "junk" });
+  assert.equal(await stuck(), 0);
 });
 
 test("a deal lists the customer's others: by address, or by phone where there is none", async (t) => {

@@ -1,17 +1,20 @@
 import { formatCount } from "@fornovia/domain/format.js";
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { Button } from "../../../Components/Button.js";
 import { Notice } from "../../../Components/Notice.js";
 import { useServices } from "../../../context/AppContext.js";
 
-const MOST_SHOWN = 3;
+const SHOWN_AT_A_TIME = 5;
 
+/** Only the latest shows at first, so that an outage doesn't bury what is below. */
 export function MailProblems({ problems, leadsToDeals }) {
   const { adminApi } = useServices();
   const navigation = useNavigation();
+  const [shown, setShown] = useState(1);
   return (
     <>
-      {problems.slice(0, MOST_SHOWN).map(({ id, recipient, subject, problem, inquiryId }) => (
+      {problems.slice(0, shown).map(({ id, recipient, subject, problem, inquiryId }) => (
         <Notice
           key={id}
           tone="tomato"
@@ -30,10 +33,12 @@ export function MailProblems({ problems, leadsToDeals }) {
           <Button kind="quiet" label="Dismiss" onPress={() => adminApi.dismissMail(id)} />
         </Notice>
       ))}
-      {problems.length > MOST_SHOWN && (
-        <Notice
-          tone="tomato"
-          text={`${formatCount(problems.length - MOST_SHOWN, "more mail")} didn't go either.`}
+      {problems.length > shown && (
+        <Button
+          kind="quiet"
+          icon="chevron-down"
+          label={`${formatCount(problems.length - shown, "more mail")} didn't go either`}
+          onPress={() => setShown(shown + SHOWN_AT_A_TIME)}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { isMailOnToday } from "@fornovia/domain/deals/tasks.js";
 import { formatLongDay } from "@fornovia/domain/format.js";
 import { StyleSheet } from "react-native";
 import { EmptyState } from "../../../Components/EmptyState.js";
@@ -15,11 +16,12 @@ import { ComingUp, OpenLeads } from "./Outlook.js";
 import { TaskList } from "./TaskList.js";
 
 function Needs({ overview: { today: tasks, backups, mailProblems }, today, onShowInInbox }) {
-  const isClear = tasks.items.length + mailProblems.length === 0 && !backups.failure;
+  const stuckMail = mailProblems.filter((mail) => isMailOnToday(mail, today));
+  const isClear = tasks.items.length + stuckMail.length === 0 && !backups.failure;
   return (
     <Section title={formatLongDay(today)}>
       {backups.failure && <BackupNotice backups={backups} />}
-      <MailProblems problems={mailProblems} leadsToDeals />
+      <MailProblems problems={stuckMail} leadsToDeals />
       {isClear && (
         <EmptyState
           icon="check-circle-outline"
