@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useDeferredValue, useMemo, useRef } from "react";
+import { createContext, use, useCallback, useDeferredValue, useMemo, useRef } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RAIL_WIDTH } from "../constants/theme.js";
@@ -10,6 +10,20 @@ import { useRowOrder } from "../hooks/useRowOrder.js";
 const CELL_PADDING = 5;
 const KEEP_TOP = { disabled: true };
 const idOf = ({ id }) => id;
+
+const RowCountContext = createContext(0);
+
+// FlashList throws when a row reports its size after the list has shrunk past it.
+function Cell({ index, onLayout, ...props }) {
+  const isStillListed = index < use(RowCountContext);
+  return (
+    <View
+      dataSet={{ row: index }}
+      onLayout={(event) => isStillListed && onLayout(event)}
+      {...props}
+    />
+  );
+}
 
 /**
  * A list that draws only what is in view. With `columnWidth`, it has as many columns as fit.
@@ -53,23 +67,26 @@ export function LongList({
 
   return (
     <View style={[styles.list, { maxWidth }]}>
-      <FlashList
-        ref={list}
-        data={shown}
-        numColumns={Math.max(1, Math.floor(room / columnWidth))}
-        keyExtractor={idOf}
-        renderItem={renderCell}
-        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListFooterComponent={ending ? <View style={styles.cell}>{ending}</View> : null}
-        contentContainerStyle={padding}
-        maintainVisibleContentPosition={KEEP_TOP}
-        keyboardShouldPersistTaps="handled"
-        drawDistance={120}
-        tabIndex={0}
-        {...rowOrder}
-        {...keptPlace}
-        {...props}
-      />
+      <RowCountContext value={items.length}>
+        <FlashList
+          ref={list}
+          data={shown}
+          numColumns={Math.max(1, Math.floor(room / columnWidth))}
+          keyExtractor={idOf}
+          renderItem={renderCell}
+          CellRendererComponent={Cell}
+          ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+          ListFooterComponent={ending ? <View style={styles.cell}>{ending}</View> : null}
+          contentContainerStyle={padding}
+          maintainVisibleContentPosition={KEEP_TOP}
+          keyboardShouldPersistTaps="handled"
+          drawDistance={120}
+          tabIndex={0}
+          {...rowOrder}
+          {...keptPlace}
+          {...props}
+        />
+      </RowCountContext>
     </View>
   );
 }

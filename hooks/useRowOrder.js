@@ -1,10 +1,6 @@
 // FlashList reuses its rows in any order. A browser's Tab key and screen readers follow the page's.
 import { useCallback } from "react";
-import { Platform, View } from "react-native";
-
-function NumberedRow({ index, ...props }) {
-  return <View dataSet={{ row: index }} {...props} />;
-}
+import { Platform } from "react-native";
 
 const precedes = (one, other) =>
   one.compareDocumentPosition(other) & Node.DOCUMENT_POSITION_FOLLOWING;
@@ -24,13 +20,11 @@ function sortRows(scroller) {
   }
 }
 
-/** Props that keep this list's rows in order in a web page. */
+/** Props that keep this list's rows in order in a web page. Each has its place in `data-row`. */
 export function useRowOrder(list) {
   const sort = useCallback(
     () => list.current && sortRows(list.current.getScrollableNode()),
     [list],
   );
-  return (
-    Platform.OS === "web" && { CellRendererComponent: NumberedRow, onCommitLayoutEffect: sort }
-  );
+  return Platform.OS === "web" && { onCommitLayoutEffect: sort };
 }
