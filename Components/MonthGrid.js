@@ -146,6 +146,7 @@ const stylesFor = ({ color, radius, space, touch }) =>
     day: { alignItems: "center", justifyContent: "center", borderRadius: radius.md },
     chosen: { backgroundColor: color.tomatoFill },
     roomyDay: {
+      alignSelf: "stretch",
       alignItems: "center",
       gap: 2,
       paddingHorizontal: 2,

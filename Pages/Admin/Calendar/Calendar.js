@@ -142,6 +142,6 @@ export function Calendar({ onShowInInbox }) {
 }
 
 const styles = StyleSheet.create({
-  month: { flexGrow: 9, flexShrink: 1, flexBasis: 620 },
+  month: { flexGrow: 9, flexShrink: 1, flexBasis: 500 },
   list: { flexGrow: 1, flexShrink: 1, flexBasis: 310 },
 });
