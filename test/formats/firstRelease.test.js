@@ -147,3 +147,12 @@ test("a migration that fails leaves the database as it was", (t) => {
   assert.throws(() => openDatabase(folder), /couldn't be upgraded, and is as it was/);
   assert.ok(contentsAfter("").equals(before));
 });
+
+test("Today has each of the first release's unanswered inquiries, as a row or an old lead", async (t) => {
+  const admin = await (await serverFor(t, { copyOf: DATA })).signIn();
+  const { today, counts } = await admin.get("/admin/overview");
+  const old = await admin.get("/admin/inquiries?task=old");
+  const found = [...today.items, ...old.items].filter(({ status }) => status === "new");
+  assert.ok(counts.new > 0);
+  assert.equal(found.length, counts.new);
+});
