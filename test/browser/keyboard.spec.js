@@ -77,7 +77,7 @@ for (const role of Object.keys(TOUR)) {
 test("Tab goes down and up a long list in order", async ({ caterer, page }) => {
   const dishes = await caterer.api.get("/admin/menu");
   const rows = dishes.map(({ name }) => expect.stringContaining(name));
-  const controls = ["Go back", "Search menu", ...rows, "Add dish"];
+  const controls = ["Go back", "Search menu", ...rows, "Reorder", "Add dish"];
   await page.goto("/admin/menu");
   await caterer.sees(dishes[0].name);
   expect((await tabThrough(page)).reached).toEqual(controls);
@@ -125,7 +125,7 @@ test("a customer and the caterer can work by keyboard alone", async ({ app, page
 
   await signIn(LOGINS.caterer);
   await press(/^Open Admin/);
-  await press(/^Marcus Holloway Corporate/);
+  await press("Answer: Priya Desai");
   await press("Proposal");
   await press("Send proposal");
   await press("Confirm");
