@@ -4,7 +4,7 @@ import { DIETS, describeTag } from "../catalog/diets.js";
 import { formatCount, formatNumber } from "../format.js";
 import { MENU_CATEGORIES } from "../labels.js";
 import { guestCount } from "../plans/plan.js";
-import { addOnSource } from "../prices/lines.js";
+import { addOnIdOf, addOnSource } from "../prices/lines.js";
 
 const UNKNOWN_TAGS = { allergens: ["Allergens not known"], diets: [] };
 
@@ -78,7 +78,7 @@ function extraItems(plan, { lines }, { tagsOf }) {
   }
 
   function ownItem({ label, qty, perGuest, source }) {
-    const addOnId = /^addOn:(.+)/.exec(source)?.[1];
+    const addOnId = addOnIdOf({ source });
     return item(label, qty, perGuest ? "guest" : null, addOnId && tagsOf(addOnId));
   }
 

@@ -9,7 +9,8 @@ import { describeReach } from "./rules.js";
 export const OWN_SOURCE = "caterer";
 
 export const addOnSource = ({ id }) => `addOn:${id}`;
-export const isForAddOn = ({ source }) => Boolean(source?.startsWith("addOn:"));
+export const addOnIdOf = ({ source }) => /^addOn:(.+)/.exec(source)?.[1];
+export const isForAddOn = (line) => Boolean(addOnIdOf(line));
 export const ruleSource = ({ id }) => `rule:${id}`;
 export const packageSource = ({ id }, part) => `package:${id}:${part}`;
 
