@@ -1,11 +1,21 @@
 import assert from "node:assert/strict";
-import { renameSync } from "node:fs";
+import { once } from "node:events";
+import { renameSync, writeFileSync } from "node:fs";
+import { createServer } from "node:net";
+import { basename } from "node:path";
 import { after, test } from "node:test";
-import { CONTACT, DETAILS_TOTAL_CENTS, sendInquiry } from "../support/examples.js";
+import { keyInDealLink } from "@fornovia/domain/deals/links.js";
+import { ownLineFor } from "@fornovia/domain/prices/proposalLines.js";
+import { ADD_ONS, seedExtras } from "../../dev/sample/extras.js";
+import { seedBusiness } from "../../dev/sample/seed.js";
+import { CONTACT, DETAILS_TOTAL_CENTS, needing, sendInquiry } from "../support/examples.js";
 import { pdfPages, pdfText } from "../support/pdfText.js";
+import { drawn, filled, giveOwnLook } from "../support/pictures.js";
 import { startRealServer } from "../support/realServer.js";
 
-const server = await startRealServer();
+const server = await startRealServer({
+  fill: (services) => [seedBusiness, seedExtras].forEach((seed) => seed(services)),
+});
 const admin = await server.signIn();
 after(server.stop);
 
@@ -23,6 +33,65 @@ test("a proposal is linked, attached and prints names as they are", async () => 
   const customer = await server.signIn(contact.email);
   const [{ fileUrl }] = await customer.get("/me/documents");
   assert.deepEqual(await customer.get(fileUrl.replace("/api", "")), content);
+});
+
+test("a proposal says what was sold as it was priced, with each reason, and holds no key", async () => {
+  const contact = { ...CONTACT, email: "piazza@example.test" };
+  const plan = { packageId: "piazza", addOns: [{ id: "gelato-cart" }] };
+  const first = await sendInquiry(server, { ...plan, ...needing("No nuts", "Vegan") }, { contact });
+  const { path } = await first.revise(needing("No nuts"), { contact });
+  await admin.patch("/admin/packages/piazza", { name: "New", maxDishes: 2, includedHours: 1 });
+  const wings = ownLineFor(ADD_ONS.find(({ id }) => id === "wings"));
+  const lines = [...(await admin.get(path)).estimate.lines, wings];
+  await admin.post(`${path}/proposal`, { lines, note: "With love.", terms: "Half is due first." });
+
+  const mail = await server.mailTo(contact.email, /Your proposal/);
+  const [{ content }] = mail.attachments;
+  const text = await pdfText(content);
+  for (const part of [
+    "With love.",
+    "Piazza Your choice of up to 6 dishes from our pizza, salads and appetizers.",
+    "It includes our staff and 2 hours of service.",
+    "Margherita San Marzano tomato",
+    "Gelato cart Three flavors and their toppings, scooped to order. Vegetarian, Contains nuts",
+    "Tray of wings Forty, roasted",
+    "Dietary needs noted No nuts",
+    "Extra hours 2 × $200.00. Piazza includes 2 hours.",
+    "Half is due first. This proposal is valid until",
+    "What happens next",
+    `Reference ${(await first.deal()).reference}`,
+  ]) {
+    assert.ok(text.includes(part), part);
+  }
+  assert.doesNotMatch(text, /Vegan|http/);
+  assert.ok(!content.includes(keyInDealLink(mail.text)) && !content.includes("/URI"));
+});
+
+test("a proposal has the caterer's own pictures, and none that is damaged or kept elsewhere", async (t) => {
+  let visits = 0;
+  const elsewhere = createServer((socket) => (visits++, socket.destroy())).listen(0, "127.0.0.1");
+  t.after(() => elsewhere.close());
+  await once(elsewhere, "listening");
+
+  const upload = async () =>
+    (await admin.upload("/admin/photos", await drawn(1200, 800, filled("tan")))).photoUrl;
+  const photos = {
+    funghi: await upload(),
+    diavola: await upload(),
+    caprese: `https://127.0.0.1:${elsewhere.address().port}/salad.jpg`,
+  };
+  writeFileSync(`${server.dataDir}/uploads/${basename(photos.diavola)}`, "Damaged");
+  for (const [id, photoUrl] of Object.entries(photos)) {
+    await admin.patch(`/admin/menu/${id}`, { photoUrl });
+  }
+  await giveOwnLook(admin);
+  t.after(() => admin.patch("/admin/settings", { logoUrl: null, heroPhotoUrl: null }));
+
+  const { path } = await sendInquiry(server, { dishIds: Object.keys(photos) });
+  const pdf = await admin.post(`${path}/proposal/preview`, {});
+  const widths = [...pdf.toString("latin1").matchAll(/\/Width (\d+)/g)].map(([, width]) => width);
+  // The hero, the logo with its mask, and one dish.
+  assert.deepEqual([widths.sort(), visits], [["1920", "600", "640", "640"], 0]);
 });
 
 test("a new version keeps the old, a repeat sends nothing, and a booking stays confirmed", async () => {

@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { contactOf, findInquiry } from "@fornovia/domain/deals/deal.js";
+import { findInquiry } from "@fornovia/domain/deals/deal.js";
 import { requestIdSchema } from "@fornovia/domain/deals/requests.js";
 import { checkProposal, draftProposal, priceProposal } from "@fornovia/domain/prices/proposal.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { badInput, parse } from "../../errors.js";
 import { documentFile } from "../files/uploads.js";
-import { renderProposal } from "../pdf/proposalPdf.js";
+import { proposalContent } from "../pdf/proposal/content.js";
+import { renderProposal } from "../pdf/proposal/proposalPdf.js";
 
 export function createProposals({ repo, deals, uploads }) {
   /** `changes` are laid over the estimate as it stands. Nothing is saved. */
@@ -23,15 +24,12 @@ export function createProposals({ repo, deals, uploads }) {
 
     const quote = priceProposal(draft, inquiry, now);
     const version = deal.proposals.length + 1;
-    const pdf = await renderProposal({
-      plan: inquiry.plan,
-      customer: contactOf(deal),
-      draft,
-      figures: quote,
-      version,
-      settings,
-      today,
-    });
+    const pdf = await renderProposal(
+      proposalContent(
+        { deal, plan: inquiry.plan, draft, quote, version, today },
+        { repo, uploads },
+      ),
+    );
     const { note, validUntil } = draft;
     return { pdf, inquiryId: id, version, draft, note, validUntil, quote, createdAt: now };
   }

@@ -2,7 +2,8 @@
 // a kitchen's printer seldom has any.
 import { describeShares } from "@fornovia/domain/kitchen/kitchenSheet.js";
 import { describeAmount, soldGroups } from "@fornovia/domain/kitchen/soldItems.js";
-import { INK, MARGIN, WIDTH } from "./stationery.js";
+import { INK } from "../ink.js";
+import { MARGIN, WIDTH } from "./stationery.js";
 
 const TILE_GAP = 6;
 const TICK_BOX = 9;
@@ -42,7 +43,7 @@ export function drawRule({ pdf }, space) {
   pdf.y = y + space;
 }
 
-/** Plainer than the stationery's banner, to leave room and ink for the work. */
+/** Plainer than a proposal's cover, to leave room and ink for the work. */
 export function drawMasthead({ pdf, write }, title, subtitle) {
   write(title, { font: "display", size: 22, y: 32 });
   write(subtitle, { font: "bold", size: 13 });

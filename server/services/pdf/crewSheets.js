@@ -2,6 +2,7 @@ import { formatDay, formatInstant, formatLongDay } from "@fornovia/domain/format
 import { describeDays } from "@fornovia/domain/kitchen/kitchenSheet.js";
 import { CHANGE_IS_WAITING } from "@fornovia/domain/kitchen/prepSheet.js";
 import { heavyJob } from "../heavyJobs/heavyJob.js";
+import { INK } from "../ink.js";
 import {
   SMALL,
   WARNING,
@@ -11,7 +12,7 @@ import {
   drawRule,
   drawSold,
 } from "./crewSheetParts.js";
-import { INK, MARGIN, WIDTH, renderPdf } from "./stationery.js";
+import { MARGIN, WIDTH, renderPdf } from "./stationery.js";
 
 const HALF = WIDTH / 2 - 10;
 const LEFT = { x: MARGIN, width: HALF };

@@ -16,6 +16,12 @@ function groupsOf(items, starts) {
   return groups;
 }
 
+/** Each letter keeps its marks. */
+export const reversed = (text) =>
+  Array.from(graphemes.segment(text), ({ segment }) => segment)
+    .reverse()
+    .join("");
+
 function lettersOf(text, fontFor) {
   const breaker = new LineBreaker(text);
   const breaks = new Set();
@@ -53,7 +59,7 @@ function wrap(letters, width, widthOf) {
 
 /**
  * A paragraph's lines, each `{width, isRightToLeft, runs}`. Runs come in reading order. One is
- * `{letters, font, isRightToLeft, place}`, and `place` sorts them from left to right.
+ * `{text, font, isRightToLeft, place}`, and `place` sorts them from left to right.
  */
 export function linesOf(paragraph, { width, fontFor, widthOfRun }) {
   const letters = lettersOf(paragraph.normalize(), fontFor);
@@ -66,7 +72,7 @@ export function linesOf(paragraph, { width, fontFor, widthOfRun }) {
   const runsOf = (some, order) =>
     groupsOf(some, (one, last) => one.font !== last.font || levelOf(one) !== levelOf(last)).map(
       (run) => ({
-        letters: run.map(({ at, text }) => mirrored.get(at) ?? text),
+        text: run.map(({ at, text }) => mirrored.get(at) ?? text).join(""),
         font: run[0].font,
         isRightToLeft: levelOf(run[0]) % 2 === 1,
         place: order?.indexOf(run[0].at),

@@ -1,22 +1,15 @@
 import { buffer } from "node:stream/consumers";
+import { INK } from "../ink.js";
 
-export const INK = {
-  text: "#221A17",
-  muted: "#665A53",
-  tomato: "#B8232F",
-  cream: "#FAF6F0",
-  rule: "#E6DDD2",
-  white: "#FFFFFF",
-};
+export const PAGE = { width: 612, height: 792 };
 export const MARGIN = 54;
-export const WIDTH = 612 - 2 * MARGIN;
+export const WIDTH = PAGE.width - 2 * MARGIN;
 
 const PAPER = { size: "LETTER", margin: MARGIN, bufferPages: true, lang: "en-US" };
 const PLAIN = { font: "body", size: 11, color: INK.text, width: WIDTH };
-const LABEL_WIDTH = 96;
 const MOST_KEPT_TOGETHER = 320;
 
-/** The pieces that the proposal and the prep sheet share. Each draws at `pdf.y` and moves it on. */
+/** What every PDF is written with. `lines` only sets text. What draws does so at `pdf.y`, and moves it on. */
 function createPen({ pdf, setLines }) {
   const lines = (text, look) => setLines(text, { ...PLAIN, ...look });
 
@@ -37,16 +30,6 @@ function createPen({ pdf, setLines }) {
     if (pdf.y + Math.min(height, MOST_KEPT_TOGETHER) > pdf.page.maxY()) pdf.addPage();
   }
 
-  function banner(title, subtitle) {
-    const small = { color: INK.white };
-    const large = { ...small, font: "display", size: 26, y: 36 };
-    const height = 62 + heightOf(title, large) + heightOf(subtitle, small);
-    pdf.roundedRect(0, -24, pdf.page.width, height + 24, 24).fill(INK.tomato);
-    write(title, large);
-    write(subtitle, small);
-    pdf.y = height + 22;
-  }
-
   function heading(text, roomBelow = 50) {
     makeRoom(36 + roomBelow);
     write(text, { font: "display", size: 14, color: INK.tomato, y: pdf.y + 12 });
@@ -56,17 +39,6 @@ function createPen({ pdf, setLines }) {
   function paragraph(text, look) {
     write(text, look);
     pdf.y += 4;
-  }
-
-  function rows(labelled, size = 11) {
-    const valueLook = { size, x: MARGIN + LABEL_WIDTH, width: WIDTH - LABEL_WIDTH };
-    for (const { label, value } of labelled) {
-      makeRoom(heightOf(value, valueLook));
-      const { y } = pdf;
-      write(label, { size, color: INK.muted, width: LABEL_WIDTH });
-      write(value, { ...valueLook, y });
-      pdf.y += 2;
-    }
   }
 
   function footers(text) {
@@ -79,7 +51,7 @@ function createPen({ pdf, setLines }) {
     }
   }
 
-  return { pdf, write, heightOf, makeRoom, banner, heading, paragraph, rows, footers };
+  return { pdf, lines, write, heightOf, makeRoom, heading, paragraph, footers };
 }
 
 /** The bytes of a Letter-size PDF that `draw` fills in. Its short `title` is each page's footer. */

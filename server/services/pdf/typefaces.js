@@ -21,9 +21,13 @@ const OTHER_FAMILIES = {
   "Noto Sans SC": /^[\p{sc=Han}\u3000-\u30ff\uff00-\uffef←-↓★☆♡✓]/u,
 };
 
+// A second weight of this one can take 50 MB, so its bold is the regular with an outline.
+const LARGEST_FAMILY = "Noto Sans SC";
+
 const otherFonts = (weight) =>
   Object.entries(OTHER_FAMILIES).map(([family, letters]) => ({
-    file: fileOf(family, weight),
+    file: fileOf(family, family === LARGEST_FAMILY ? REGULAR : weight),
+    isOutlined: family === LARGEST_FAMILY && weight === BOLD,
     letters,
   }));
 
@@ -33,6 +37,6 @@ export const FACES = {
   bold: { file: fileOf("Source Sans 3", BOLD), others: otherFonts(BOLD) },
 };
 
-/** The font file that prints a letter with its marks, because pdfkit has no fallback fonts. */
-export const fileFor = (letter, face) =>
-  (face.others.find(({ letters }) => letters.test(letter)) ?? face).file;
+/** The font that prints a letter with its marks, because pdfkit has no fallback fonts. */
+export const fontFor = (letter, face) =>
+  face.others.find(({ letters }) => letters.test(letter)) ?? face;

@@ -1,7 +1,7 @@
 import { openSync } from "fontkit";
 import { PDFDocument } from "pdfkit";
-import { linesOf } from "./lineBreaks.js";
-import { FACES, fileFor } from "./typefaces.js";
+import { linesOf, reversed } from "./lineBreaks.js";
+import { FACES, fontFor } from "./typefaces.js";
 
 // How much of a line's spare room lies to its left.
 const ALIGNMENTS = { center: 0.5, right: 1 };
@@ -13,16 +13,25 @@ const ALIGNMENTS = { center: 0.5, right: 1 };
 export function createTypesetter(documentOptions) {
   // In Chinese each letter is a word, and the cache of their layouts can take 100 MB.
   const pdf = new PDFDocument({ ...documentOptions, fontLayoutCache: false });
-  const fonts = {};
+  const [fonts, measures] = [{}, {}];
   const open = (file) => (fonts[file] ??= openSync(file));
 
-  function shape({ letters, font, isRightToLeft }, { size, tracking = 0 }) {
-    const { advanceWidth, direction } = font.layout(letters.join(""));
+  function measure(text, { file }) {
+    const known = (measures[file] ??= new Map());
+    if (!known.has(text)) {
+      const { advanceWidth, direction } = open(file).layout(text);
+      known.set(text, { ems: advanceWidth / open(file).unitsPerEm, direction });
+    }
+    return known.get(text);
+  }
+
+  function shape({ text, font, isRightToLeft }, { size, tracking = 0 }) {
+    const { ems, direction } = measure(text, font);
     // fontkit turns a run around by its script alone, which is wrong for digits and punctuation.
     const isTurnedWrong = (direction === "rtl") !== isRightToLeft;
     return {
-      text: (isTurnedWrong ? letters.toReversed() : letters).join(""),
-      width: size * (advanceWidth / font.unitsPerEm + tracking * letters.length),
+      text: isTurnedWrong ? reversed(text) : text,
+      width: size * (ems + tracking * text.length),
     };
   }
 
@@ -32,18 +41,21 @@ export function createTypesetter(documentOptions) {
     const shaped = runs.map((run) => ({ ...run, ...shape(run, look) }));
     for (const { text, font, place } of shaped) {
       const x = shaped.reduce((sum, other) => sum + (other.place < place ? other.width : 0), left);
+      if (font.isOutlined) pdf.lineWidth(size / 30).strokeColor(color);
       pdf
-        .font(font, size)
+        .font(open(font.file), size)
         .fillColor(color)
         .text(text, x, baseline, {
           lineBreak: false,
           baseline: "alphabetic",
           characterSpacing: tracking * size,
+          fill: true,
+          stroke: font.isOutlined,
         });
     }
   }
 
-  /** Each line as `{height, draw(x, y)}`. It is as tall in any script. */
+  /** Each line as `{width, height, draw(x, y)}`. It is as tall in any script. */
   function setLines(text, look) {
     const { size, width, align, leading } = look;
     const face = FACES[look.font];
@@ -51,7 +63,7 @@ export function createTypesetter(documentOptions) {
     const lines = text.split("\n").flatMap((paragraph) =>
       linesOf(paragraph, {
         width,
-        fontFor: (letter) => open(fileFor(letter, face)),
+        fontFor: (letter) => fontFor(letter, face),
         widthOfRun: (run) => shape(run, look).width,
       }),
     );
@@ -63,6 +75,7 @@ export function createTypesetter(documentOptions) {
     }
 
     return lines.map((line) => ({
+      width: line.width,
       height: size * (leading ?? (ascent - descent) / unitsPerEm),
       draw: (x, y) => drawRuns(line.runs, look, x + indentOf(line), y + size),
     }));
