@@ -4,6 +4,7 @@ export const INK = {
   text: "#221A17",
   muted: "#665A53",
   tomato: "#B8232F",
+  wine: "#8E1823",
   ember: "#1A0D0C",
   cream: "#FAF6F0",
   rule: "#E8DFD4",

@@ -8,6 +8,7 @@ import { selectPlanOverviews } from "../../stores/selectors.js";
 import { dossierOf, send } from "../support/deviceActions.js";
 import { eventually } from "../support/eventually.js";
 import { fakeDevice, memoryStorage, runningDevice } from "../support/fakeDevice.js";
+import { pdfText } from "../support/pdfText.js";
 import { scratchFolder, serverFor } from "../support/realServer.js";
 import { RELEASES, savedBy } from "./releases.js";
 
@@ -106,6 +107,16 @@ test("old deals get their terms, needs and timeline, and a pending send arrives 
   assert.deepEqual(
     lines.map(({ kind, totalCents }) => `${kind} ${totalCents / 100}`),
     ["package 1736", "package 84", "staff 350", "own 450", "own -100"],
+  );
+});
+
+test("an old inquiry takes a proposal of today's kind", async (t) => {
+  const server = await serverFor(t, { copyOf: DATA });
+  const [{ id }] = server.query("SELECT id FROM inquiries WHERE plan ->> 'title' = 'Pending'");
+  const admin = await server.signIn();
+  assert.match(
+    await pdfText(await admin.post(`/admin/inquiries/${id}/proposal/preview`, {})),
+    /Total \$2,265\.12 .*Festa Your choice of up to 7 dishes .*Margherita/,
   );
 });
 

@@ -1,4 +1,3 @@
-import { buffer } from "node:stream/consumers";
 import { INK } from "../ink.js";
 
 export const PAGE = { width: 612, height: 792 };
@@ -62,5 +61,5 @@ export async function renderPdf(title, draw) {
   draw(pen);
   pen.footers(title);
   pen.pdf.end();
-  return buffer(pen.pdf);
+  return Buffer.concat(await pen.pdf.toArray());
 }

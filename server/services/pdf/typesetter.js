@@ -3,7 +3,7 @@ import { PDFDocument } from "pdfkit";
 import { linesOf, reversed } from "./lineBreaks.js";
 import { FACES, fontFor } from "./typefaces.js";
 
-// How much of a line's spare room lies to its left.
+// How much of a line's spare room lies to its left. For `start`, its direction says.
 const ALIGNMENTS = { center: 0.5, right: 1 };
 
 /**
@@ -67,12 +67,12 @@ export function createTypesetter(documentOptions) {
         widthOfRun: (run) => shape(run, look).width,
       }),
     );
-    // Right-to-left lines hang from the widest, so that a short name stays under its label.
-    const widest = Math.max(...lines.map((line) => line.width));
-    function indentOf(line) {
-      if (align) return ALIGNMENTS[align] * (width - line.width);
-      return line.isRightToLeft ? widest - line.width : 0;
-    }
+    // With no `align`, right-to-left lines hang from the widest, so a name stays under its label.
+    const edge = align
+      ? width
+      : Math.max(...lines.map((line) => (line.isRightToLeft ? line.width : 0)));
+    const indentOf = (line) =>
+      (ALIGNMENTS[align] ?? Number(line.isRightToLeft)) * (edge - line.width);
 
     return lines.map((line) => ({
       width: line.width,

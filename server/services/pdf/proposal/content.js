@@ -35,7 +35,8 @@ function inclusionsOf({ maxDishes, includedCategories, staffIncluded, includedHo
     includedHours && `${formatCount(includedHours, "hour")} of service`,
   ].filter(Boolean);
   return [
-    `Your choice of ${maxDishes === 1 ? "one dish" : `up to ${maxDishes} dishes`} from our ${from}.`,
+    from &&
+      `Your choice of ${maxDishes === 1 ? "one dish" : `up to ${maxDishes} dishes`} from our ${from}.`,
     service.length > 0 && `It includes ${formatList(service)}.`,
     dishes.length === 0 && "No dishes are chosen yet.",
   ]

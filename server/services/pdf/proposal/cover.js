@@ -13,7 +13,7 @@ const BAND = { top: 40, padding: 28, stretch: 210 };
 function drawEmber(pdf, height) {
   const glow = pdf.linearGradient(0, 0, PAGE.width * 1.15, height * 1.15);
   // It starts flat, so that a red plate under a white logo doesn't show.
-  glow.stop(0, INK.tomato).stop(0.38, INK.tomato).stop(1, INK.ember);
+  glow.stop(0, INK.tomato).stop(0.36, INK.tomato).stop(0.65, INK.wine).stop(1, INK.ember);
   pdf.rect(0, 0, PAGE.width, height).fill(glow);
 }
 
@@ -50,7 +50,7 @@ function band(pen, { business, kicker, title, addressee }, pictures) {
     [
       label(pen, kicker, { color: INK.blush, size: 9 }),
       fitted(pen, title, { ...TYPE.title, size: 36, leading: 1.15, color: INK.white, width }, 90),
-      fitted(pen, addressee, { color: INK.blush, size: 13, width }, 38),
+      moved(fitted(pen, addressee, { color: INK.blush, size: 13, width }, 38), 0, 4),
     ],
     6,
   );

@@ -37,7 +37,7 @@ export const label = (pen, words, look) =>
 /** Set smaller until it is no taller than this, so that no word is lost. */
 export function fitted(pen, words, look, tallest) {
   const box = text(pen, words, look);
-  return box.height > tallest
+  return box?.height > tallest
     ? fitted(pen, words, { ...look, size: look.size * 0.9 }, tallest)
     : box;
 }
@@ -65,14 +65,16 @@ export const inColumns = (boxes, count) =>
   layered(boxes.map((box, at) => moved(box, at * (columnWidth(count) + GUTTER))));
 
 /** A block for each line. No page starts or ends with a single line of a paragraph. */
-export const prose = (pen, words, look) =>
+export const prose = (pen, words) =>
   words.split(/\n{2,}/).flatMap((paragraph) =>
-    pen.lines(paragraph, { ...TYPE.body, width: MEASURE, ...look }).map((line, at, { length }) => ({
-      ...line,
-      give: 1.5,
-      ...(at === 0 && { gap: 7, give: 5, breakCost: BREAK_COSTS.row }),
-      ...(at >= 2 && at <= length - 2 && { breakCost: BREAK_COSTS.line }),
-    })),
+    pen
+      .lines(paragraph, { ...TYPE.body, width: MEASURE, align: "start" })
+      .map((line, at, { length }) => ({
+        ...line,
+        give: 1.5,
+        ...(at === 0 && { gap: 7, give: 5, breakCost: BREAK_COSTS.row }),
+        ...(at >= 2 && at <= length - 2 && { breakCost: BREAK_COSTS.line }),
+      })),
   );
 
 const SECTION_START = { gap: 28, give: 26, breakCost: BREAK_COSTS.section };

@@ -1,4 +1,5 @@
 import { heavyJob } from "../../heavyJobs/heavyJob.js";
+import { stack } from "../boxes.js";
 import { BREAK_COSTS, drawPages, paginate } from "../pageFlow.js";
 import { renderPdf } from "../stationery.js";
 import { closingBlocks, tailpiece } from "./closing.js";
@@ -21,13 +22,15 @@ function noteBlocks(pen, { note, business }) {
 
 const packageBlocks = (pen, { menuPackage: { name, inclusions } }) =>
   part(pen, "Your package", [
-    text(pen, name, { ...TYPE.strong, width: MEASURE }),
-    text(pen, inclusions, { ...TYPE.body, width: MEASURE }),
+    stack([
+      text(pen, name, { ...TYPE.strong, width: MEASURE }),
+      text(pen, inclusions, { ...TYPE.body, width: MEASURE }),
+    ]),
   ]);
 
 const needsBlocks = (pen, { dietaryNeeds }) =>
   dietaryNeeds.length > 0
-    ? part(pen, "Dietary needs noted", prose(pen, dietaryNeeds.join("\n")), BREAK_COSTS.row)
+    ? part(pen, "Dietary needs noted", prose(pen, dietaryNeeds.join("\n\n")), BREAK_COSTS.row)
     : [];
 
 /** The pages, with whichever layout of the menu and whichever ending fill them best. */
