@@ -9,7 +9,7 @@ import { ownLineFor } from "@fornovia/domain/prices/proposalLines.js";
 import { ADD_ONS, seedExtras } from "../../dev/sample/extras.js";
 import { seedBusiness } from "../../dev/sample/seed.js";
 import { CONTACT, DETAILS_TOTAL_CENTS, needing, sendInquiry } from "../support/examples.js";
-import { pdfPages, pdfText } from "../support/pdfText.js";
+import { pdfPages, pdfText, piecesOn, readPages } from "../support/pdfText.js";
 import { drawn, filled, giveOwnLook } from "../support/pictures.js";
 import { startRealServer } from "../support/realServer.js";
 
@@ -157,4 +157,14 @@ test("a booking's prep sheet has its times, pizzas and dietary needs", async () 
     await pdfText(await admin.get(`${path}/prep-sheet.pdf`)),
     /Nut allergy .*Arrive 3:30 PM Serve 5:00 PM Guests 70 Pizzas 54 .*7 Quince Street.*Margherita/,
   );
+});
+
+test("on a prep sheet, a right-to-left name leaves the phone number in its order", async () => {
+  const { path } = await sendInquiry(server, {}, { contact: { ...CONTACT, name: "שרה" } });
+  await admin.post(`${path}/confirm`, { force: true });
+  const [pieces] = await readPages(await admin.get(`${path}/prep-sheet.pdf`), piecesOn);
+  const [name, phone] = ["שרה", CONTACT.phone].map((part) =>
+    pieces.find(({ text }) => text.includes(part)),
+  );
+  assert.ok(name.x < phone.x);
 });

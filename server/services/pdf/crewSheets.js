@@ -28,9 +28,12 @@ const needsText = (needs, none) =>
     ? [needs.map((need) => `• ${need}`).join("\n"), { ...WARNING, color: INK.text }]
     : [none, { color: INK.muted }];
 
+// A right-to-left name would otherwise turn the phone or house number after it around.
+const eachInItsOwnOrder = (list) => list?.replace(/[^, ][^,]*/g, "\u2068$&\u2069");
+
 const labelledIn = ({ x, width }, { label, value } = {}) => [
   { x, width: LABEL_WIDTH, texts: [[label, { color: INK.muted }]] },
-  { x: x + LABEL_WIDTH, width: width - LABEL_WIDTH, texts: [[value]] },
+  { x: x + LABEL_WIDTH, width: width - LABEL_WIDTH, texts: [[eachInItsOwnOrder(value)]] },
 ];
 
 function drawDetails(pen, rows) {

@@ -72,7 +72,10 @@ export function linesOf(paragraph, { width, fontFor, widthOfRun }) {
   const runsOf = (some, order) =>
     groupsOf(some, (one, last) => one.font !== last.font || levelOf(one) !== levelOf(last)).map(
       (run) => ({
-        text: run.map(({ at, text }) => mirrored.get(at) ?? text).join(""),
+        text: run
+          .map(({ at, text }) => mirrored.get(at) ?? text)
+          .join("")
+          .replace(/\p{Bidi_Control}/gu, ""),
         font: run[0].font,
         isRightToLeft: levelOf(run[0]) % 2 === 1,
         place: order?.indexOf(run[0].at),
