@@ -21,7 +21,7 @@ test("a booking moves in on one page, through a clash and a lost reply", async (
   await app.tap("Save inquiry");
   await app.sees("Enter a name.");
   await app.fill({
-    Name: "Nonna Pia",
+    Name: "Zia Ottavia",
     Phone: "404 555 0177",
     Adults: "25",
     "Dietary needs": "No sesame",
@@ -47,7 +47,7 @@ test("a booking moves in on one page, through a clash and a lost reply", async (
   await app.tap("Save booking");
   await app.statusReads("Confirmed");
 
-  const { items } = await app.api.get("/admin/inquiries?q=nonna");
+  const { items } = await app.api.get("/admin/inquiries?q=ottavia");
   expect(items.map(({ guests, totalCents }) => [guests, totalCents])).toEqual([[28, 104_000]]);
   expect([await app.stored("plans"), await app.stored("contacts")]).toEqual([[], []]);
   await app.tap("Prep sheet");
@@ -115,4 +115,23 @@ test("Book again starts a new deal from a past one", async ({ caterer: app, page
     ["new", 140],
     ["booked", 140],
   ]);
+});
+
+test("with no email, a count from Today claims no mail, and the deal can be erased", async ({
+  caterer: app,
+  page,
+}) => {
+  await page.goto("/admin");
+  await app.tap("Take count: Pia Marchetti");
+  await app.sees("They have no email, so no mail goes.");
+  await app.tap("Confirm final count");
+  await expect(app.control("Take count: Pia Marchetti")).toBeHidden();
+  await app.sees("Final count saved.");
+
+  await app.api.post("/admin/inquiries/marchetti/cancel");
+  await page.goto("/admin/inquiries/marchetti");
+  await app.tap("Erase them");
+  await app.tap("Erase");
+  await expect(page.getByRole("searchbox")).toBeVisible();
+  expect((await app.api.get("/admin/inquiries?q=marchetti")).items).toEqual([]);
 });
