@@ -62,12 +62,14 @@ export function Chips({ label, options, value, onChange, role = "radio", scrolls
 }
 
 export const chipLook = ({ color, radius, space }) => ({
+  maxWidth: "100%",
   flexDirection: "row",
   alignItems: "center",
   justifyContent: "center",
   gap: space.xs,
   paddingHorizontal: space.md,
-  borderRadius: radius.round,
+  paddingVertical: space.xs,
+  borderRadius: radius.xl,
   borderWidth: 1,
   borderColor: color.rule,
   backgroundColor: color.card,

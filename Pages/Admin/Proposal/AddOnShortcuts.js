@@ -43,4 +43,4 @@ export function AddOnShortcuts({ lines, onAdd }) {
   );
 }
 
-const stylesFor = (theme) => StyleSheet.create({ chip: { ...chipLook(theme), maxWidth: "100%" } });
+const stylesFor = (theme) => StyleSheet.create({ chip: chipLook(theme) });
