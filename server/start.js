@@ -28,8 +28,8 @@ async function listen(httpServer, { host, port }) {
   }
 }
 
-/** `decorate` may wrap the request handler, to put middleware in front of every route. */
-export async function startServer(config, { decorate = (handler) => handler } = {}) {
+/** `decorate` may put middleware in front of every route. What else is `given` goes to the services. */
+export async function startServer(config, { decorate = (handler) => handler, ...given } = {}) {
   const log = createLog(config.logLevel);
   const releaseDataDir = await claimDataDir(config.dataDir);
   await refuseLostDatabase(config);
@@ -37,7 +37,7 @@ export async function startServer(config, { decorate = (handler) => handler } = 
   const repo = createRepository(db);
   appointFirstCaterer(repo, config.catererEmail);
 
-  const services = createServices({ config, log, repo });
+  const services = createServices({ ...given, config, log, repo });
   await removeFolder(services.uploads.incomingDir);
   const httpServer = createServer(decorate(createApp(services)));
   services.live.attach(httpServer);

@@ -19,6 +19,7 @@ import { createMailer } from "./mail/mailer.js";
 import { createNotices } from "./mail/notices.js";
 import { createBackups } from "./operations/backups.js";
 import { createErasure } from "./operations/erasure.js";
+import { renderProposal } from "./pdf/proposal/proposalPdf.js";
 import { createAccounts } from "./people/accounts.js";
 import { createColleagues } from "./people/colleagues.js";
 import { createCustomers } from "./people/customers.js";
@@ -59,8 +60,9 @@ const FACTORIES = {
   inbox: createInbox,
 };
 
-export function createServices({ config, log, repo }) {
-  const services = { config, log, repo };
+/** `given` holds the `config`, `log` and `repo`, and may hold another way to `renderProposal`. */
+export function createServices(given) {
+  const services = { renderProposal, ...given };
   for (const [name, create] of Object.entries(FACTORIES)) services[name] = create(services);
   return services;
 }

@@ -42,8 +42,10 @@ export class DealModel {
   messages = [];
   correctedAway = new Set();
 
-  constructor(email) {
+  constructor(email, planKey) {
     this.email = email;
+    /** The first device's, and then each link's. */
+    this.keys = [{ secret: planKey, canAct: true }];
   }
 
   get latest() {
@@ -85,8 +87,11 @@ export class DealModel {
     return last && !isSettled(last) ? last : null;
   }
 
-  revise(version, { todaysPrices, byGuest, agreedCents }) {
-    const staysJunk = byGuest && this.closedReason === "junk";
+  /** With no `key`, the caterer took it by phone. */
+  revise(version, { todaysPrices, key, agreedCents }) {
+    if (key?.hasEnded) return "link_ended";
+    if (key?.canAct === false) return "view_only";
+    const staysJunk = key && this.closedReason === "junk";
     const terms = {
       ...PLAIN_TERMS,
       ...todaysPrices,
@@ -98,7 +103,8 @@ export class DealModel {
     if (!staysJunk) this.closedReason = null;
     if (version.need) this.needs.add(version.need);
     const isAtStake = this.proposals.length > 0 || this.hadBooking;
-    if (byGuest && !isAtStake && !this.correctedAway.has(version.email)) this.email = version.email;
+    const mayMove = key === this.keys[0] && !isAtStake;
+    if (mayMove && !this.correctedAway.has(version.email)) this.email = version.email;
   }
 
   takeCall(version, { book, isFinalCount, deletedNeed, ...pricing }) {
@@ -215,6 +221,20 @@ export class DealModel {
     this.messages.push(text);
     if (byGuest) this.unreadCount += 1;
     if (!byGuest && this.latest.stage === "new") this.latest.stage = "reviewing";
+  }
+
+  /** What the holder of a `key` may `act` on. */
+  withKey(key, act) {
+    if (key.hasEnded) return "not_found";
+    return key.canAct ? act() : "view_only";
+  }
+
+  share(key) {
+    this.keys.push(key);
+  }
+
+  endLinksBut(key) {
+    for (const link of this.keys.slice(1)) link.hasEnded ||= link !== key;
   }
 
   correct(email) {

@@ -8,7 +8,7 @@ import { CONTACT, DAY, fromNewClient, needing, someInquiry } from "../support/ex
 const CHECKLIST = ["contract", "deposit"];
 
 /** Whatever a guest or the caterer may do next. Each move tells both the model and the server. */
-export function dealMoves({ api, admin, model, random, planKey, emails, todaysPrices, bystander }) {
+export function dealMoves({ api, admin, model, random, emails, dates, todaysPrices, bystander }) {
   const whole = (least, most) => Math.floor(random(least, most + 1));
   const someVersion = () => (random() < 0.75 ? model.latest : random.pick(model.versions));
   const pathOf = ({ id } = someVersion()) => `/admin/inquiries/${id}`;
@@ -19,38 +19,36 @@ export function dealMoves({ api, admin, model, random, planKey, emails, todaysPr
     return body;
   }
   const asCaterer = (refusal, ...request) => expecting(refusal, admin, ...request);
-  const asGuest = (refusal, action, body) =>
+  const someKey = () => (random() < 0.5 ? model.keys[0] : random.pick(model.keys));
+  const asGuest = (act, action, body, { key = someKey(), method = "POST" } = {}) =>
     expecting(
-      refusal,
+      model.withKey(key, act),
       api,
-      "POST",
+      method,
       `/inquiries/${someVersion().id}/${action}`,
       { requestId: randomUUID(), ...body },
-      { "X-Plan-Key": planKey },
+      { "X-Plan-Key": key.secret },
     );
 
   const nextVersion = () => ({
     adults: whole(40, 200),
     children: whole(1, 9),
-    date:
-      random() < 0.8 && model.latest
-        ? model.latest.date
-        : addDays(easternDay(Date.now()), whole(20, 120)),
+    date: random() < 0.8 && model.latest ? model.latest.date : random.pick(dates),
     email: random() < 0.8 ? model.email : random.pick(emails),
     need: random() < 0.3 && `Allergy ${model.versions.length}`,
   });
 
-  async function send(byGuest) {
+  async function send(key) {
     const version = nextVersion();
     const { email, need, ...plan } = version;
     const request = someInquiry(
       { ...plan, ...(need && needing(need)) },
-      { planKey, revisionOf: model.latest?.id, contact: { ...CONTACT, email } },
+      { planKey: key?.secret, revisionOf: model.latest?.id, contact: { ...CONTACT, email } },
     );
-    model.revise(version, { todaysPrices, byGuest });
-    const reply = byGuest
-      ? await api.post("/inquiries", request, fromNewClient())
-      : await admin.post("/admin/inquiries", request);
+    const refusal = model.revise(version, { todaysPrices, key });
+    const reply = key
+      ? await expecting(refusal, api, "POST", "/inquiries", request, fromNewClient())
+      : await asCaterer(refusal, "POST", "/admin/inquiries", request);
     version.id = reply.id;
   }
 
@@ -95,8 +93,8 @@ export function dealMoves({ api, admin, model, random, planKey, emails, todaysPr
   }
 
   return {
-    revise: () => send(true),
-    reviseByPhone: () => send(false),
+    revise: () => send(someKey()),
+    reviseByPhone: () => send(),
     agreeByPhone: () => takeCall({ agreedCents: whole(50_000, 900_000), book: random() < 0.4 }),
     bookByPhone: () => takeCall({ book: true }),
     finalCount: () => takeCall({ isFinalCount: true }),
@@ -106,14 +104,20 @@ export function dealMoves({ api, admin, model, random, planKey, emails, todaysPr
     },
     propose,
     accept(proposal = random() < 0.7 ? model.proposals.at(-1) : random.pick(model.proposals)) {
-      return proposal && asGuest(model.accept(proposal), "accept", { proposalId: proposal.id });
+      return asGuest(() => model.accept(proposal), "accept", { proposalId: proposal.id });
     },
     confirm: (version = someVersion()) =>
       asCaterer(model.confirm(version), "POST", `${pathOf(version)}/confirm`),
     decline: (version = someVersion()) =>
       asCaterer(model.decline(version), "PATCH", pathOf(version), { status: "declined" }),
     cancel: () => asCaterer(model.cancel(), "POST", `${pathOf()}/cancel`),
-    withdraw: () => asGuest(model.withdraw(), "withdraw"),
+    withdraw: () => asGuest(() => model.withdraw(), "withdraw"),
+    async share(link = { canAct: random() < 0.6 }) {
+      const { url } = await asGuest(() => model.share(link), "links", link);
+      link.secret = url?.split("#")[1];
+    },
+    endLinks: (key = someKey()) =>
+      asGuest(() => model.endLinksBut(key), "links", {}, { key, method: "DELETE" }),
     close: (reason = random.pick(["lost", "junk"])) =>
       asCaterer(model.closeSilently(reason), "POST", `${pathOf()}/close`, { reason }),
     hold: () => asCaterer(model.hold(), "POST", `${pathOf()}/hold`, { until: `${DAY}T12:00` }),
@@ -133,7 +137,7 @@ export function dealMoves({ api, admin, model, random, planKey, emails, todaysPr
       asCaterer(model.untick(item), "DELETE", `${pathOf()}/checklist/${item}`),
     read: () => asCaterer(model.read(), "POST", `${pathOf()}/read`),
     ask: (text = randomUUID()) =>
-      asGuest(model.write(text, { byGuest: true }), "messages", { text }),
+      asGuest(() => model.write(text, { byGuest: true }), "messages", { text }),
     answer: (text = randomUUID()) =>
       asCaterer(model.write(text, {}), "POST", `${pathOf()}/messages`, { requestId: text, text }),
     correct: (email = random.pick(emails)) =>

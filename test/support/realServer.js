@@ -81,6 +81,9 @@ export async function startRealServer({
       return (await exit)[0];
     },
 
+    /** A long run would fill the memory with these. */
+    forgetMailAndLog: () => ([mail.length, catcher.mail.length, server.log] = [0, 0, ""]),
+
     stopMail: () => catcher.stop(),
     async startMail() {
       catcher = await startSmtp(catcher.port);

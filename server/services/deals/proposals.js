@@ -6,9 +6,8 @@ import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { badInput, parse } from "../../errors.js";
 import { documentFile } from "../files/uploads.js";
 import { proposalContent } from "../pdf/proposal/content.js";
-import { renderProposal } from "../pdf/proposal/proposalPdf.js";
 
-export function createProposals({ repo, deals, uploads }) {
+export function createProposals({ repo, deals, renderProposal, uploads }) {
   /** `changes` are laid over the estimate as it stands. Nothing is saved. */
   async function compose({ id, dealId }, changes, now = new Date().toISOString()) {
     const deal = repo.deals.find(dealId);
