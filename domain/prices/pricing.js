@@ -5,7 +5,7 @@ import { listedLines } from "./lines.js";
 import { timesQuantity } from "./money.js";
 import { makeQuote } from "./quote.js";
 import { rulesFor } from "./rules.js";
-import { isSameZip, linesOnTerms } from "./terms.js";
+import { isSameZip, linesOnTerms, pricesToSetAside } from "./terms.js";
 
 const SERVICE_RATES = ["staffHourlyCents", "disposablesCentsPerGuest", "taxTravel"];
 const ADD_ON_PRICES = ["id", "name", "unitCents", "per", "dietaryTags"];
@@ -55,9 +55,11 @@ function pricesFor(plan, priceList) {
 export function estimatePlan(plan, { priceList, place, now }) {
   const prices = pricesFor(plan, priceList);
   const listed = listedLines(plan, prices);
+  const { terms } = priceList;
+  const setAside = terms ? pricesToSetAside(listed, prices.package, terms) : [];
   return makeQuote(plan, {
-    lines: priceList.terms ? linesOnTerms(listed, priceList.terms) : listed,
-    prices,
+    lines: terms ? linesOnTerms(listed, terms) : listed,
+    prices: setAside.length > 0 ? { ...prices, setAside } : prices,
     travelAndTax: travelAndTaxFor(plan.address, place, priceList),
     now,
   });

@@ -4,7 +4,7 @@ import { addDays } from "../time/calendarDay.js";
 import { cents, day, paragraphs, shape, taxRate, validate } from "../validation.js";
 import { packageSource } from "./lines.js";
 import { priceLine } from "./money.js";
-import { isOwn, matchLines, proposalLineSchema } from "./proposalLines.js";
+import { isOwn, matchLines, proposalLineSchema, waivedLines } from "./proposalLines.js";
 import { makeQuote } from "./quote.js";
 import { isSameZip, linesOnTerms } from "./terms.js";
 
@@ -50,15 +50,16 @@ function agreedPackage(menuPackage, lines, { children }) {
     : menuPackage;
 }
 
-export function priceProposal(draft, { plan, estimate }, now) {
-  const { lines, waived } = matchLines(draft.lines, estimate);
+export function priceProposal(draft, inquiry, now) {
+  const { plan, estimate } = inquiry;
+  const { lines, waived } = matchLines(draft.lines, inquiry);
   const hasOwnRate = draft.taxRate !== estimate.taxRate;
   return makeQuote(plan, {
     lines,
     prices: {
       ...estimate.prices,
       package: agreedPackage(estimate.prices.package, lines, plan),
-      waived: [...new Set([...estimate.prices.waived, ...waived])],
+      waived,
     },
     travelAndTax: {
       ...estimate,
@@ -76,7 +77,11 @@ export function carryOver(draft, from, to, today) {
   const { lines, prices } = priceProposal(draft, from);
   const edits = { plan: from.plan, quote: { ...from.estimate, lines } };
   const { plan, estimate } = to;
-  const listed = estimate.lines.filter((line) => !isOwn(line));
+  const isBroughtBack = ({ source }) => lines.some((line) => line.source === source);
+  const listed = [
+    ...estimate.lines.filter((line) => !isOwn(line)),
+    ...waivedLines(to).filter(isBroughtBack),
+  ];
   return {
     ...draft,
     ...(!isSameZip(from.plan.address, plan.address) && travelAndTaxOf(estimate)),

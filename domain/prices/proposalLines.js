@@ -9,7 +9,7 @@ import {
   requiredLine,
   shape,
 } from "../validation.js";
-import { OWN_SOURCE, addOnSource, isForAddOn, ruleSource } from "./lines.js";
+import { OWN_SOURCE, addOnSource, isForAddOn, listedLines, ruleSource } from "./lines.js";
 
 const QUANTITY_MESSAGE = "Enter a quantity from 0.01 to 10,000, with two decimals at most.";
 
@@ -49,9 +49,12 @@ export const ownLineFor = (addOn) => ({
   ...(addOn.per === "guest" ? { perGuest: true } : { qty: 1 }),
 });
 
-function isThatLine(line, listed) {
+/** A line is known by its source, else its label, else, if it was renamed, its kind. */
+function isThatLine(line, listed, draftLines) {
   if (isOwn(line) || ("rate" in line && listed.kind !== "percent")) return false;
-  return line.source ? line.source === listed.source : line.label === listed.label;
+  if (line.source) return line.source === listed.source;
+  const hasItsLabel = ({ label }) => label === listed.label;
+  return hasItsLabel(line) || (line.kind === listed.kind && !draftLines.some(hasItsLabel));
 }
 
 function asOwn(line) {
@@ -66,19 +69,30 @@ function edited(listed, line) {
   return perGuest && isOwn(listed) && merged.qty === listed.qty ? { ...merged, perGuest } : merged;
 }
 
-/** Gives each line its kind and source, and lists the sources that the proposal leaves out. */
-export function matchLines(draftLines, estimate) {
-  const unmatched = new Set(estimate.lines);
+/** The lines that an earlier proposal waived, which a later one may bring back. */
+export const waivedLines = ({ plan, estimate: { prices } }) =>
+  listedLines(plan, { ...prices, waived: [] }).filter(({ source }) =>
+    prices.waived.includes(source),
+  );
+
+/** Gives each line its kind and source, and lists the sources that are waived from here on. */
+export function matchLines(draftLines, inquiry) {
+  const { estimate } = inquiry;
+  // An earlier proposal may have had a top-up that the estimate didn't need.
+  const topUps = estimate.prices.rules
+    .filter(({ kind }) => kind === "minimum")
+    .map((rule) => ({ kind: "minimum", source: ruleSource(rule), label: rule.name }));
+  const unmatched = new Set([...estimate.lines, ...waivedLines(inquiry), ...topUps]);
   const lines = draftLines
     .filter(({ isWaived }) => !isWaived)
     .map(({ isWaived, ...line }) => {
-      const listed = [...unmatched].find((candidate) => isThatLine(line, candidate));
+      const listed = [...unmatched].find((candidate) => isThatLine(line, candidate, draftLines));
       unmatched.delete(listed);
       return listed ? edited(listed, line) : asOwn(line);
     });
 
   const leftOut = [
-    ...unmatched,
+    ...estimate.lines.filter((line) => unmatched.has(line)),
     ...draftLines.filter(({ isWaived }) => isWaived),
     // At 0% a rule makes no line, so nothing else would remember it.
     ...lines.filter(({ rate }) => rate === 0),
@@ -87,12 +101,10 @@ export function matchLines(draftLines, estimate) {
   // One agreed price in the package's place isn't to be topped up.
   const waivesMinimum =
     has(leftOut, "minimum") || (has(leftOut, "package") && !has(lines, "package"));
-  const minimums = estimate.prices.rules.filter(({ kind }) => kind === "minimum");
-  return {
-    lines,
-    waived: [
-      ...leftOut.filter((line) => !isOwn(line)).map(({ source }) => source),
-      ...(waivesMinimum ? minimums.map(ruleSource) : []),
-    ],
-  };
+  const sourcesOf = (some) => some.filter((line) => !isOwn(line)).map(({ source }) => source);
+  const waived = [
+    ...estimate.prices.waived.filter((source) => !sourcesOf(lines).includes(source)),
+    ...sourcesOf(waivesMinimum ? [...leftOut, ...topUps] : leftOut),
+  ];
+  return { lines, waived: [...new Set(waived)] };
 }

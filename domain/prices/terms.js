@@ -1,6 +1,6 @@
 // A price once given holds. Terms are `{plan, quote}`: a quote, and the plan that it was for.
 import { guestCount } from "../plans/plan.js";
-import { OWN_SOURCE, listedLines } from "./lines.js";
+import { OWN_SOURCE, listedLines, packageSource } from "./lines.js";
 
 /** Agreed travel and tax hold for as long as the event stays in one ZIP code. */
 export const isSameZip = (one, other) => one?.zip === other?.zip && one?.state === other?.state;
@@ -8,42 +8,61 @@ export const isSameZip = (one, other) => one?.zip === other?.zip && one?.state =
 const bySource = (lines) => new Map(lines.map((line) => [line.source, line]));
 
 /** Children may be counted whole or as halves, and a new number of them is counted the same way. */
-function newQuantity(listed, listedThen, agreed) {
+function newQuantity(listed, { listedThen, agreed }) {
   const scale = agreed.qty / listedThen.qty;
   const isRecounted = listed.source.endsWith(":children") && [0.5, 2].includes(scale);
   return isRecounted ? listed.qty * scale : listed.qty;
 }
 
 /** What was agreed stays, unless the plan has changed in a way that changes it. */
-function agreedLine(listed, listedThen, agreed) {
+function agreedLine(listed, agreement) {
+  const { listedThen, agreed } = agreement;
   const hasChanged = (field) => listedThen && listedThen[field] !== listed[field];
   const settle = (field) => (hasChanged(field) ? listed[field] : agreed[field]);
   return {
     ...listed,
     label: settle("label"),
     unitCents: settle("unitCents"),
-    qty: hasChanged("qty")
-      ? newQuantity(listed, listedThen, agreed)
-      : (listedThen ? agreed : listed).qty,
+    qty: hasChanged("qty") ? newQuantity(listed, agreement) : (listedThen ? agreed : listed).qty,
     ...("rate" in listed && { rate: settle("rate") }),
   };
 }
 
+/** By its source, each line of the terms as it was `listedThen` and as it was `agreed`. */
+function agreementsOf({ plan, quote: { lines, prices } }) {
+  const listed = bySource(listedLines(plan, prices));
+  const agreements = [
+    ...(prices.setAside ?? []),
+    ...lines.map((agreed) => ({ listedThen: listed.get(agreed.source), agreed })),
+  ];
+  return new Map(agreements.map((one) => [one.agreed.source, one]));
+}
+
 /** A revision's listed lines with the caterer's edits, followed by the caterer's own. */
-export function linesOnTerms(listed, { plan, quote }) {
-  const now = bySource(listed);
-  const then = bySource(listedLines(plan, quote.prices));
-  const agreed = bySource(quote.lines);
+export function linesOnTerms(listed, terms) {
+  const [now, agreements] = [bySource(listed), agreementsOf(terms)];
   const isOwn = ({ kind, source }) =>
     source === OWN_SOURCE || (["own", "adjustment"].includes(kind) && !now.has(source));
   return [
     ...listed.map((line) =>
-      agreed.has(line.source)
-        ? agreedLine(line, then.get(line.source), agreed.get(line.source))
-        : line,
+      agreements.has(line.source) ? agreedLine(line, agreements.get(line.source)) : line,
     ),
-    ...quote.lines.filter(isOwn),
+    ...terms.quote.lines.filter(isOwn),
   ];
+}
+
+/** The edited prices that a revision has no use for, as when it has no children. A later one may. */
+export function pricesToSetAside(listed, menuPackage, terms) {
+  const now = bySource(listed);
+  const mayReturn = ({ kind, source }) =>
+    ["staff", "plates"].includes(kind) || source.startsWith(packageSource(menuPackage, ""));
+  return [...agreementsOf(terms).values()].filter(
+    ({ listedThen, agreed }) =>
+      listedThen &&
+      listedThen.unitCents !== agreed.unitCents &&
+      mayReturn(agreed) &&
+      !now.has(agreed.source),
+  );
 }
 
 /** `records`, where each of `held` is added, or joined by `merge` to the one with its id. */

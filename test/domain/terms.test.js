@@ -44,16 +44,20 @@ function draftFor(inquiry, edit) {
   return checkProposal({ ...draft, lines: edit(draft.lines) }, inquiry, TODAY).value;
 }
 
+const termsFrom = (inquiry, edit = (lines) => lines) => ({
+  plan: inquiry.plan,
+  quote: priceProposal(draftFor(inquiry, edit), inquiry),
+});
+
+const revisionOn = (terms, changes, later = DEARER) =>
+  inquiryFor(changes, { ...keepingWhatItHas(somePriceList(later), terms, { hold: true }), terms });
+
 /** Proposes edited lines, and gives the quote with a way to revise on it under later prices. */
-function agree(edit = (lines) => lines, { plan: first, prices } = {}) {
+function agree(edit, { plan: first, prices } = {}) {
   const inquiry = inquiryFor(first, somePriceList(prices));
-  const terms = { plan: inquiry.plan, quote: priceProposal(draftFor(inquiry, edit), inquiry) };
-  const revise = (changes, later = DEARER) =>
-    inquiryFor(
-      { ...first, ...changes },
-      { ...keepingWhatItHas(somePriceList(later), terms, { hold: true }), terms },
-    ).estimate;
-  return { quote: terms.quote, revise };
+  const terms = termsFrom(inquiry, edit);
+  const revise = (changes, later) => revisionOn(terms, { ...first, ...changes }, later).estimate;
+  return { inquiry, terms, quote: terms.quote, revise };
 }
 
 const rowsOf = ({ lines }) => lines.map(({ label, totalCents }) => `${label} ${totalCents / 100}`);
@@ -107,6 +111,51 @@ test("a line that is left out stays waived, and one without a kind is known by i
     rowsOf(revise({ adults: 70, children: 2, serviceOptions: { staffHours: 15 } })),
     ["Festa, adults 1750", "Children, half price 25"],
   );
+});
+
+test("a renamed line without a source is known by its kind", () => {
+  const renamed = ({ source, ...line }) => ({ ...line, label: `Our ${line.kind}` });
+  const { revise } = agree((lines) => lines.map(renamed));
+  assert.deepEqual(rowsOf(revise({ adults: 70 })), ["Our package 1960", "Our staff 400"]);
+});
+
+test("an edited price outlasts agreed revisions that have no use for it", () => {
+  const edit = (lines) => lines.map((line, at) => (at > 0 ? { ...line, unitCents: 100 } : line));
+  const plan = { children: 4, serviceOptions: { staffHours: 10, disposables: true } };
+  const bare = { children: 0, serviceOptions: { staffHours: 0, disposables: false } };
+  const second = termsFrom(revisionOn(agree(edit, { plan }).terms, bare));
+  const third = termsFrom(revisionOn(second, { ...bare, adults: 61 }));
+  assert.deepEqual(rowsOf(revisionOn(third, { ...plan, children: 6 }).estimate).slice(1), [
+    "Children, half price 6",
+    "Staff hours 10",
+    "Plates and utensils 66",
+  ]);
+});
+
+test("a proposal made from the last one's lines doesn't charge its top-up twice", () => {
+  const prices = { priceRules: [someRule("Minimum", "minimum", { amountCents: 160_000 })] };
+  const { inquiry, quote } = agree(editing("package", { unitCents: 2000 }), { prices });
+  for (const lines of [quote.lines, quote.lines.map(({ kind, source, ...line }) => line)]) {
+    assert.deepEqual(rowsOf(termsFrom(inquiry, () => lines).quote), [
+      "Festa, adults 1200",
+      "Minimum 400",
+      "Staff hours 400",
+    ]);
+  }
+});
+
+test("a waived line that a later proposal brings back follows the plan again", () => {
+  const { inquiry, terms } = agree(leavingOut("staff"));
+  const bringBack = adding(inquiry.estimate.lines[1]);
+  const longer = { serviceOptions: { staffHours: 12 } };
+  const [second, third] = [{}, longer].map((changes) => revisionOn(terms, changes));
+  const carried = carryOver(draftFor(second, bringBack), second, third, TODAY);
+  for (const quote of [
+    revisionOn(termsFrom(second, bringBack), longer).estimate,
+    priceProposal(carried, third),
+  ]) {
+    assert.equal(rowsOf(quote)[1], "Staff hours 480");
+  }
 });
 
 test("a percentage that the caterer set to nothing stays off a revision", () => {
