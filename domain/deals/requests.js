@@ -95,4 +95,6 @@ export const withdrawalSchema = shape({ text: message, latestInquiryId: inquiryI
 
 export const linkSchema = shape({ canAct: v.boolean("Say whether the link can act.") });
 
-export const withRequestId = (schema) => shape({ requestId: requestIdSchema, ...schema.entries });
+/** This id has only to differ from the sender's others in the same deal, so it may be short. */
+export const withRequestId = (schema) =>
+  shape({ requestId: requiredLine(REQUEST_ID_MESSAGE), ...schema.entries });

@@ -55,7 +55,8 @@ export function guestDealsController({ repo, deals, inquiries, keys, live, messa
   const act = (schema, apply) => [
     live.announceWrites,
     (request, response) => {
-      apply(mustAct(keyIn(request)).dealId, parse(withRequestId(schema), request.body));
+      const { dealId } = mustAct(keyIn(request));
+      apply(dealId, { ...parse(withRequestId(schema), request.body), actor: "guest" });
       sendInquiry(request, response);
     },
   ];
@@ -108,10 +109,7 @@ export function guestDealsController({ repo, deals, inquiries, keys, live, messa
     )
     .post("/inquiries/follow", follow)
     .get("/inquiries/:id", sendInquiry)
-    .post(
-      "/inquiries/:id/messages",
-      act(messageSchema, (dealId, values) => messages.send(dealId, { ...values, actor: "guest" })),
-    )
+    .post("/inquiries/:id/messages", act(messageSchema, messages.send))
     .post("/inquiries/:id/accept", act(acceptanceSchema, command("accept")))
     .post("/inquiries/:id/withdraw", act(withdrawalSchema, command("withdraw")))
     .post("/inquiries/:id/links", (request, response) => {

@@ -9,7 +9,9 @@ export function timelineRepository(db) {
     INSERT INTO timeline VALUES (NULL, @id, @dealId, @at, @actor, @kind, @text, @isPrivate,
       @inquiryId, @proposalId, @requestId)`);
   const selectOfDeal = db.prepare("SELECT * FROM timeline WHERE dealId = ? ORDER BY sequence");
-  const selectRequest = db.prepare("SELECT 1 FROM timeline WHERE dealId = ? AND requestId = ?");
+  const selectRequest = db.prepare(
+    "SELECT 1 FROM timeline WHERE dealId = ? AND actor = ? AND requestId = ?",
+  );
   const selectMessages = db.prepare(
     "SELECT id, at FROM timeline WHERE dealId = ? AND actor = ? AND kind = 'message' ORDER BY sequence",
   );
@@ -17,7 +19,7 @@ export function timelineRepository(db) {
   return {
     add: (entry) => insert.run(toRow({ ...DEFAULTS, ...entry, id: randomUUID() })),
     ofDeal: (dealId) => selectOfDeal.all(dealId).map(fromRow),
-    hasRequest: (dealId, requestId) => Boolean(selectRequest.get(dealId, requestId)),
+    hasRequest: (dealId, actor, requestId) => Boolean(selectRequest.get(dealId, actor, requestId)),
     messagesOf: (dealId, actor) => selectMessages.all(dealId, actor),
   };
 }

@@ -23,9 +23,10 @@ const write = ({ path }, text) => admin.post(`${path}/messages`, { requestId: ra
 
 test("messages go both ways once, and the first reply starts the review", async () => {
   const inquiry = await sendInquiry(server, {}, from("talk@example.test"));
-  const question = { requestId: randomUUID(), text: "<b>Vegan</b> cheese?" };
+  const question = { requestId: "1", text: "<b>Vegan</b> cheese?" };
   await Promise.all([inquiry.act("messages", question), inquiry.act("messages", question)]);
-  await write(inquiry, "Yes.");
+  // Each side has its own ids.
+  await admin.post(`${inquiry.path}/messages`, { requestId: "1", text: "Yes." });
 
   const { stage, timeline } = await inquiry.deal();
   assert.deepEqual(

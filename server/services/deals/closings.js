@@ -11,7 +11,7 @@ export function createClosings({ repo, deals }) {
   }
 
   function closeOne(id, deal, { reason, requestId }) {
-    if (repo.timeline.hasRequest(deal.id, requestId)) return "closed";
+    if (repo.timeline.hasRequest(deal.id, "caterer", requestId)) return "closed";
     if (deal.booking) return "booked";
     if (currentInquiry(deal).id !== id) return "revised";
     // What was declined or cancelled can turn out to be junk, but it wasn't lost.

@@ -23,8 +23,8 @@ export function createDeals({ repo, calendar, dealEvents, dealMail, live, mailQu
   const apply = (dealId, command, now = new Date().toISOString()) =>
     repo.transaction(() => {
       const before = mustExist(repo.deals.find(dealId), "inquiry");
-      const { requestId = null } = command;
-      if (repo.timeline.hasRequest(dealId, requestId)) return before;
+      const { actor = "caterer", requestId = null } = command;
+      if (repo.timeline.hasRequest(dealId, actor, requestId)) return before;
 
       const { refusal, deal, entries, mail } = decide(before, command, {
         now,

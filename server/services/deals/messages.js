@@ -19,7 +19,7 @@ export function createMessages({ repo, deals }) {
   }
 
   function send(dealId, { actor, requestId, text }) {
-    if (!repo.timeline.hasRequest(dealId, requestId)) refuseTooMany(dealId, actor);
+    if (!repo.timeline.hasRequest(dealId, actor, requestId)) refuseTooMany(dealId, actor);
     return deals.apply(dealId, { type: "message", actor, requestId, text });
   }
 
