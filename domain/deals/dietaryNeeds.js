@@ -14,7 +14,7 @@ export function needsAfterVersion(needs, { lists, shown, source }) {
   return [
     ...needs.map(({ text, isTakenOut }) => ({
       text,
-      isTakenOut: isAmong(left, text) || (isTakenOut && !isAmong(added, text)),
+      isTakenOut: isAmong(left, text) || (isTakenOut && !isAmong(lists, text)),
     })),
     ...added.filter((text) => !isAmong(known, text)).map((text) => ({ text, isTakenOut: false })),
   ];

@@ -41,8 +41,11 @@ export function customersRepository(db) {
       "UPDATE documents SET customerEmail = @email WHERE id = @documentId",
       `${READDRESS_MAIL} documentId = @documentId`,
     ]),
-    eraseMentions: runEach(db, [
+    eraseMailWithAddress: runEach(db, [
       "DELETE FROM mail WHERE dealId = @dealId AND instr(letter, @email)",
+    ]),
+    eraseMailWithName: runEach(db, [
+      "DELETE FROM mail WHERE dealId = @dealId AND audience = 'caterer' AND instr(subject, @name)",
     ]),
     // A past booking's time stays in the calendar, but no longer says for whom.
     eraseDeal: runEach(db, [

@@ -40,6 +40,8 @@ test("a dietary need is on the prep sheet at once, and stays until the caterer r
   await revision.revise(needing());
   assert.deepEqual(await needs(), ["Celiac", "Nut allergy (guest asked to remove)"]);
   assert.deepEqual((await inquiry.deal()).needsTakenOut, ["Nut allergy"]);
+  await revision.revise({ adults: 65 });
+  assert.deepEqual(await needs(), ["Celiac", "Nut allergy"], "The latest version lists it");
   await admin.post(`${inquiry.path}/dietary-needs/remove`, { text: "Nut allergy" });
   await revision.revise({ adults: 70 });
   assert.deepEqual(await needs(), ["Celiac"]);
@@ -53,6 +55,7 @@ test("erasing a planner takes only their details from a couple's booking", async
     phone: "404 555 0177",
   });
   await confirm(await inquiry.revise({ adults: 70 }, planner));
+  await inquiry.act("messages", { text: "Its mail is from the planner by name." });
   const { plans, named } = await admin.post("/admin/customers/count", planner.contact);
   assert.deepEqual([plans, named.mentions.map(({ name }) => name)], [0, ["Wilhelmina Planner"]]);
 

@@ -46,14 +46,22 @@ export function createCustomers({ repo, deals, erasure }) {
     };
   }
 
+  /** Takes someone out of another's deal, with the mail that gives their address or their name. */
+  function blank(dealId, email) {
+    const namesIn = ({ inquiries }) => inquiries.map(({ contact }) => contact.name);
+    const before = namesIn(repo.deals.find(dealId));
+    const kept = namesIn(deals.apply(dealId, { type: "blankContact", email }));
+    repo.customers.eraseMailWithAddress({ dealId, email });
+    for (const name of before.filter((one) => !kept.includes(one))) {
+      repo.customers.eraseMailWithName({ dealId, name });
+    }
+  }
+
   function erase(email) {
     const { obstacle } = find(email);
     if (obstacle) throw conflict("booked", obstacle);
     repo.transaction(() => {
-      for (const dealId of repo.customers.mentioningDealIds(email)) {
-        deals.apply(dealId, { type: "blankContact", email });
-        repo.customers.eraseMentions({ dealId, email });
-      }
+      for (const dealId of repo.customers.mentioningDealIds(email)) blank(dealId, email);
       repo.customers.dealIds(email).forEach(deals.erase);
       repo.customers.eraseLinked({ email });
       if (!repo.accounts.catererEmails().includes(email)) repo.accounts.remove(email);
