@@ -1,8 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { seenOf } from "@fornovia/domain/deals/calls.js";
-import { addDays } from "@fornovia/domain/time/calendarDay.js";
-import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { CONTACT, DAY, fromNewClient, needing, someInquiry } from "../support/examples.js";
 
 const CHECKLIST = ["contract", "deposit"];
