@@ -7,10 +7,11 @@ const CurrentToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
-  const show = useCallback(
-    (message, tone = "basil", action) => setToast({ message, tone, action }),
-    [],
-  );
+  const show = useCallback((message, tone = "basil", action) => {
+    const shown = { message, tone, action };
+    setToast(shown);
+    return { hide: () => setToast((current) => (current === shown ? null : current)) };
+  }, []);
 
   useEffect(() => {
     if (!toast) return;
@@ -25,6 +26,6 @@ export function ToastProvider({ children }) {
   );
 }
 
-/** `toast(message, tone, action)`, where an `action` is a button's `{label, onPress}`. */
+/** `toast(message, tone, action)`, where an `action` is a button's `{label, onPress}`. Gives `{hide}`. */
 export const useToast = () => use(ShowToastContext);
 export const useCurrentToast = () => use(CurrentToastContext);

@@ -12,10 +12,12 @@ export function useAction(action, onFailure) {
   const toast = useToast();
   const [isBusy, setIsBusy] = useState(false);
   const isRunning = useRef(false);
+  const lastComplaint = useRef(null);
 
   async function run(...values) {
     if (isRunning.current) return;
     isRunning.current = true;
+    lastComplaint.current?.hide();
     try {
       const result = action(...values);
       if (result?.then) {
@@ -27,7 +29,7 @@ export function useAction(action, onFailure) {
       const refusal =
         error instanceof Refusal ? error : new Refusal("That didn't work. Please try again.");
       if (onFailure) onFailure(refusal);
-      else toast(refusal.message, "tomato");
+      else lastComplaint.current = toast(refusal.message, "tomato");
     }
     isRunning.current = false;
     setIsBusy(false);

@@ -134,7 +134,13 @@ test("200 junk inquiries are cleared in five taps, and one tap brings them back"
   expect(taps).toBe(5);
   await app.sees("Skipped 1 inquiry: booked.");
   await app.sees("Junk · 201");
+  await page.route("**/undo-close", (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await app.tap("Undo");
+  await app.sees("We can't reach the server");
+  await app.tap("Undo");
+  await app.sees("None of these is lost or junk now.");
   await app.sees("Junk · 1");
 });
 

@@ -17,13 +17,19 @@ const SKIPPED = {
   alreadyClosed: "closed already",
 };
 
+// A second try, after a lost reply, finds that they are all back already.
+function describeRestored(restored, ids) {
+  if (restored.length === 0) return "None of these is lost or junk now.";
+  const others = restored.length < ids.length ? " The others weren't lost or junk." : "";
+  return `${inquiries(restored)} restored.${others}`;
+}
+
 function useRestore(onDone) {
   const { adminApi } = useServices();
   const toast = useToast();
   return async (ids) => {
     const { restored } = await adminApi.undoClose(ids);
-    const others = restored.length < ids.length ? " The others weren't lost or junk." : "";
-    toast(`${inquiries(restored)} restored.${others}`);
+    toast(describeRestored(restored, ids));
     onDone();
   };
 }
