@@ -1,7 +1,8 @@
 import { createContext, use, useEffect, useState } from "react";
 import { createStore, useStore } from "zustand";
 
-const createLists = () => createStore(() => ({ openSheets: [], staleReads: [], unsavedForms: [] }));
+const createLists = () =>
+  createStore(() => ({ faultyFields: [], openSheets: [], staleReads: [], unsavedForms: [] }));
 
 const ScreenContext = createContext(createLists());
 
@@ -12,6 +13,9 @@ export function ScreenProvider({ children }) {
 }
 
 export const useReported = (list) => useStore(use(ScreenContext), (lists) => lists[list]);
+
+/** For an effect or a handler: gives the lists as they are by then, and causes no render. */
+export const useReportReader = () => use(ScreenContext).getState;
 
 const withoutOne = (entry, entries) =>
   entries.filter((_other, at) => at !== entries.indexOf(entry));

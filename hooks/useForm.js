@@ -112,6 +112,7 @@ export function useForm({
     submit,
     submitOnEnter: fields.length <= 2 ? submit : undefined,
     finish,
+    tries: formState.submitCount,
     isEdited: formState.isDirty,
     isFinished: () => hasFinished.current,
   };

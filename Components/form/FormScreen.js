@@ -1,3 +1,4 @@
+import { useFaultScroller } from "../../hooks/useFaultScroller.js";
 import { Button } from "../Button.js";
 import { Screen } from "../Screen.js";
 import { FormProblem } from "./FormFields.js";
@@ -5,6 +6,7 @@ import { LeaveGuard } from "./LeaveGuard.js";
 
 /** A screen around a form, with any `summary` and its save button below. Leaving it edited asks first. */
 export function FormScreen({ form, saveLabel = "Save", summary, children, ...screen }) {
+  const scroller = useFaultScroller(form.tries);
   const footer = (
     <>
       {summary}
@@ -13,7 +15,7 @@ export function FormScreen({ form, saveLabel = "Save", summary, children, ...scr
     </>
   );
   return (
-    <Screen {...screen} footer={footer}>
+    <Screen {...screen} scroller={scroller} footer={footer}>
       {children}
       <LeaveGuard isEdited={form.isEdited} isFinished={form.isFinished} />
     </Screen>

@@ -1,10 +1,14 @@
+import { useRef } from "react";
+import { useReport } from "../../context/ScreenContext.js";
 import { Column } from "../Layout.js";
 import { Text } from "../Text.js";
 
 /** A control's label above it, and its error or hint below. */
 export function Labelled({ label, hint, error, children }) {
+  const view = useRef(null);
+  useReport("faultyFields", error && view);
   return (
-    <Column gap="xs">
+    <Column ref={view} gap="xs">
       {label && <Text kind="label">{label}</Text>}
       {children}
       {error ? (

@@ -29,12 +29,14 @@ test("a booking moves in on one page, through a clash and a lost reply", async (
   await app.choose("Private party");
   await app.pickDate(DAY);
   await app.sees("Dentist");
-  await app.choose("Pizza truck");
   await app.choose(/^Festa/);
   await app.tap("Margherita", "checkbox");
   await app.tap("Waive the minimum", "switch");
   await app.fill({ "Agreed price (optional)": "$1,000" });
   await app.tap("Book it now", "switch");
+  await app.tap("Save booking");
+  await expect(app.control("Pizza truck", "radio")).toBeInViewport();
+  await app.choose("Pizza truck");
   await app.tap("Save booking");
   await app.sees("Nothing is saved yet.");
 

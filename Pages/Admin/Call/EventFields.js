@@ -4,6 +4,7 @@ import { Card, Section } from "../../../Components/Layout.js";
 import { Notice } from "../../../Components/Notice.js";
 import { ChipsField } from "../../../Components/form/ChipsField.js";
 import { DateField } from "../../../Components/form/DateField.js";
+import { Labelled } from "../../../Components/form/Labelled.js";
 import { Stepper } from "../../../Components/form/Stepper.js";
 import { TextField } from "../../../Components/form/TextField.js";
 import { MinimumWaiver } from "../../../Components/plan/MinimumWaiver.js";
@@ -38,7 +39,7 @@ export function EventFields({ call }) {
         {!problems.date && !problems.startTime && <CalendarCheck plan={plan} onMove={onChange} />}
         <Stepper label="Adults" step={5} {...guests("adults")} />
         <Stepper label="Children" hint="Half price" {...guests("children")} />
-        {guestsProblem && !counts.problems.adults && <Notice tone="crust" text={guestsProblem} />}
+        {guestsProblem && !counts.problems.adults && <Labelled error={guestsProblem} />}
         {review.isBelowFewestGuests && <MinimumWaiver {...call} />}
         <TextField
           label="Name of the event (optional)"

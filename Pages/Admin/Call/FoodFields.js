@@ -3,9 +3,9 @@ import { MENU_CATEGORIES } from "@fornovia/domain/labels.js";
 import { describePackagePrice } from "@fornovia/domain/prices/priceWords.js";
 import { useMemo } from "react";
 import { Card, Section } from "../../../Components/Layout.js";
-import { Notice } from "../../../Components/Notice.js";
 import { Text } from "../../../Components/Text.js";
 import { ChipsField } from "../../../Components/form/ChipsField.js";
+import { Labelled } from "../../../Components/form/Labelled.js";
 import { SearchField, TextField } from "../../../Components/form/TextField.js";
 import { useSearch } from "../../../hooks/useSearch.js";
 import { labelsInUse } from "../../../utils/labelsInUse.js";
@@ -53,7 +53,7 @@ function DishChips({ plan, review: { chosenPackage, priceList, problems }, onCha
           onChange={(chosen) => onChange({ dishIds: chosen })}
         />
       ))}
-      {dishIds.length > maxDishes && <Notice tone="crust" text={problems.dishIds} />}
+      {dishIds.length > maxDishes && <Labelled error={problems.dishIds} />}
     </>
   );
 }

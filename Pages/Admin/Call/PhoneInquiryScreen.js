@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
-import { StyleSheet, View } from "react-native";
 import { Card, Section } from "../../../Components/Layout.js";
 import { AwaitingScreen } from "../../../Components/Remote.js";
-import { Footer, Frame, ScrollingBody } from "../../../Components/Screen.js";
+import { ScrollingBody } from "../../../Components/Screen.js";
 import { Text } from "../../../Components/Text.js";
 import { LeaveGuard } from "../../../Components/form/LeaveGuard.js";
 import { AddOnChooser } from "../../../Components/plan/AddOnChooser.js";
 import { useServices } from "../../../context/AppContext.js";
-import { useStyles } from "../../../context/ThemeContext.js";
+import { useFaultScroller } from "../../../hooks/useFaultScroller.js";
 import { useIsWide } from "../../../hooks/useIsWide.js";
 import { useRemote, useRemoteOnce } from "../../../hooks/useRemote.js";
 import { ServiceChoices } from "../../Builder/ServiceChoices.js";
 import { PaymentField } from "../../Builder/ServiceStep.js";
+import { SplitFrame } from "../SplitFrame.js";
 import { CallFooter } from "./CallFooter.js";
 import { CallSummary } from "./CallSummary.js";
 import { CallerFields } from "./CallerFields.js";
@@ -24,7 +24,6 @@ import { useCall } from "./useCall.js";
 
 /** Everything on one page, since a caller gives it in any order. When wide, the price stays beside it. */
 function CallPage({ title, startingDraft, deal }) {
-  const styles = useStyles(stylesFor);
   const navigation = useNavigation();
   const isWide = useIsWide();
   const isSaved = useRef(false);
@@ -35,6 +34,7 @@ function CallPage({ title, startingDraft, deal }) {
       navigation.popTo("Inquiry", { id });
     },
   });
+  const scroller = useFaultScroller(call.tries);
   if (!call.review.priceList.data) {
     return <AwaitingScreen title={title} source={call.review.priceList} />;
   }
@@ -53,33 +53,23 @@ function CallPage({ title, startingDraft, deal }) {
     </CallFooter>
   );
   return (
-    <Frame title={title} width={isWide ? "page" : "column"} footer={!isWide && footer}>
-      <View style={styles.panes}>
-        <View style={styles.form}>
-          <ScrollingBody>
-            <CallerFields call={call} />
-            <EventFields call={call} />
-            <PlaceFields call={call} />
-            <FoodFields call={call} />
-            <NoteFields call={call} />
-            <AddOnChooser {...call} />
-            <Section title="Service">
-              <ServiceChoices {...call} />
-              <PaymentField {...call} />
-            </Section>
-            {!isWide && summary}
-            {!isWide && <Card>{decisions}</Card>}
-          </ScrollingBody>
-        </View>
-        {isWide && (
-          <View style={styles.aside}>
-            <ScrollingBody>{summary}</ScrollingBody>
-            <Footer>{footer}</Footer>
-          </View>
-        )}
-      </View>
+    <SplitFrame title={title} aside={summary} footer={footer}>
+      <ScrollingBody ref={scroller}>
+        <CallerFields call={call} />
+        <EventFields call={call} />
+        <PlaceFields call={call} />
+        <FoodFields call={call} />
+        <NoteFields call={call} />
+        <AddOnChooser {...call} />
+        <Section title="Service">
+          <ServiceChoices {...call} />
+          <PaymentField {...call} />
+        </Section>
+        {!isWide && summary}
+        {!isWide && <Card>{decisions}</Card>}
+      </ScrollingBody>
       <LeaveGuard isEdited={call.isEdited} isFinished={() => isSaved.current} />
-    </Frame>
+    </SplitFrame>
   );
 }
 
@@ -111,21 +101,3 @@ export function PhoneInquiryScreen({ route }) {
   if (repeats) return <BookAgain key={repeats} id={repeats} />;
   return <CallPage title="Phone inquiry" startingDraft={newCall} />;
 }
-
-const stylesFor = ({ color, width }) =>
-  StyleSheet.create({
-    panes: {
-      flex: 1,
-      flexDirection: "row",
-      alignSelf: "center",
-      width: "100%",
-      maxWidth: width.page,
-    },
-    form: { flex: 1 },
-    aside: {
-      width: width.dialog,
-      borderLeftWidth: 1,
-      borderRightWidth: 1,
-      borderColor: color.rule,
-    },
-  });

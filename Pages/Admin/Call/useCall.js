@@ -16,7 +16,7 @@ import { useCallSender } from "./useCallSender.js";
 export function useCall(startingDraft, { deal, onSaved }) {
   const [untouched] = useState(startingDraft);
   const [draft, onChange] = useReducer(changedPlan, untouched);
-  const [hasTried, setHasTried] = useState(false);
+  const [tries, countTry] = useReducer((count) => count + 1, 0);
   const [failure, setFailure] = useState(null);
   const counts = useTypedCounts();
   const sender = useCallSender();
@@ -28,7 +28,7 @@ export function useCall(startingDraft, { deal, onSaved }) {
   const [firstProblem] = Object.values(problems);
 
   async function save({ force }) {
-    setHasTried(true);
+    countTry();
     setFailure(null);
     if (firstProblem) return;
     const saved = await sender.send({
@@ -53,8 +53,9 @@ export function useCall(startingDraft, { deal, onSaved }) {
     counts,
     onChange,
     // What is merely still missing isn't marked before the first Save.
-    errors: hasTried ? problems : {},
-    problem: refusal?.message ?? (hasTried && firstProblem),
+    errors: tries > 0 ? problems : {},
+    problem: refusal?.message ?? (tries > 0 && firstProblem),
+    tries,
     isClash: refusal?.code === "clash",
     isEdited: draft !== untouched,
     hasMovedOn:
