@@ -63,7 +63,12 @@ test("a clash is put to the caterer before booking", async ({ caterer: app, page
   await page.goto("/admin/inquiries/bell");
   await app.tap("Confirm");
   await expect(page.getByRole("dialog")).toContainText("Brewery pop-up");
+  await page.route("**/confirm", (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await app.tap("Book anyway");
+  await expect(page.getByRole("dialog")).toContainText(
+    /Book this event\?.*Since you opened this.*Booking confirmed/,
+  );
+  await app.tap("Close");
   await app.statusReads("Confirmed");
 });
 

@@ -8,6 +8,7 @@ import { useServices } from "../../../context/AppContext.js";
 import { useToday } from "../../../hooks/useToday.js";
 import { feelSuccess } from "../../../utils/haptics.js";
 import { ClashNotice } from "./ClashNotice.js";
+import { Meanwhile } from "./Meanwhile.js";
 
 const FIELDS = [
   {
@@ -45,6 +46,7 @@ export function HoldSheet({ inquiry: { id, deal, window, clashes }, onClose }) {
       onSaved={feelSuccess}
       onClose={onClose}
     >
+      <Meanwhile timeline={deal.timeline} />
       <Text>
         This keeps {describeWindow(window)} for {deal.contact.name}. Other guests see it as
         reserved, and Confirm turns it into the booking.

@@ -7,6 +7,7 @@ import { useToast } from "../../../context/ToastContext.js";
 import { useRequestId } from "../../../hooks/useRequestId.js";
 import { useToday } from "../../../hooks/useToday.js";
 import { callPhone } from "../../../utils/contactLinks.js";
+import { Meanwhile } from "./Meanwhile.js";
 import { whereItGoes } from "./messageField.js";
 
 const TALL = { minHeight: 210 };
@@ -32,6 +33,7 @@ export function NudgeSheet({ inquiry: { id, deal }, onClose }) {
       onSaved={() => toast(email ? `Your nudge is on its way to ${email}.` : "Added.")}
       onClose={onClose}
     >
+      <Meanwhile timeline={deal.timeline} />
       {!email && phone !== "" && (
         <Button
           kind="outline"

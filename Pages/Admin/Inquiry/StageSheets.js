@@ -8,6 +8,7 @@ import { Text } from "../../../Components/Text.js";
 import { FormSheet } from "../../../Components/form/FormSheet.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useAction } from "../../../hooks/useAction.js";
+import { Meanwhile } from "./Meanwhile.js";
 import { messageField } from "./messageField.js";
 
 const { confirmed, ...PLAIN_STATUSES } = INQUIRY_STATUSES;
@@ -30,7 +31,9 @@ export function StatusSheet({ inquiry, onClose }) {
       schema={statusChangeSchema}
       save={(change) => adminApi.setStatus(inquiry.id, change)}
       onClose={onClose}
-    />
+    >
+      <Meanwhile timeline={inquiry.deal.timeline} />
+    </FormSheet>
   );
 }
 
@@ -45,6 +48,7 @@ export function CancelSheet({ inquiry, onClose }) {
       save={(options) => adminApi.cancelBooking(inquiry.id, options)}
       onClose={onClose}
     >
+      <Meanwhile timeline={inquiry.deal.timeline} />
       <Text>This frees the time in your calendar and cancels the guest's event.</Text>
     </FormSheet>
   );
@@ -55,7 +59,7 @@ const SILENT_REASONS = {
   junk: { icon: "trash-can-outline", detail: "Spam or a test. It leaves your figures." },
 };
 
-export function CloseSheet({ inquiry: { id }, onClose }) {
+export function CloseSheet({ inquiry: { id, deal }, onClose }) {
   const { adminApi } = useServices();
   const [problem, setProblem] = useState(null);
   const closing = useAction(
@@ -64,6 +68,7 @@ export function CloseSheet({ inquiry: { id }, onClose }) {
   );
   return (
     <Sheet title="Close this lead as" onClose={onClose}>
+      <Meanwhile timeline={deal.timeline} />
       {Object.entries(SILENT_REASONS).map(([reason, look]) => (
         <ListRow
           key={reason}
