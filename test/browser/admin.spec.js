@@ -82,7 +82,11 @@ test("an edited proposal's PDF has the screen's total", async ({ caterer: app, p
   await app.fill({ "Amount off": "80" });
   await app.tap("Save");
   await app.fill({ Travel: "12.50" });
-  await app.sees("Proposed total $2,190.50");
+  await expect(app.control("Proposed total $2,190.50", "group")).toBeInViewport();
+  await app.tap("Preview");
+  await app.sees(/^Page 1\./);
+  await page.goBack();
+  await expect(app.control("Travel", "textbox")).toHaveValue("12.50");
   await app.tap("Send proposal");
   const { attachments } = await server.mailTo(CONTACT.email, /Your proposal/);
   expect(await pdfText(attachments[0].content)).toContain("Total $2,190.50");
