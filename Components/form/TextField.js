@@ -58,7 +58,7 @@ export function SearchField({ label, value, onChange }) {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        style={styles.search}
+        style={[styles.search, value !== "" && styles.clearable]}
       />
       <View style={styles.start}>
         <Icon name="magnify" tone="muted" />
@@ -84,7 +84,8 @@ const stylesFor = (theme) =>
     tall: { minHeight: 104, paddingVertical: 12, textAlignVertical: "top" },
     wrong: { borderColor: theme.color.tomato },
     prefixed: { paddingLeft: 28 },
-    search: { paddingHorizontal: 42 },
+    search: { paddingLeft: 42 },
+    clearable: { paddingRight: 42 },
     start: { position: "absolute", left: 12, pointerEvents: "none" },
     end: { position: "absolute", right: 12, pointerEvents: "none" },
     clear: { position: "absolute", right: 0 },

@@ -23,13 +23,14 @@ export const PLAN_HAS_MOVED = "The plan has since moved to another time.";
 export const describeHold = ({ heldUntil, hasMoved }) =>
   heldUntil && `${describeHeldUntil(heldUntil)}.${hasMoved ? ` ${PLAN_HAS_MOVED}` : ""}`;
 
-export function describeWindow(window) {
+/** `gap` goes between a window's days and its hours. */
+export function describeWindow(window, gap = ", ") {
   const { firstDay, lastDay } = daysOf(window);
   if (isAllDay(window)) {
-    return `${[...new Set([firstDay, lastDay])].map(formatDay).join(" – ")}, all day`;
+    return `${[...new Set([firstDay, lastDay])].map(formatDay).join(" – ")}${gap}all day`;
   }
   return firstDay === lastDay
-    ? `${formatDay(firstDay)}, ${formatTimeRange(eventTimesOf(window))}`
+    ? `${formatDay(firstDay)}${gap}${formatTimeRange(eventTimesOf(window))}`
     : `${formatInstant(window.start)} – ${formatInstant(window.end)}`;
 }
 

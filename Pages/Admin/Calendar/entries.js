@@ -29,7 +29,7 @@ const windowEntry = (window) => ({
   kind: kindOf(window),
   name: window.customerName ?? windowTitle(window),
   title: windowTitle(window),
-  detail: [describeWindow(window), describeHold(window)].filter(Boolean).join("\n"),
+  detail: [describeWindow(window, "\n"), describeHold(window)].filter(Boolean).join("\n"),
 });
 
 const onDay = (date) => ({ kind: "lead", firstDay: date, lastDay: date });
@@ -40,7 +40,7 @@ const leadEntry = ({ id, date, name, title, stage }) => ({
   inquiryId: id,
   name,
   title: `${name}: ${title}`,
-  detail: `${formatDay(date)} · ${STAGES[stage]}, not reserved`,
+  detail: `${formatDay(date)}\n${STAGES[stage]}, not reserved`,
 });
 
 /** The server names only a few of a day's leads. One entry stands for the rest. */

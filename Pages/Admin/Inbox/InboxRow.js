@@ -3,12 +3,13 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "../../../Components/Badge.js";
 import { Icon } from "../../../Components/Icon.js";
-import { Column, Row, cardLook } from "../../../Components/Layout.js";
+import { Column, Row } from "../../../Components/Layout.js";
 import { Text } from "../../../Components/Text.js";
 import { Touch } from "../../../Components/Touch.js";
 import { STATUS_TONES } from "../../../constants/looks.js";
 import { useStyles, useTheme } from "../../../context/ThemeContext.js";
 import { dayAndGuests, priceBasis, shortPrice, stageName } from "../dealWords.js";
+import { statusCardLook } from "../statusCardLook.js";
 
 const CHANGE_STEPS = { proposed: "Change proposed", accepted: "Change accepted" };
 
@@ -97,14 +98,6 @@ export const InboxRow = memo(function InboxRow({ line, isOpen, isChosen, onPress
       </Column>
     </Touch>
   );
-});
-
-/** A card with a colored edge. Its `borderColor` is the status's. */
-export const statusCardLook = (theme) => ({
-  ...cardLook(theme),
-  paddingHorizontal: 12,
-  borderRadius: theme.radius.md,
-  borderLeftWidth: 4,
 });
 
 const stylesFor = (theme) =>

@@ -103,7 +103,7 @@ export function BookingChecklist({ inquiry }) {
       title="Checklist"
       action={<Button kind="quiet" label="Edit list" onPress={editList} />}
     >
-      <Card gap="xs" style={styles.card}>
+      <Card gap="sm" style={styles.card}>
         {inquiry.checklist.map((item) => (
           <Item
             key={item.id}
@@ -121,6 +121,6 @@ export function BookingChecklist({ inquiry }) {
 
 const stylesFor = ({ space }) =>
   StyleSheet.create({
-    card: { paddingVertical: space.sm, paddingRight: space.xs },
+    card: { paddingVertical: 12, paddingRight: space.xs },
     item: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12 },
   });

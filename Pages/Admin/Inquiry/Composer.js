@@ -51,6 +51,7 @@ export function Composer({ inquiry: { id, deal } }) {
           onChange={edit}
           readOnly={sending.isBusy}
           isWrong={Boolean(problem)}
+          rows={isWriting ? 5 : 1}
           style={[styles.box, isWriting && styles.open]}
         />
       </Labelled>
@@ -68,7 +69,7 @@ export function Composer({ inquiry: { id, deal } }) {
 }
 
 const styles = StyleSheet.create({
-  box: { height: 48, paddingVertical: 11, textAlignVertical: "top" },
-  open: { height: 124 },
+  box: { paddingVertical: 11, textAlignVertical: "top" },
+  open: { minHeight: 124 },
   hint: { flexGrow: 1, flexBasis: 150 },
 });

@@ -20,7 +20,7 @@ import { useToday } from "../../../hooks/useToday.js";
 import { FinalCountSheet } from "../Call/FinalCountSheet.js";
 import { HoldSheet } from "./HoldSheet.js";
 import { NudgeSheet } from "./NudgeSheet.js";
-import { CloseSheet } from "./StageSheets.js";
+import { CancelSheet, CloseSheet } from "./StageSheets.js";
 
 // Heads may be counted on the day, and reported after it.
 const LATE_COUNT_DAYS = 7;
@@ -56,7 +56,7 @@ function HoldNotice({ inquiry: { id, deal }, hold: { until, hasMoved }, onChange
       title={describeHeldUntil(until)}
       text={hasMoved ? `${PLAN_HAS_MOVED} You still hold ${held}.` : held}
     >
-      <Button kind="quiet" label={hasMoved ? "Move it" : "Extend"} onPress={onChange} />
+      <Button kind="outline" label={hasMoved ? "Move it" : "Extend"} onPress={onChange} />
       <Button kind="quiet" label="Release" onPress={() => adminApi.releaseHold(id)} />
     </Notice>
   );
@@ -78,6 +78,7 @@ export function Glance({ inquiry, onOpen }) {
     isLead && ["Close lead", CloseSheet],
     inquiry.booked &&
       today <= addDays(plan.date, LATE_COUNT_DAYS) && ["Final count", FinalCountSheet],
+    inquiry.booked && ["Cancel booking", CancelSheet],
   ].filter(Boolean);
 
   return (

@@ -7,7 +7,7 @@ import { useServices } from "../../../context/AppContext.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { useToday } from "../../../hooks/useToday.js";
 import { ConfirmSheet } from "./ConfirmSheet.js";
-import { CancelSheet, StatusSheet } from "./StageSheets.js";
+import { StatusSheet } from "./StageSheets.js";
 
 /** The label of the button that takes a deal to its next stage. */
 function nextStepOf(inquiry, today) {
@@ -30,7 +30,6 @@ export function InquiryActions({ inquiry }) {
   const next = nextStepOf(inquiry, useToday());
 
   const actions = [
-    booked && { label: "Cancel booking", kind: "quiet", onPress: () => open(CancelSheet) },
     isInPlay && !booked && { label: "Status", onPress: () => open(StatusSheet) },
     isInPlay && { label: "Proposal", onPress: () => navigation.navigate("Proposal", { id }) },
     booked && { label: "Prep sheet", onPress: () => navigation.navigate("PrepSheet", { id }) },
@@ -42,11 +41,13 @@ export function InquiryActions({ inquiry }) {
 
   return (
     <Row wrap>
-      {actions.map(({ kind = "outline", ...action }) => (
+      {actions.map(({ label, onPress }) => (
         <Button
-          key={action.label}
-          {...action}
-          {...(action.label === next ? { grow: true } : { kind })}
+          key={label}
+          label={label}
+          onPress={onPress}
+          grow={label === next}
+          kind={label === next ? "primary" : "outline"}
         />
       ))}
       {sheet}

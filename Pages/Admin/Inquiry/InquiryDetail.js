@@ -86,9 +86,9 @@ export function InquiryDetail({ inquiry, hasRoom, action, onOpen }) {
   const changes = <Changes inquiry={inquiry} onOpen={onOpen} />;
   const glance = <Glance inquiry={inquiry} onOpen={onOpen} />;
   const conversation = <Conversation key={deal.id} inquiry={inquiry} />;
+  const checklist = <BookingChecklist inquiry={inquiry} />;
   const details = (
     <>
-      <BookingChecklist inquiry={inquiry} />
       <DietaryNeeds inquiry={inquiry} />
       <PlanFacts plan={plan} preferences={preferencesWith([], plan)} without={AT_A_GLANCE} />
       <Section title="Price">
@@ -114,6 +114,7 @@ export function InquiryDetail({ inquiry, hasRoom, action, onOpen }) {
           <Column grow>
             {glance}
             {changes}
+            {checklist}
             {details}
           </Column>
           <Column grow>
@@ -128,6 +129,7 @@ export function InquiryDetail({ inquiry, hasRoom, action, onOpen }) {
           {news}
           {changes}
           {glance}
+          {checklist}
           {!openedUnread && conversation}
           {details}
           {records}

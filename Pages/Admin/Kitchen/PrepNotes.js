@@ -23,11 +23,11 @@ function NoteCard({ title, isWarning, action, children }) {
   const styles = useStyles(stylesFor);
   return (
     <Card gap="xs" style={[styles.card, isWarning && styles.warning]}>
-      <Row spread style={action && styles.tight}>
+      <Row spread>
         <Text kind="heading" level={2} tone={isWarning ? "tomato" : "text"}>
           {title}
         </Text>
-        {action}
+        <Column style={styles.tight}>{action}</Column>
       </Row>
       {children}
     </Card>

@@ -41,6 +41,6 @@ export const OrderRow = memo(function OrderRow({ name, isRetired, at, isLast, wa
 const stylesFor = (theme) =>
   StyleSheet.create({
     row: { ...cardLook(theme), padding: theme.space.sm, paddingLeft: theme.space.md },
-    name: { flexGrow: 1, flexBasis: 140 },
+    name: { flexGrow: 1, flexBasis: 120 },
     moved: { backgroundColor: theme.tint("tomato") },
   });

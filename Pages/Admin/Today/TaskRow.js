@@ -6,8 +6,8 @@ import { Row } from "../../../Components/Layout.js";
 import { Text } from "../../../Components/Text.js";
 import { Touch } from "../../../Components/Touch.js";
 import { useStyles, useTheme } from "../../../context/ThemeContext.js";
-import { statusCardLook } from "../Inbox/InboxRow.js";
 import { dayAndGuests, shortPrice } from "../dealWords.js";
+import { statusCardLook } from "../statusCardLook.js";
 import { lookOf } from "./taskLooks.js";
 
 /** A deal on Today: its most urgent task with that one's action, and any others as badges. */
@@ -16,7 +16,7 @@ export function TaskRow({ line, today, onAct }) {
   const [first, ...others] = line.tasks.map((task) => lookOf(task, line, today));
   const { excerpt } = line.tasks.find(({ kind }) => kind === "unread") ?? {};
   return (
-    <Row role="listitem" style={[styles.card, { borderColor: useTheme().color[first.tone] }]}>
+    <Row wrap role="listitem" style={[styles.card, { borderColor: useTheme().color[first.tone] }]}>
       <Touch onPress={() => onAct(line)} style={styles.words}>
         <Text kind="strong">{line.name}</Text>
         <Row top gap="xs">
@@ -42,6 +42,7 @@ export function TaskRow({ line, today, onAct }) {
         )}
       </Touch>
       <Button
+        grow
         kind="outline"
         label={first.action}
         aria-label={`${first.action}: ${line.name}`}
@@ -53,7 +54,8 @@ export function TaskRow({ line, today, onAct }) {
 
 const stylesFor = (theme) =>
   StyleSheet.create({
-    card: { ...statusCardLook(theme), paddingVertical: 0 },
-    words: { flex: 1, gap: 1, paddingVertical: 10 },
+    card: { ...statusCardLook(theme), paddingVertical: 10 },
+    // The words take all the spare room, until so little is left that the button goes under them.
+    words: { flexGrow: 1000, flexShrink: 1, flexBasis: 180, gap: 1 },
     badges: { marginTop: theme.space.xs },
   });
