@@ -80,6 +80,8 @@ test("a rule reads back as it is typed, and can be tried before it is saved", as
   await app.sees("$680 more food, or 30 more guests");
   await app.select("Package", "Festa");
   await app.sees("This rule doesn't apply to this event.");
+  await app.tap("Try one it fits");
+  await app.sees("$680 more food");
   await app.tap("Close");
 
   await app.choose("Percentage");

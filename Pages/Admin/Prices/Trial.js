@@ -1,37 +1,52 @@
 import { quoteRows } from "@fornovia/domain/prices/quoteRows.js";
+import { choicesUnder } from "@fornovia/domain/prices/ruleExample.js";
+import { Button } from "../../../Components/Button.js";
 import { EmptyState } from "../../../Components/EmptyState.js";
-import { Card, Column } from "../../../Components/Layout.js";
+import { Card, Column, Row } from "../../../Components/Layout.js";
 import { Notice } from "../../../Components/Notice.js";
 import { Awaiting } from "../../../Components/Remote.js";
 import { Text } from "../../../Components/Text.js";
 import { PriceRow, TotalBanner } from "../../../Components/plan/QuoteCard.js";
+import { useToday } from "../../../hooks/useToday.js";
 import { useTypedCounts } from "../../../hooks/useTypedCounts.js";
 import { TrialFields } from "./TrialFields.js";
 import { useTrial } from "./useTrial.js";
 
 const PRICED_FACTS = /^(adults|children|addOns|serviceOptions)/;
 
-function editNote({ list, id, record, problem }, estimate) {
-  if (!record) return `What you typed isn't counted yet. ${problem}`;
-  const isLeftOut = list === "priceRules" && !estimate.prices.rules.some((rule) => rule.id === id);
-  return isLeftOut
-    ? "This rule doesn't apply to this event."
-    : "Counts what you typed, saved or not.";
+const note = (text) => (
+  <Text kind="small" tone="muted">
+    {text}
+  </Text>
+);
+
+/** Whether the total counts the record that is being edited. */
+function EditNote({ edit: { list, id, record, problem }, trial: { plan, review, onChange } }) {
+  const today = useToday();
+  if (!record) return note(`What you typed isn't counted yet. ${problem}`);
+  if (list !== "priceRules" || review.estimate.prices.rules.some((rule) => rule.id === id)) {
+    return note("Counts what you typed, saved or not.");
+  }
+  if (!record.active) return note("This rule is off, so it isn't counted.");
+
+  const choices = choicesUnder(record, plan, { ...review.priceList.data, today });
+  return (
+    <Row spread>
+      {note("This rule doesn't apply to this event.")}
+      {choices && <Button kind="quiet" label="Try one it fits" onPress={() => onChange(choices)} />}
+    </Row>
+  );
 }
 
-function Outcome({ edit, estimate, problem }) {
+function Outcome({ edit, trial, problem }) {
   return (
     <Column gap="sm" grow>
       {problem ? (
         <Notice tone="crust" title="A guest would be told" text={problem} />
       ) : (
         <>
-          {edit && (
-            <Text kind="small" tone="muted">
-              {editNote(edit, estimate)}
-            </Text>
-          )}
-          <TotalBanner price={estimate} />
+          {edit && <EditNote edit={edit} trial={trial} />}
+          <TotalBanner price={trial.review.estimate} />
         </>
       )}
     </Column>
@@ -63,7 +78,7 @@ export function Trial({ Shell, edit, ...shell }) {
     Object.entries({ ...problems, ...counts.problems }).find(([path]) => PRICED_FACTS.test(path)) ??
     [];
   return (
-    <Shell {...shell} footer={<Outcome edit={edit} estimate={estimate} problem={problem} />}>
+    <Shell {...shell} footer={<Outcome edit={edit} trial={trial} problem={problem} />}>
       <TrialFields {...trial} counts={counts} />
       {!problem && (
         <Card gap="sm">
