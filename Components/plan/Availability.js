@@ -29,9 +29,9 @@ export function FreeTimes({ spans, onMove }) {
 /** Whether the plan's time is free. When it isn't, `onMove` gets the free time that is chosen. */
 export const Availability = memo(function Availability({ plan, onMove }) {
   const { guestApi } = useServices();
-  // With its key, a plan's own booking doesn't count.
+  // With its key, a sent plan's own booking doesn't count. A draft's key stays on the device.
   const { data, error, refresh } = useRemote(
-    guestApi.availabilityQuery(eventToCheck(plan), plan.planKey),
+    guestApi.availabilityQuery(eventToCheck(plan), plan.base ? plan.planKey : undefined),
   );
 
   if (error) {

@@ -1,7 +1,7 @@
 import { formatCount } from "@fornovia/domain/format.js";
 import { contactSchema } from "@fornovia/domain/people/contact.js";
 import { useState } from "react";
-import { Button } from "../../Components/Button.js";
+import { Button, IconButton } from "../../Components/Button.js";
 import { useDialog } from "../../Components/Dialog.js";
 import { Card, Section } from "../../Components/Layout.js";
 import { ListRow } from "../../Components/ListRow.js";
@@ -49,10 +49,10 @@ export function PrivacyScreen() {
     };
   const eraseButton = (count, what, ...how) =>
     count > 0 && (
-      <Button
-        kind="quiet"
-        label="Erase"
-        aria-label={`Erase ${what}`}
+      <IconButton
+        icon="trash-can-outline"
+        tone="tomato"
+        label={`Erase ${what}`}
         onPress={eraser(what, ...how)}
       />
     );

@@ -20,7 +20,7 @@ export function SentRecord({ sendings }) {
   return (
     <Section
       title="Sent to the caterer"
-      hint="While you plan, only the event's time, ZIP code, state and cooking setup are checked with us, and we don't keep them."
+      hint="While you plan, only the event's date, times, ZIP code, state and cooking setup are checked with us, and we don't keep them."
     >
       {sent.slice(0, shown).map(({ id, sentAt, what }) => (
         <Card key={id} gap="xs">
@@ -38,7 +38,11 @@ export function SentRecord({ sendings }) {
       {sent.length > shown && (
         <Button kind="quiet" label="Show more" onPress={() => setShown(shown * 2)} />
       )}
-      {sent.length === 0 && <Text>This device has no record of sending an inquiry.</Text>}
+      {sent.length === 0 && (
+        <Card>
+          <Text>This device has no record of sending an inquiry.</Text>
+        </Card>
+      )}
       <Text kind="small" tone="muted">
         We keep each message, yes and withdrawal that you send. They show in the plan's Messages, to
         you and to anyone with a link that can act. End those links under the plan's Share.
