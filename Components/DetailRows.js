@@ -24,5 +24,5 @@ export function DetailRows({ rows, children }) {
 const styles = StyleSheet.create({
   row: { rowGap: 0 },
   label: { minWidth: "30%" },
-  value: { flexGrow: 1, flexBasis: "62%" },
+  value: { flexGrow: 1, flexBasis: "62%", maxWidth: "100%" },
 });

@@ -53,7 +53,7 @@ export function Sheet({ title, onClose, notice, footer, isSmall, children }) {
               {children}
             </ScrollView>
             {footer && (
-              <Column gap="sm" style={styles.footer}>
+              <Column gap="sm" style={[styles.footer, !isSmall && styles.ruled]}>
                 {notice}
                 <Row wrap>{footer}</Row>
               </Column>
@@ -85,4 +85,5 @@ const stylesFor = ({ color, radius, shadow, space, width }) =>
     scroller: { flexGrow: 0 },
     content: { gap: space.md, padding: space.md, paddingTop: space.sm },
     footer: { padding: space.md, paddingTop: space.sm },
+    ruled: { paddingTop: 12, borderTopWidth: 1, borderColor: color.rule },
   });

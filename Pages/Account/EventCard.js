@@ -35,8 +35,8 @@ export function EventCard({ event, isStale }) {
       <Text tone="muted">{when.join("\n")}</Text>
       {(hasPlan || isComing) && (
         <Row wrap>
-          {hasPlan && <Button label="Open plan" onPress={openPlan} />}
-          {isComing && <AddToCalendar event={event} />}
+          {hasPlan && <Button grow label="Open plan" onPress={openPlan} />}
+          {isComing && <AddToCalendar grow event={event} />}
         </Row>
       )}
     </Card>

@@ -36,7 +36,7 @@ export function TimeFields({ plan, review: { problems }, onChange }) {
   const moveEnd = useSteady((time) => onChange({ endTime: time }));
 
   return (
-    <Grid least={170}>
+    <Grid least={160} gap="md">
       <TimeField
         label="Start time (Eastern)"
         value={plan.startTime}

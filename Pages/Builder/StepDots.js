@@ -1,11 +1,14 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { Centered } from "../../Components/Centered.js";
 import { Icon } from "../../Components/Icon.js";
 import { Text } from "../../Components/Text.js";
 import { Touch } from "../../Components/Touch.js";
 import { useStyles } from "../../context/ThemeContext.js";
 import { STEPS } from "./steps.js";
+
+// The step's name doesn't scroll, so on a small phone or in large text it gives way to the step.
+const ROOMY_FROM = 700;
 
 const Dot = memo(function Dot({ at, isPassed, isCurrent, hasProblem, onGoTo }) {
   const styles = useStyles(stylesFor);
@@ -50,6 +53,7 @@ const Dot = memo(function Dot({ at, isPassed, isCurrent, hasProblem, onGoTo }) {
 
 export function StepDots({ step, problems, onGoTo }) {
   const styles = useStyles(stylesFor);
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Centered style={styles.bar}>
       <View style={styles.dots}>
@@ -64,7 +68,11 @@ export function StepDots({ step, problems, onGoTo }) {
           />
         ))}
       </View>
-      <Text kind="title" level={2} aria-live="polite">
+      <Text
+        kind={height / fontScale < ROOMY_FROM ? "heading" : "title"}
+        level={2}
+        aria-live="polite"
+      >
         {STEPS[step].name}
       </Text>
     </Centered>

@@ -1,6 +1,5 @@
 import { PREFERENCE_KINDS } from "@fornovia/domain/celebrations/celebrations.js";
 import { SHARED_KINDS } from "@fornovia/domain/labels.js";
-import { useState } from "react";
 import { Button } from "../../Components/Button.js";
 import { Row, Section } from "../../Components/Layout.js";
 import { ListRow } from "../../Components/ListRow.js";
@@ -8,6 +7,7 @@ import { Screen } from "../../Components/Screen.js";
 import { Text } from "../../Components/Text.js";
 import { SHARED_LOOKS } from "../../constants/looks.js";
 import { useCelebrations } from "../../hooks/useCelebrations.js";
+import { useSheet } from "../../hooks/useSheet.js";
 import { DateCard } from "./DateCard.js";
 import { DateSheet } from "./DateSheet.js";
 import { PreferenceSheet } from "./PreferenceSheet.js";
@@ -50,11 +50,10 @@ function Preferences({ kind, preferences, onEdit }) {
 
 export function CelebrationsScreen({ route, navigation }) {
   const { preferences, dates, today } = useCelebrations();
-  const [editing, setEditing] = useState(null);
-  const close = () => setEditing(null);
+  const { open, sheet } = useSheet();
   const remindedOf = dates.find(({ id }) => id === route.params?.dateId);
   const cardFor = (date) => (
-    <DateCard key={date.id} date={date} today={today} onEdit={() => setEditing({ date })} />
+    <DateCard key={date.id} date={date} today={today} onEdit={() => open(DateSheet, { date })} />
   );
 
   return (
@@ -67,7 +66,7 @@ export function CelebrationsScreen({ route, navigation }) {
       >
         {dates.filter((date) => date !== remindedOf).map(cardFor)}
         <Row wrap>
-          <Button grow icon="plus" label="Add a date" onPress={() => setEditing({})} />
+          <Button grow icon="plus" label="Add a date" onPress={() => open(DateSheet)} />
           <Button
             grow
             kind="outline"
@@ -83,15 +82,10 @@ export function CelebrationsScreen({ route, navigation }) {
           key={kind}
           kind={kind}
           preferences={preferences}
-          onEdit={(preference) => setEditing({ preference })}
+          onEdit={(preference) => open(PreferenceSheet, { preference })}
         />
       ))}
-      {editing &&
-        (editing.preference ? (
-          <PreferenceSheet {...editing} onClose={close} />
-        ) : (
-          <DateSheet {...editing} onClose={close} />
-        ))}
+      {sheet}
     </Screen>
   );
 }

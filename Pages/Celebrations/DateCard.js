@@ -31,30 +31,32 @@ export function DateCard({ date, today, onEdit }) {
 
   return (
     <Card gap="sm" role="article">
-      <Row gap="md" top>
+      <Row gap="md">
         <IconTile {...SHARED_LOOKS.date} />
-        <Column gap="xs" grow>
+        <Column gap="none" grow>
           <Text kind="strong">{label}</Text>
           <Text kind="small" tone="muted">
             {describeDate(date)}
           </Text>
-          <Row wrap gap="xs">
-            <Badge tone={next ? "crust" : "muted"} label={countdown(next, today)} />
-            {next && reminderDaysBefore !== null && <ReminderBadge date={date} />}
-          </Row>
         </Column>
         {onEdit && (
           <IconButton label={`Edit ${label}`} icon="pencil-outline" tone="muted" onPress={onEdit} />
         )}
       </Row>
+      <Row wrap gap="xs">
+        <Badge tone={next ? "crust" : "muted"} label={countdown(next, today)} />
+        {next && reminderDaysBefore !== null && <ReminderBadge date={date} />}
+      </Row>
       {next && (
         <Row wrap gap="xs">
           <Button
+            grow
             kind="outline"
             label="Plan this celebration"
             onPress={() => startPlan({ date: next })}
           />
           <Button
+            grow
             kind="quiet"
             label="Add to calendar"
             onPress={() => addToCalendar(reminderEvent(date))}

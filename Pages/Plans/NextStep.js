@@ -24,7 +24,7 @@ function Progress({ stop }) {
       aria-label={`Step ${stop + 1} of ${STOPS.length}: ${STOPS[stop]}`}
     >
       {STOPS.map((name, at) => (
-        <Column key={name} gap="xs" grow>
+        <Column key={name} gap="xs" grow style={styles.stop}>
           <View style={[styles.leg, at <= stop && styles.reached]} />
           <Text kind="caption" tone={at === stop ? "text" : "muted"} maxFontSizeMultiplier={1.2}>
             {name}
@@ -70,6 +70,7 @@ export function NextStep({ deal, step }) {
 
 const stylesFor = ({ color, radius }) =>
   StyleSheet.create({
+    stop: { minWidth: "auto" },
     leg: { height: 6, borderRadius: radius.round, backgroundColor: color.rule },
     reached: { backgroundColor: color.basil },
   });

@@ -10,13 +10,14 @@ import { ShareButton, useSharePrice } from "../../Components/plan/SharePrice.js"
 import { useServices, useStores } from "../../context/AppContext.js";
 import { useToast } from "../../context/ToastContext.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useSheet } from "../../hooks/useSheet.js";
 
 const ACCESS = [
   {
     canAct: false,
     icon: "eye-outline",
     title: "Can view",
-    detail: "The event, its status and the price. No messages, notes or contact details.",
+    detail: "The event, its venue, status and price. No messages, notes or contact details.",
   },
   {
     canAct: true,
@@ -122,11 +123,11 @@ function ShareSheet({ planId, shown, onClose }) {
 
 /** Shares a sent plan as a link, or the version that is `shown` as text. */
 export function SharePlan(props) {
-  const [isOpen, setIsOpen] = useState(false);
+  const { open, sheet } = useSheet(props);
   return (
     <>
-      <ShareButton onPress={() => setIsOpen(true)} />
-      {isOpen && <ShareSheet {...props} onClose={() => setIsOpen(false)} />}
+      <ShareButton onPress={() => open(ShareSheet)} />
+      {sheet}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { formatNumber } from "@fornovia/domain/format.js";
 import { MAX_GUEST_MESSAGES_AN_HOUR, MAX_NOTES_LENGTH } from "@fornovia/domain/limits.js";
 import { useRef, useState } from "react";
 import { Button } from "../../../Components/Button.js";
+import { Column } from "../../../Components/Layout.js";
 import { Frame, ScrollingBody } from "../../../Components/Screen.js";
 import { Text } from "../../../Components/Text.js";
 import { useMarkRead } from "../useMarkRead.js";
@@ -33,9 +34,23 @@ function useStayAtEnd() {
   };
 }
 
+function Opening({ dossier: { deal, overview } }) {
+  return (
+    <Column gap="xs">
+      <Text kind="heading" level={2} centered>
+        {overview.title}
+      </Text>
+      <Text kind="small" tone="muted" centered>
+        We reply here{deal.email && `, and to ${deal.email}`}. Up to {MAX_GUEST_MESSAGES_AN_HOUR}{" "}
+        messages an hour, of {formatNumber(MAX_NOTES_LENGTH)} characters each. Times are Eastern.
+      </Text>
+    </Column>
+  );
+}
+
 export function MessagesScreen({ dossier }) {
   const { plan, deal, unread } = dossier;
-  const { timeline, email } = deal;
+  const { timeline } = deal;
   const [firstNewId] = useState(() => timeline.find((entry) => unread.includes(entry))?.id);
   const [shown, setShown] = useState(FIRST_SHOWN);
   const { returnToEnd, ...scrolling } = useStayAtEnd();
@@ -47,12 +62,7 @@ export function MessagesScreen({ dossier }) {
         {timeline.length > shown ? (
           <Button kind="quiet" label="Show earlier" onPress={() => setShown(shown * 2)} />
         ) : (
-          <Text kind="small" tone="muted" centered>
-            About {dossier.overview.title}. Our replies come here
-            {email && `, and to ${email}`}. You can write up to {MAX_GUEST_MESSAGES_AN_HOUR}{" "}
-            messages an hour, of {formatNumber(MAX_NOTES_LENGTH)} characters each. Times are
-            Eastern.
-          </Text>
+          <Opening dossier={dossier} />
         )}
         <Thread entries={timeline.slice(-shown)} firstNewId={firstNewId} dossier={dossier} />
       </ScrollingBody>

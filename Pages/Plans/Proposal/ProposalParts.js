@@ -2,7 +2,7 @@ import { formatDay, formatGuests, formatLongDay, formatMoney } from "@fornovia/d
 import { MENU_CATEGORIES } from "@fornovia/domain/labels.js";
 import { formatChange } from "@fornovia/domain/plans/planChanges.js";
 import { totalLabel } from "@fornovia/domain/prices/quoteRows.js";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { DishPhoto } from "../../../Components/DishPhoto.js";
 import { EmberGradient, OvenTruck } from "../../../Components/Hero.js";
 import { Card, Column, Row, Section } from "../../../Components/Layout.js";
@@ -29,7 +29,7 @@ export function Cover({ proposal: { quote, validUntil }, plan, state }) {
           {formatGuests(plan)}
         </Text>
       </Column>
-      <Row wrap spread style={styles.foot}>
+      <Row wrap gap="none" style={styles.foot}>
         <Column gap="none" style={styles.price}>
           <Text kind="label" tone="onTomatoMuted">
             {totalLabel({ ...quote, basis: "proposal" })}
@@ -90,6 +90,7 @@ export function Changes({ changes: { event, price, hasNewTerms }, version }) {
 /** The dishes and add-ons as they were proposed, with today's pictures of those still offered. */
 export function PicturedMenu({ plan: { packageName, dishes, chosenAddOns } }) {
   const styles = useStyles(stylesFor);
+  const width = useWindowDimensions().fontScale > 1.2 ? "50%" : "33.3%";
   const offered = [...(useCatalog("menu").data ?? []), ...(useCatalog("add-ons").data ?? [])];
   const items = [
     ...COURSES.flatMap((course) => dishes.filter(({ category }) => category === course)),
@@ -102,7 +103,7 @@ export function PicturedMenu({ plan: { packageName, dishes, chosenAddOns } }) {
     >
       <Row gap="none" wrap top style={styles.dishes}>
         {items.map(({ id, name }) => (
-          <Column key={id} gap="xs" style={styles.dish}>
+          <Column key={id} gap="xs" style={[styles.dish, { width }]}>
             <DishPhoto dish={offered.find((item) => item.id === id) ?? {}} style={styles.photo} />
             <Text kind="label" centered>
               {name}
@@ -117,9 +118,9 @@ export function PicturedMenu({ plan: { packageName, dishes, chosenAddOns } }) {
 const stylesFor = ({ radius, space }) =>
   StyleSheet.create({
     cover: { gap: space.md, padding: 20, borderRadius: radius.xl },
-    foot: { alignItems: "flex-end" },
-    price: { alignItems: "flex-start", flexShrink: 1 },
+    foot: { alignItems: "flex-end", justifyContent: "flex-end" },
+    price: { alignItems: "flex-start", flexGrow: 1, flexShrink: 1 },
     dishes: { marginHorizontal: -space.xs, rowGap: space.md },
-    dish: { width: "33.3%", paddingHorizontal: space.xs },
+    dish: { paddingHorizontal: space.xs },
     photo: { aspectRatio: 1, borderRadius: radius.lg },
   });
