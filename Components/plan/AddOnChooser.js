@@ -4,27 +4,14 @@ import { retiredAddOnIds } from "@fornovia/domain/plans/planChecks.js";
 import { addOnSource, topUpOf } from "@fornovia/domain/prices/lines.js";
 import { useState } from "react";
 import { useSteady } from "../../hooks/useSteady.js";
-import { Button } from "../Button.js";
 import { ChoiceDrawer } from "../ChoiceCard.js";
 import { Column, Section } from "../Layout.js";
-import { Notice } from "../Notice.js";
 import { Stepper } from "../form/Stepper.js";
 import { AddOnChoice } from "./AddOnChoice.js";
 import { AddOnList } from "./AddOnList.js";
+import { LeftOvers } from "./LeftOvers.js";
 
 const pathOf = (id) => `addOns.${id}`;
-
-function RetiredAddOns({ names, onRemove }) {
-  return (
-    <Notice tone="crust" text={`No longer offered: ${names.join(", ")}.`}>
-      <Button
-        kind="outline"
-        label={names.length === 1 ? "Remove it" : "Remove them"}
-        onPress={onRemove}
-      />
-    </Notice>
-  );
-}
 
 function hintFor(estimate) {
   const topUp = estimate && topUpOf(estimate);
@@ -95,12 +82,11 @@ export function AddOnChooser({
   if (addOns.length + retiredIds.length === 0) return null;
   return (
     <Section title="Add-ons" hint={hintFor(estimate)}>
-      {retiredIds.length > 0 && (
-        <RetiredAddOns
-          names={retiredIds.map((id) => plan.names[id] ?? "an add-on that was chosen")}
-          onRemove={removeRetired}
-        />
-      )}
+      <LeftOvers
+        reason="No longer offered"
+        names={retiredIds.map((id) => plan.names[id] ?? "an add-on that was chosen")}
+        onRemove={removeRetired}
+      />
       <AddOnList
         addOns={addOns}
         isKept={(addOn) => addOn.id in plan.names || placeOf(addOn) >= 0}

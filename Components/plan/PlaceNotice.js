@@ -1,6 +1,7 @@
-import { formatCount, formatMoney, formatRate } from "@fornovia/domain/format.js";
+import { formatRate } from "@fornovia/domain/format.js";
 import { stateName } from "@fornovia/domain/people/address.js";
 import { travelAndTaxFor } from "@fornovia/domain/prices/pricing.js";
+import { travelRow } from "@fornovia/domain/prices/quoteRows.js";
 import { Notice } from "../Notice.js";
 
 function WrongState({ state, zipState }) {
@@ -16,17 +17,10 @@ function WrongState({ state, zipState }) {
 /** What an address check means in money. A deal's `terms` hold for an `address` in their ZIP. */
 export function PlaceNotice({ place, settings, address, terms }) {
   if (place.zipState) return <WrongState {...place} />;
-  const {
-    distanceMiles,
-    travelCents,
-    partial,
-    taxRate,
-    taxJurisdiction,
-    taxEstimated,
-    outsideArea,
-  } = travelAndTaxFor(address, place, { settings, terms });
-  const miles = distanceMiles === null ? "" : `, about ${formatCount(distanceMiles, "mile")}`;
-  const travel = partial ? "To be confirmed" : formatMoney(travelCents) + miles;
+  const charges = travelAndTaxFor(address, place, { settings, terms });
+  const { taxRate, taxJurisdiction, taxEstimated, outsideArea } = charges;
+  const { amount, detail } = travelRow(charges);
+  const travel = [amount, detail].filter(Boolean).join(", ");
   const tax = `${formatRate(taxRate)}, ${taxEstimated ? "estimated" : taxJurisdiction}`;
   return (
     <Notice

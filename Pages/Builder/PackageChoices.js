@@ -10,6 +10,7 @@ import { Button } from "../../Components/Button.js";
 import { Column, Row } from "../../Components/Layout.js";
 import { Notice } from "../../Components/Notice.js";
 import { Text } from "../../Components/Text.js";
+import { LeftOvers } from "../../Components/plan/LeftOvers.js";
 import { PackageCard } from "./PackageCard.js";
 
 const ADD_ONS_NAMED = 2;
@@ -85,7 +86,6 @@ export function PackageChoices({
 /** Points out chosen dishes that the package or the menu no longer has. */
 export function StrandedDishes({ plan, chosenPackage, menu, onChange }) {
   const strandedIds = strandedDishIds(plan, chosenPackage, menu);
-  if (strandedIds.length === 0) return null;
   const names = strandedIds.map(
     (id) =>
       menu.find((dish) => dish.id === id)?.name ??
@@ -93,14 +93,10 @@ export function StrandedDishes({ plan, chosenPackage, menu, onChange }) {
       "a dish that has left the menu",
   );
   return (
-    <Notice tone="crust" text={`${chosenPackage.name} doesn't include: ${names.join(", ")}.`}>
-      <Button
-        kind="outline"
-        label={names.length === 1 ? "Remove it" : "Remove them"}
-        onPress={() =>
-          onChange({ dishIds: plan.dishIds.filter((id) => !strandedIds.includes(id)) })
-        }
-      />
-    </Notice>
+    <LeftOvers
+      reason={`${chosenPackage.name} doesn't include`}
+      names={names}
+      onRemove={() => onChange({ dishIds: plan.dishIds.filter((id) => !strandedIds.includes(id)) })}
+    />
   );
 }
