@@ -13,8 +13,15 @@ const FIELDS = [
   },
 ];
 
-export function AllergySheet(sheet) {
+/** A visit's need goes only into its plan, since a saved one would stay in a borrowed browser. */
+export function AllergySheet({ isVisit, ...sheet }) {
   const { celebrations } = useStores();
+
+  function save({ text }) {
+    const need = { kind: "dietary", text };
+    return isVisit ? need : celebrations.savePreference(need);
+  }
+
   return (
     <FormSheet
       {...sheet}
@@ -22,7 +29,7 @@ export function AllergySheet(sheet) {
       saveLabel="Share with this inquiry"
       fields={FIELDS}
       schema={SCHEMA}
-      save={({ text }) => celebrations.savePreference({ kind: "dietary", text })}
+      save={save}
     />
   );
 }

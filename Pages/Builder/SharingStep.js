@@ -4,7 +4,6 @@ import {
   toggleSharing,
 } from "@fornovia/domain/celebrations/celebrations.js";
 import { SHARED_KINDS } from "@fornovia/domain/labels.js";
-import { useState } from "react";
 import { Button } from "../../Components/Button.js";
 import { ChoiceCard } from "../../Components/ChoiceCard.js";
 import { Row, Section } from "../../Components/Layout.js";
@@ -13,15 +12,16 @@ import { Text } from "../../Components/Text.js";
 import { SharedPreferences } from "../../Components/plan/PlanFacts.js";
 import { SHARED_LOOKS } from "../../constants/looks.js";
 import { useCelebrations } from "../../hooks/useCelebrations.js";
+import { useSheet } from "../../hooks/useSheet.js";
 import { DateSheet } from "../Celebrations/DateSheet.js";
 import { PreferenceSheet } from "../Celebrations/PreferenceSheet.js";
 import { AllergySheet } from "./AllergySheet.js";
 
 export function SharingStep({ plan, review: { snapshot }, onChange }) {
   const items = sharingChecklist(shareableItems(useCelebrations()), plan);
-  const [adding, setAdding] = useState(null);
+  const others = items.filter(({ kind }) => kind !== "dietary");
   const toggle = (item) => onChange((latest) => toggleSharing(item, latest));
-  const sheet = { onSaved: toggle, onClose: () => setAdding(null) };
+  const { open, sheet } = useSheet({ onSaved: toggle });
 
   const choice = (item) => (
     <ChoiceCard
@@ -34,8 +34,8 @@ export function SharingStep({ plan, review: { snapshot }, onChange }) {
       onPress={() => toggle(item)}
     />
   );
-  const adder = (what, label) => (
-    <Button grow kind="outline" icon="plus" label={label} onPress={() => setAdding(what)} />
+  const adder = (label, Sheet, props) => (
+    <Button grow kind="outline" icon="plus" label={label} onPress={() => open(Sheet, props)} />
   );
 
   return (
@@ -45,15 +45,23 @@ export function SharingStep({ plan, review: { snapshot }, onChange }) {
         hint="What you tick goes to our kitchen. Anything you leave unticked stays on this device."
       >
         {items.filter(({ kind }) => kind === "dietary").map(choice)}
-        {adder("allergy", "Add an allergy or need")}
+        {adder("Add an allergy or need", AllergySheet, { isVisit: plan.isVisit })}
       </Section>
-      <Section title="Anything else to share?">
-        {items.filter(({ kind }) => kind !== "dietary").map(choice)}
-        <Row wrap>
-          {adder("preference", "Add a preference")}
-          {adder("date", "Add a date")}
-        </Row>
-      </Section>
+      {(others.length > 0 || !plan.isVisit) && (
+        <Section title="Anything else to share?">
+          {others.map(choice)}
+          {!plan.isVisit && (
+            <Row wrap>
+              {adder("Add a preference", PreferenceSheet, {
+                preference: { kind: "food" },
+                // A dietary need is sensitive, so it is shared only when the guest says so.
+                onSaved: (saved) => saved.kind !== "dietary" && toggle(saved),
+              })}
+              {adder("Add a date", DateSheet)}
+            </Row>
+          )}
+        </Section>
+      )}
       <Section title="What will be sent">
         {snapshot.sharedPreferences.length > 0 ? (
           <SharedPreferences {...snapshot} />
@@ -61,16 +69,7 @@ export function SharingStep({ plan, review: { snapshot }, onChange }) {
           <Text tone="muted">No preferences. Only this plan and your contact details.</Text>
         )}
       </Section>
-      {adding === "allergy" && <AllergySheet {...sheet} />}
-      {adding === "preference" && (
-        <PreferenceSheet
-          {...sheet}
-          preference={{ kind: "food" }}
-          // A dietary need is sensitive, so it is shared only when the guest says so.
-          onSaved={(saved) => saved.kind !== "dietary" && toggle(saved)}
-        />
-      )}
-      {adding === "date" && <DateSheet {...sheet} />}
+      {sheet}
     </ScrollingBody>
   );
 }

@@ -124,14 +124,14 @@ export function sharingChecklist(items, plan) {
     .map((item) => ({ ...item, isOn: selected.some((other) => isSameItem(other, item)) }));
 }
 
-/** The changes to a plan that tick or untick one item of its checklist. */
+/** The changes to a plan that tick or untick one item. One with no `id` is kept only in the plan. */
 export function toggleSharing({ id, kind, text, isOn }, plan) {
   const item = { kind, text };
   const sharedPreferences = plan.sharedPreferences.filter((other) => !isSameItem(other, item));
   const sharedPrefIds = plan.sharedPrefIds.filter((other) => other !== id);
   if (isOn) return { sharedPreferences, sharedPrefIds };
   const wasSent = plan.base?.sharedPreferences.some((other) => isSameItem(other, item));
-  return wasSent
+  return wasSent || !id
     ? { sharedPreferences: [...sharedPreferences, item] }
     : { sharedPrefIds: [...sharedPrefIds, id] };
 }
