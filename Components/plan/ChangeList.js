@@ -1,16 +1,18 @@
 import { formatChange } from "@fornovia/domain/plans/planChanges.js";
-import { Card } from "../Layout.js";
+import { Card, Column } from "../Layout.js";
 import { Text } from "../Text.js";
 
 export function ChangeList({ changes, children }) {
   return (
-    <Card gap="xs">
-      {changes.map((change) => (
-        <Text key={change.label} kind="strong">
-          {formatChange(change)}
-        </Text>
-      ))}
-      {changes.length === 0 && <Text tone="muted">Nothing in the plan itself.</Text>}
+    <Card>
+      <Column gap="xs">
+        {changes.map((change) => (
+          <Text key={change.label} kind="strong">
+            {formatChange(change)}
+          </Text>
+        ))}
+        {changes.length === 0 && <Text tone="muted">Nothing in the plan itself.</Text>}
+      </Column>
       {children}
     </Card>
   );

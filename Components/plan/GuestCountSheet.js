@@ -1,9 +1,8 @@
 import { currentInquiry, priceOf } from "@fornovia/domain/deals/deal.js";
-import { formatGuests, formatMoney } from "@fornovia/domain/format.js";
+import { formatGuests } from "@fornovia/domain/format.js";
 import { changedPlan, newPlan } from "@fornovia/domain/plans/plan.js";
 import { formatChange, planChanges } from "@fornovia/domain/plans/planChanges.js";
 import { choicesOfDeal } from "@fornovia/domain/plans/unsentEdits.js";
-import { totalLabel } from "@fornovia/domain/prices/quoteRows.js";
 import { useReducer, useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
 import { usePlanReview } from "../../hooks/usePlanReview.js";
@@ -11,65 +10,20 @@ import { useTypedCounts } from "../../hooks/useTypedCounts.js";
 import { conceded } from "../../utils/conceded.js";
 import { Button } from "../Button.js";
 import { DISCARD_CHANGES, useDialog } from "../Dialog.js";
-import { Card, Column, Grid } from "../Layout.js";
+import { Card } from "../Layout.js";
 import { Notice } from "../Notice.js";
 import { Awaiting } from "../Remote.js";
 import { Sheet } from "../Sheet.js";
 import { Text } from "../Text.js";
 import { Stepper } from "../form/Stepper.js";
 import { MinimumWaiver } from "./MinimumWaiver.js";
+import { TotalsCompared } from "./TotalsCompared.js";
 
-function describeDifference(cents) {
-  if (cents === 0) return "No change in price";
-  return `${formatMoney(Math.abs(cents))} ${cents > 0 ? "more" : "less"}`;
-}
-
-function Total({ label, amount, tone, lines }) {
-  return (
-    <Column accessible gap="none">
-      <Text kind="label" tone="muted">
-        {label}
-      </Text>
-      <Text kind="figure" tone={tone}>
-        {amount}
-      </Text>
-      <Text kind="small" tone="muted">
-        {lines.join("\n")}
-      </Text>
-    </Column>
-  );
-}
-
-function Totals({ from, price, review: { snapshot, estimate }, isReady }) {
-  const followingChanges = planChanges(from.plan, {
-    ...from.plan,
-    serviceOptions: snapshot.serviceOptions,
-  });
-  return (
-    <Card role="status">
-      <Grid least={120} gap="md">
-        <Total
-          label={totalLabel(price)}
-          amount={formatMoney(price.totalCents)}
-          lines={[formatGuests(from.plan)]}
-        />
-        {isReady ? (
-          <Total
-            label={estimate.partial ? "New total before travel" : "New total"}
-            amount={formatMoney(estimate.totalCents)}
-            tone="tomato"
-            lines={[
-              describeDifference(estimate.totalCents - price.totalCents),
-              ...followingChanges.map(formatChange),
-            ]}
-          />
-        ) : (
-          <Total label="New total" amount="–" tone="muted" lines={["Enter the new count"]} />
-        )}
-      </Grid>
-    </Card>
-  );
-}
+/** What else a new count changes, such as the suggested staff. */
+const describeKnockOn = (plan, { serviceOptions }) =>
+  planChanges(plan, { ...plan, serviceOptions })
+    .map(formatChange)
+    .join(", ");
 
 /**
  * Changes only the guests of one of a deal's inquiries, `from`, and prices that on the deal's terms.
@@ -134,7 +88,16 @@ export function GuestCountSheet({
       {/* A sheet grows upward, so what changes size lies above the steppers, which then stay put. */}
       {hint && <Text tone="muted">{hint}</Text>}
       {review.priceList.data ? (
-        <Totals from={from} price={priceOf(deal, from)} review={review} isReady={isReady} />
+        <Card role="status">
+          <TotalsCompared
+            price={priceOf(deal, from)}
+            detail={formatGuests(from.plan)}
+            newPrice={isReady ? review.estimate : null}
+            newDetail={
+              isReady ? describeKnockOn(from.plan, review.snapshot) : "Enter the new count"
+            }
+          />
+        </Card>
       ) : (
         <Awaiting source={review.priceList} title="Connect to see prices" />
       )}

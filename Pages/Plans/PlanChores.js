@@ -11,7 +11,7 @@ export function PlanChores({ plan, children }) {
   return (
     <Row wrap style={styles.centered}>
       {duplicate && (
-        <Button kind="quiet" icon="content-copy" label="Duplicate" onPress={duplicate} />
+        <Button kind="quiet" icon="content-copy" label="Duplicate" onPress={() => duplicate()} />
       )}
       {children}
       <Button

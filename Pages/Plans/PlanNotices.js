@@ -11,15 +11,20 @@ const DISCARD_EDITS = {
   yes: "Discard",
 };
 
-function UnsentEdits({ planId, onEdit }) {
+function UnsentEdits({ planId }) {
   const { plans } = useStores();
+  const navigation = useNavigation();
   const { dialog, ask } = useDialog();
   return (
     <Notice
       tone="crust"
       text="You have changed this plan since you sent it. We haven't seen those changes."
     >
-      <Button kind="outline" label="Continue editing" onPress={onEdit} />
+      <Button
+        kind="outline"
+        label="Continue editing"
+        onPress={() => navigation.navigate("Builder", { planId })}
+      />
       <Button
         kind="outline"
         label="Discard edits"
@@ -71,13 +76,13 @@ export function VisitNotice({ planId }) {
 }
 
 /** Wherever the caterer's side differs from what the guest may think it is. */
-export function PlanNotices({ dossier: { plan, deal, status, overview, isReadOnly }, onEdit }) {
+export function PlanNotices({ dossier: { plan, deal, status, overview, isReadOnly } }) {
   return (
     <>
       {(status === "gone" || deal?.setback) && !isReadOnly && (
         <Setback planId={plan.id} isGone={!deal} />
       )}
-      {overview.hasUnsentEdits && !isReadOnly && <UnsentEdits planId={plan.id} onEdit={onEdit} />}
+      {overview.hasUnsentEdits && !isReadOnly && <UnsentEdits planId={plan.id} />}
       {deal?.requestedEmail && (
         <Notice
           text={`You asked us to write to ${deal.requestedEmail}. Until we approve that, our mail goes to ${deal.email}.`}

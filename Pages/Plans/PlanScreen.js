@@ -1,5 +1,3 @@
-import { quoteOf, shownInquiry } from "@fornovia/domain/deals/deal.js";
-import { preferencesWith } from "@fornovia/domain/deals/dietaryNeeds.js";
 import { nextStepOf } from "@fornovia/domain/deals/nextStep.js";
 import { describeVenue } from "@fornovia/domain/plans/facts.js";
 import { useEffect, useRef } from "react";
@@ -12,13 +10,11 @@ import { PlanFacts } from "../../Components/plan/PlanFacts.js";
 import { PlanBadges } from "../../Components/plan/PlanRow.js";
 import { QuoteCard, TotalBanner } from "../../Components/plan/QuoteCard.js";
 import { SharePrice } from "../../Components/plan/SharePrice.js";
-import { useStores } from "../../context/AppContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { useSaved } from "../../hooks/useSaved.js";
 import { useToday } from "../../hooks/useToday.js";
 import { selectDossier } from "../../stores/selectors.js";
 import { BuilderScreen } from "../Builder/BuilderScreen.js";
-import { stepAtFault } from "../Builder/steps.js";
 import { DealRows } from "./DealRows.js";
 import { EndedLinkScreen } from "./EndedLinkScreen.js";
 import { NextStep } from "./NextStep.js";
@@ -30,15 +26,7 @@ import { Unsent } from "./Unsent.js";
 import { WaitingChange } from "./WaitingChange.js";
 import { NEXT_STEPS } from "./nextStepWords.js";
 import { useDealActions } from "./useDealActions.js";
-
-/** The version to show, with its price: the booking, or else the latest that was sent. */
-function versionShown({ deal, send }) {
-  if (send && !deal?.booking) return { plan: send.body.plan, quote: send.body.estimate };
-  if (!deal) return null;
-  const { plan, seenTotalCents } = shownInquiry(deal);
-  const preferences = preferencesWith(deal.dietaryNeeds, plan);
-  return { plan, preferences, seenTotalCents, ...(!deal.isFromFormat1 && quoteOf(deal)) };
-}
+import { versionShown } from "./versionShown.js";
 
 function Heading({ dossier: { deal, overview } }) {
   return (
@@ -46,7 +34,7 @@ function Heading({ dossier: { deal, overview } }) {
       <Text kind="title" level={2}>
         {overview.title}
       </Text>
-      <Row wrap gap="xs" role="group" aria-label="Status">
+      <Row wrap role="group" aria-label="Status">
         <PlanBadges {...overview} />
         {deal?.reference && (
           <Text kind="small" tone="muted" selectable>
@@ -67,37 +55,24 @@ function useTopAfter(commandId) {
   return scroller;
 }
 
-function SentPlan({ dossier, navigation }) {
+function SentPlan({ dossier }) {
   const { plan, deal, commands, decision, isReadOnly, overview } = dossier;
-  const { plans } = useStores();
   const { actions, sheet } = useDealActions(dossier);
   const today = useToday();
   const isWide = useIsWide();
   const scroller = useTopAfter(decision?.id);
   const shown = versionShown(dossier);
-  // While a decision is on its way, what comes next isn't known, and no other can be taken.
+  // While a decision is on its way, what comes next isn't known.
   const step = deal && !decision && NEXT_STEPS[nextStepOf(deal, today)](deal);
-  const canDecide = step && !isReadOnly && !deal.closedReason;
-  const isBookedAhead = deal?.booking && shown.plan.date >= today;
-  const count = canDecide && isBookedAhead && actions.count;
   const mainAction = actions[step?.action];
+  const { count, revise, withdrawChange } = actions;
+  const callOff = actions.withdrawInquiry || actions.askToCancel;
   const history = shown && !isReadOnly && <PlanHistory dossier={dossier} />;
-
-  function edit() {
-    const fields = dossier.send?.failure?.fields;
-    if (fields) plans.update(plan.id, { step: stepAtFault(fields) });
-    navigation.navigate("Builder", { planId: plan.id });
-  }
 
   const share = deal ? <SharePlan planId={plan.id} shown={shown} /> : <SharePrice {...shown} />;
   const footer = (
     <Row wrap>
-      <Button
-        grow
-        kind={mainAction ? "outline" : "primary"}
-        label="Revise inquiry"
-        onPress={edit}
-      />
+      {revise && <Button grow kind={mainAction ? "outline" : "primary"} {...revise} />}
       {mainAction && <Button grow {...mainAction} />}
     </Row>
   );
@@ -115,14 +90,14 @@ function SentPlan({ dossier, navigation }) {
         <Column gap="lg">
           <Column gap="sm">
             {commands.map((command) => (
-              <Unsent key={command.id} command={command} dossier={dossier} onEdit={edit} />
+              <Unsent key={command.id} command={command} dossier={dossier} />
             ))}
             {step && <NextStep deal={deal} step={step} />}
-            <PlanNotices dossier={dossier} onEdit={edit} />
+            <PlanNotices dossier={dossier} />
           </Column>
           {overview.hasWaitingChange && (
             <WaitingChange dossier={dossier}>
-              {canDecide && <Button kind="outline" {...actions.withdrawChange} />}
+              {withdrawChange && <Button kind="outline" {...withdrawChange} />}
             </WaitingChange>
           )}
           {deal?.canAct && (
@@ -138,7 +113,7 @@ function SentPlan({ dossier, navigation }) {
         {shown && (
           <Column gap="lg">
             <PlanFacts plan={shown.plan} preferences={shown.preferences} />
-            {deal?.booking && (
+            {deal?.booking && shown.plan.date >= today && (
               <AddToCalendar
                 event={{ ...shown.plan, id: plan.id, venue: describeVenue(shown.plan) }}
               />
@@ -151,13 +126,7 @@ function SentPlan({ dossier, navigation }) {
         )}
       </Grid>
       <PlanChores plan={plan}>
-        {canDecide && (!deal.booking || isBookedAhead) && (
-          <Button
-            kind="quiet"
-            icon="cancel"
-            {...(deal.booking ? actions.askToCancel : actions.withdrawInquiry)}
-          />
-        )}
+        {callOff && <Button kind="quiet" icon="cancel" {...callOff} />}
       </PlanChores>
       {sheet}
     </Screen>
@@ -169,5 +138,5 @@ export function PlanScreen(props) {
   if (dossier.hasEnded) return <EndedLinkScreen dossier={dossier} />;
   // A plan that was never sent has nothing to show but its steps.
   if (dossier.status === "draft") return <BuilderScreen {...props} />;
-  return <SentPlan dossier={dossier} navigation={props.navigation} />;
+  return <SentPlan dossier={dossier} />;
 }

@@ -9,7 +9,7 @@ import { PlanRow } from "../../Components/plan/PlanRow.js";
 import { usePlanActions } from "./usePlanActions.js";
 
 function PlanMenu({ overview, onClose }) {
-  const { duplicate, remove, dialog } = usePlanActions(overview.id);
+  const { duplicate, remove, removalVerb, dialog } = usePlanActions(overview.id);
   return (
     <Sheet title={overview.title} onClose={onClose}>
       {duplicate && (
@@ -18,15 +18,12 @@ function PlanMenu({ overview, onClose }) {
           tone="sky"
           title="Duplicate"
           detail="The same plan, for another date"
-          onPress={() => {
-            onClose();
-            duplicate();
-          }}
+          onPress={() => duplicate(onClose)}
         />
       )}
       <ListRow
         icon="trash-can-outline"
-        title="Delete"
+        title={removalVerb}
         detail="Remove it from this device"
         onPress={() => remove(onClose)}
       />
@@ -36,21 +33,13 @@ function PlanMenu({ overview, onClose }) {
 }
 
 function SwipeActions({ planId, onDone }) {
-  const { duplicate, remove, dialog } = usePlanActions(planId);
+  const { duplicate, remove, removalVerb, dialog } = usePlanActions(planId);
   return (
     <>
       {duplicate && (
-        <Button
-          grow
-          kind="outline"
-          label="Duplicate"
-          onPress={() => {
-            onDone();
-            duplicate();
-          }}
-        />
+        <Button grow kind="outline" label="Duplicate" onPress={() => duplicate(onDone)} />
       )}
-      <Button grow label="Delete" onPress={() => remove(onDone)} />
+      <Button grow label={removalVerb} onPress={() => remove(onDone)} />
       {dialog}
     </>
   );

@@ -1,9 +1,13 @@
+import { formatDay, formatGuests } from "@fornovia/domain/format.js";
+import { describePrice } from "@fornovia/domain/prices/quoteRows.js";
+import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../Components/Button.js";
 import { Notice } from "../../Components/Notice.js";
 import { Text } from "../../Components/Text.js";
 import { useStores } from "../../context/AppContext.js";
 import { useToast } from "../../context/ToastContext.js";
 import { mayStillGo } from "../../stores/selectors.js";
+import { stepAtFault } from "../Builder/steps.js";
 
 const TITLES = {
   send: { pending: "Waiting to send", failed: "This wasn't sent" },
@@ -56,8 +60,32 @@ export function UnsentActions({ command, kind, children }) {
   );
 }
 
-/** A command that waits in the outbox, failed or was refused. `onEdit` opens a failed version. */
-export function Unsent({ command, dossier, onEdit }) {
+function EditFailedVersion({ command: { planId, failure } }) {
+  const { plans } = useStores();
+  const navigation = useNavigation();
+
+  function edit() {
+    if (failure.fields) plans.update(planId, { step: stepAtFault(failure.fields) });
+    navigation.navigate("Builder", { planId });
+  }
+
+  return <Button kind="outline" label="Edit" onPress={edit} />;
+}
+
+/** Enough of a command to tell it from another that waits. */
+function Contents({ plan, estimate, text }) {
+  if (!plan) return text ? <Text selectable>“{text}”</Text> : null;
+  return (
+    <Text kind="label">
+      {formatDay(plan.date)}, {formatGuests(plan)}
+      {"\n"}
+      {describePrice(estimate)}
+    </Text>
+  );
+}
+
+/** A command that waits in the outbox, failed or was refused. */
+export function Unsent({ command, dossier }) {
   const { type, state, body } = command;
   const isFailed = state === "failed";
   return (
@@ -65,11 +93,11 @@ export function Unsent({ command, dossier, onEdit }) {
       {...(isFailed ? { tone: "tomato" } : { tone: "crust", icon: "clock-outline" })}
       title={TITLES[type][isFailed ? "failed" : "pending"]}
       text={reasonUnsent(command, dossier)}
-      detail={body.text ? <Text selectable>“{body.text}”</Text> : null}
+      detail={<Contents {...body} />}
     >
       {!dossier.isReadOnly && (
         <UnsentActions command={command}>
-          {isFailed && type === "send" && <Button kind="outline" label="Edit" onPress={onEdit} />}
+          {isFailed && type === "send" && <EditFailedVersion command={command} />}
         </UnsentActions>
       )}
     </Notice>

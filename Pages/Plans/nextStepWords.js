@@ -1,6 +1,7 @@
 // What each of a deal's next steps tells the guest.
+import { isMessage } from "@fornovia/domain/deals/conversation.js";
 import { currentInquiry, latestInquiry } from "@fornovia/domain/deals/deal.js";
-import { formatGuests, formatLongDay } from "@fornovia/domain/format.js";
+import { formatGuests, formatLongDay, formatMoney } from "@fornovia/domain/format.js";
 import { BOOKINGS_ARE_UNAFFECTED, NOTHING_IS_RESERVED } from "@fornovia/domain/plans/summaries.js";
 
 const ENDINGS = {
@@ -13,7 +14,8 @@ const proposedPrice = ({ proposal }) => ({ ...proposal.quote, basis: "proposal" 
 const whereWeReply = ({ email }) => `We will reply here${email ? `, and to ${email}` : ""}.`;
 
 function sent(deal) {
-  const isRevision = Boolean(currentInquiry(deal).revisionOf);
+  const { revisionOf, seenTotalCents = null } = currentInquiry(deal);
+  const isRevision = Boolean(revisionOf);
   return {
     turn: "caterer",
     stop: 0,
@@ -22,9 +24,23 @@ function sent(deal) {
     lines: [
       `${deal.stage === "reviewing" ? "We are looking at it. " : ""}${whereWeReply(deal)}`,
       isRevision ? BOOKINGS_ARE_UNAFFECTED : NOTHING_IS_RESERVED,
+      seenTotalCents !== null &&
+        `The total is no longer the ${formatMoney(seenTotalCents)} that the app showed.`,
     ],
+    price: !deal.booking && deal.price,
     action: "write",
   };
+}
+
+function newsOfBooking(deal) {
+  const last = deal.timeline.at(-1);
+  // It may be a request to cancel.
+  if (last?.actor === "guest" && isMessage(last) && deal.timeline.at(-2)?.at !== last.at) {
+    return "We have your message. Until we say otherwise, the booking is as shown here.";
+  }
+  return latestInquiry(deal).status === "declined"
+    ? "The latest change wasn't made, so the booking is as shown here."
+    : "There is nothing to do now, unless your numbers change.";
 }
 
 /**
@@ -104,12 +120,7 @@ export const NEXT_STEPS = {
       isGoodNews: true,
       title: "Your event is booked",
       toViewer: "This event is booked",
-      lines: [
-        `${formatLongDay(plan.date)}\n${formatGuests(plan)}`,
-        latestInquiry(deal).status === "declined"
-          ? "The latest change wasn't made, so the booking is as shown here."
-          : "There is nothing to do now, unless your numbers change.",
-      ],
+      lines: [`${formatLongDay(plan.date)}\n${formatGuests(plan)}`, newsOfBooking(deal)],
       price: deal.price,
       action: "count",
     };

@@ -1,57 +1,50 @@
-import { waitingChange } from "@fornovia/domain/deals/deal.js";
+import { bookedInquiry, waitingChange } from "@fornovia/domain/deals/deal.js";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
-import { GuestCountSheet } from "../../Components/plan/GuestCountSheet.js";
-import { useStores } from "../../context/AppContext.js";
+import { useSheet } from "../../hooks/useSheet.js";
+import { useToday } from "../../hooks/useToday.js";
+import { NewCountSheet } from "./NewCountSheet.js";
 import { RequestSheet } from "./RequestSheet.js";
 import { usePlanActions } from "./usePlanActions.js";
 
-function NewCount({ dossier: { plan, deal, overview }, onClose }) {
-  const { sending } = useStores();
-  const hint = [
-    waitingChange(deal) && "This adds to the change that you have already asked for.",
-    "Your booking changes once we confirm it.",
-    overview.hasUnsentEdits && "Your other edits stay unsent.",
-  ];
-  return (
-    <GuestCountSheet
-      deal={deal}
-      hint={hint.filter(Boolean).join(" ")}
-      saveLabel="Send new count"
-      save={(version) => sending.submitCount(plan.id, version)}
-      onClose={onClose}
-    />
-  );
-}
-
-/** What a guest can do about a deal, as the props of buttons by name, and the `sheet` that is open. */
+/**
+ * What a guest can do about a deal, as the props of buttons by name, and the `sheet` that is open.
+ * An action is falsy while the deal doesn't allow it.
+ */
 export function useDealActions(dossier) {
-  const { plan, deal } = dossier;
+  const { plan, deal, decision } = dossier;
   const navigation = useNavigation();
-  const { duplicate } = usePlanActions(plan.id);
-  const [sheetName, setSheetName] = useState(null);
+  const { duplicate, dialog } = usePlanActions(plan.id);
+  const { open, sheet } = useSheet({ dossier });
+  const today = useToday();
 
-  const opening = (name) => () => setSheetName(name);
-  const going = (screen, params) => () =>
-    navigation.navigate(screen, { planId: plan.id, ...params });
-  const version = deal?.proposal?.version;
-  const OpenSheet = sheetName === "count" ? NewCount : RequestSheet;
+  const asking = (label, name) => ({ label, onPress: () => open(RequestSheet, { name }) });
+  const going = (label, screen, params) => ({
+    label,
+    onPress: () => navigation.navigate(screen, { planId: plan.id, ...params }, { pop: true }),
+  });
+  const isPast = deal?.booking && bookedInquiry(deal).plan.date < today;
+  // Only one decision is on its way at a time.
+  const canDecide = deal?.canAct && !deal.closedReason && !decision;
+  const canChangeBooking = canDecide && deal.booking && !isPast;
 
   return {
     actions: {
-      write: { label: "Send a message", onPress: going("Messages") },
-      reply: { label: "Write your reply", onPress: going("Messages") },
-      readProposal: { label: "Read the proposal", onPress: going("YourProposal", { version }) },
-      renew: { label: "Ask for a new one", onPress: opening("renew") },
+      write: going("Send a message", "Messages"),
+      reply: going("Write your reply", "Messages"),
+      readProposal: going("Read the proposal", "YourProposal", {
+        version: deal?.proposal?.version,
+      }),
+      renew: asking("Ask for a new one", "renew"),
+      // Revising an event that has been held would move it, at its old prices.
+      revise: (!isPast || waitingChange(deal)) && going("Revise inquiry", "Builder"),
+      planAgain: duplicate && { label: "Plan it again", onPress: () => duplicate() },
       // Until it has connected, an upgraded device doesn't know the terms to price a count on.
-      count: !deal?.isFromFormat1 && { label: "Update guest count", onPress: opening("count") },
-      planAgain: duplicate && { label: "Plan it again", onPress: duplicate },
-      withdrawInquiry: { label: "Withdraw inquiry", onPress: opening("withdrawInquiry") },
-      withdrawChange: { label: "Withdraw change", onPress: opening("withdrawChange") },
-      askToCancel: { label: "Ask to cancel", onPress: opening("askToCancel") },
+      count: canChangeBooking &&
+        !deal.isFromFormat1 && { label: "Update guest count", onPress: () => open(NewCountSheet) },
+      withdrawInquiry: canDecide && !deal.booking && asking("Withdraw inquiry", "withdrawInquiry"),
+      withdrawChange: canDecide && asking("Withdraw change", "withdrawChange"),
+      askToCancel: canChangeBooking && asking("Ask to cancel", "askToCancel"),
     },
-    sheet: sheetName && deal && (
-      <OpenSheet name={sheetName} dossier={dossier} onClose={() => setSheetName(null)} />
-    ),
+    sheet: dialog ?? (deal && sheet),
   };
 }

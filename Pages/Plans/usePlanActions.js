@@ -5,6 +5,12 @@ import { useToast } from "../../context/ToastContext.js";
 import { useSaved } from "../../hooks/useSaved.js";
 import { selectDossier } from "../../stores/selectors.js";
 
+const COPY_A_VISIT = {
+  title: "Save a copy in this browser?",
+  text: "This plan is open in this tab only, but its copy stays until you delete it.",
+  yes: "Save a copy",
+};
+
 function consequencesFor({ plan, deal, commands, send }) {
   const doubt = commands.some(({ mayHaveArrived }) => mayHaveArrived)
     ? ", though it may already have arrived"
@@ -16,7 +22,10 @@ function consequencesFor({ plan, deal, commands, send }) {
   ].filter(Boolean);
 }
 
-/** There is no `duplicate` for a plan that is only being looked at: its copy would stay behind. */
+/**
+ * `duplicate` and `remove` each take a function to call once it is sure that they go ahead.
+ * A link that can only view has no `duplicate`.
+ */
 export function usePlanActions(planId) {
   const { plans } = useStores();
   const dossier = useSaved((state) => selectDossier(state, planId));
@@ -24,20 +33,24 @@ export function usePlanActions(planId) {
   const toast = useToast();
   const { dialog, ask } = useDialog();
 
-  function duplicate() {
+  const [removalVerb, done] = dossier?.plan.isLinked
+    ? ["Remove", "removed"]
+    : ["Delete", "deleted"];
+
+  async function duplicate(onGoingAhead) {
+    if (dossier.plan.isVisit && !(await ask(COPY_A_VISIT))) return;
+    onGoingAhead?.();
     navigation.navigate("Builder", { planId: plans.duplicate(planId) });
     toast("Copied. Choose a date for this one.");
   }
 
-  async function remove(beforeRemoving) {
-    const [verb, done] = dossier.plan.isLinked ? ["Remove", "removed"] : ["Delete", "deleted"];
+  async function remove(onGoingAhead) {
     const text = ["This removes the plan from this device.", ...consequencesFor(dossier)].join(" ");
-    if (!(await ask({ title: `${verb} this plan?`, text, yes: verb }))) return;
-    beforeRemoving?.();
+    if (!(await ask({ title: `${removalVerb} this plan?`, text, yes: removalVerb }))) return;
+    onGoingAhead?.();
     plans.remove(planId);
     toast(`Plan ${done}.`);
   }
 
-  const isOwn = dossier && !dossier.isReadOnly && !dossier.plan.isVisit;
-  return { duplicate: isOwn ? duplicate : undefined, remove, dialog };
+  return { duplicate: dossier?.isReadOnly ? undefined : duplicate, remove, removalVerb, dialog };
 }

@@ -11,19 +11,18 @@ import { Text } from "../../../Components/Text.js";
 import { QuoteCard } from "../../../Components/plan/QuoteCard.js";
 import { useToday } from "../../../hooks/useToday.js";
 import { MessagesRow } from "../DealRows.js";
-import { Unsent } from "../Unsent.js";
 import { useMarkRead } from "../useMarkRead.js";
 import { ProposalActions } from "./ProposalActions.js";
 import { Changes, Cover, Note, PicturedMenu } from "./ProposalParts.js";
+import { ProposalStanding } from "./ProposalStanding.js";
 
 /** One version of a proposal. It never turns into another while it is being read. */
 export function YourProposalScreen({ dossier, proposal, navigation, route }) {
-  const { deal, commands, unread } = dossier;
+  const { deal, unread } = dossier;
   const { id, version, note, quote, terms, validUntil } = proposal;
   const { plan } = findInquiry(deal, proposal.inquiryId);
   const state = proposalState(deal, proposal, useToday());
   const changes = proposalChanges(deal, proposal);
-  const yes = commands.findLast(({ body }) => body.proposalId === id);
   const needs = { label: "Dietary needs", value: deal.dietaryNeeds.join(", "), isStrong: true };
   useMarkRead(
     dossier.plan.id,
@@ -47,7 +46,7 @@ export function YourProposalScreen({ dossier, proposal, navigation, route }) {
       <Grid least={420} gap="lg">
         <Column gap="lg">
           <Column gap="sm">
-            {yes && <Unsent command={yes} dossier={dossier} />}
+            <ProposalStanding dossier={dossier} proposal={proposal} state={state} />
             <Cover proposal={proposal} plan={plan} state={state} />
             {unread.some(isMessage) && <MessagesRow dossier={dossier} />}
             {note !== "" && <Note text={note} />}
