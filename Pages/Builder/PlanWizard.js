@@ -5,8 +5,11 @@ import { Frame } from "../../Components/Screen.js";
 import { slideIn } from "../../constants/motion.js";
 import { useBackStep } from "../../hooks/useBackStep.js";
 import { useIsCramped } from "../../hooks/useIsCramped.js";
+import { useOwnPlanReview } from "../../hooks/usePlanReview.js";
 import { useSteady } from "../../hooks/useSteady.js";
 import { useTypedCounts } from "../../hooks/useTypedCounts.js";
+import { BuilderHeader } from "./BuilderHeader.js";
+import { BesidePlanSoFar } from "./PlanSoFar.js";
 import { StepDots } from "./StepDots.js";
 import { WizardFooter } from "./WizardFooter.js";
 import { STEPS, problemsByStep } from "./steps.js";
@@ -20,13 +23,13 @@ const UntilLeft = memo(
 );
 
 /** The seven steps, over a plan that the caller keeps. */
-export function PlanWizard({ header, plan, review, onChange, onFinish }) {
+export function PlanWizard({ plan, onChange, onFinish }) {
+  const review = useOwnPlanReview(plan);
   const [{ step, direction }, setMove] = useState({ step: plan.step, direction: 0 });
   if (step !== plan.step) setMove({ step: plan.step, direction: Math.sign(plan.step - step) });
   const isCramped = useIsCramped();
   const counts = useTypedCounts();
   const problems = problemsByStep({ ...review.problems, ...counts.problems });
-  const isLast = plan.step === STEPS.length - 1;
   // The dots and the footer answer a tap at once, and the new step follows.
   const shownStep = useDeferredValue(plan.step);
   const { Step } = STEPS[shownStep];
@@ -35,34 +38,41 @@ export function PlanWizard({ header, plan, review, onChange, onFinish }) {
   useBackStep(plan.step > 0, () => goTo(plan.step - 1));
 
   return (
-    <Frame
-      header={header}
-      footer={
-        <WizardFooter
-          plan={plan}
-          review={review}
-          problems={problems}
-          hasTypo={Object.keys(counts.problems).length > 0}
-          onGoTo={goTo}
-          onContinue={isLast ? onFinish : () => goTo(plan.step + 1)}
-          onFinish={onFinish}
-        />
-      }
-    >
-      {!isCramped && <StepDots step={plan.step} problems={problems} onGoTo={goTo} />}
-      <View style={styles.stage}>
-        <MotiView key={shownStep} {...slideIn(direction)} style={styles.stage}>
-          <UntilLeft
-            Step={Step}
-            isLeaving={shownStep !== plan.step}
+    <BesidePlanSoFar review={review}>
+      <Frame
+        header={
+          <BuilderHeader
+            isKept={Boolean(plan.id) && !plan.isVisit}
+            isRevision={Boolean(plan.base)}
+            step={plan.step}
+            onGoTo={goTo}
+          />
+        }
+        footer={
+          <WizardFooter
             plan={plan}
             review={review}
-            counts={counts}
-            onChange={onChange}
+            typos={counts.problems}
+            onGoTo={goTo}
+            onFinish={onFinish}
           />
-        </MotiView>
-      </View>
-    </Frame>
+        }
+      >
+        {!isCramped && <StepDots step={plan.step} problems={problems} onGoTo={goTo} />}
+        <View style={styles.stage}>
+          <MotiView key={shownStep} {...slideIn(direction)} style={styles.stage}>
+            <UntilLeft
+              Step={Step}
+              isLeaving={shownStep !== plan.step}
+              plan={plan}
+              review={review}
+              counts={counts}
+              onChange={onChange}
+            />
+          </MotiView>
+        </View>
+      </Frame>
+    </BesidePlanSoFar>
   );
 }
 

@@ -5,6 +5,7 @@ import { totalLabel } from "@fornovia/domain/prices/quoteRows.js";
 import { Button } from "../../Components/Button.js";
 import { Row } from "../../Components/Layout.js";
 import { Text } from "../../Components/Text.js";
+import { STEPS, obstaclesToPrice, problemsByStep } from "./steps.js";
 
 /** The total so far. Before a package is chosen, it is the least that these guests could pay. */
 function runningTotal(plan, { estimate, priceList, priceWith, problems }) {
@@ -14,12 +15,15 @@ function runningTotal(plan, { estimate, priceList, priceWith, problems }) {
   return lowestOf(suitable.map(({ id }) => priceWith({ packageId: id })));
 }
 
-export function WizardFooter({ plan, review, problems, hasTypo, onGoTo, onContinue, onFinish }) {
-  const total = !hasTypo && runningTotal(plan, review);
-  const isLast = plan.step === problems.length - 1;
-  const firstAtFault = problems.findIndex(Boolean);
+/** `typos` are the problems of counts that were typed, and never reached the plan. */
+export function WizardFooter({ plan, review, typos, onGoTo, onFinish }) {
+  const total = Object.keys(typos).length === 0 && runningTotal(plan, review);
+  const isLast = plan.step === STEPS.length - 1;
+  const problems = { ...review.problems, ...typos };
+  const obstacles = obstaclesToPrice(plan, problems);
+  const firstAtFault = obstacles.findIndex(Boolean);
   // The dots can skip a step, so the last one answers for all of them.
-  const missing = problems[isLast ? firstAtFault : plan.step];
+  const missing = isLast ? obstacles[firstAtFault] : problemsByStep(problems)[plan.step];
 
   return (
     <>
@@ -39,7 +43,7 @@ export function WizardFooter({ plan, review, problems, hasTypo, onGoTo, onContin
       )}
       {total && (
         <Row spread>
-          <Text tone="muted">
+          <Text kind="caption" tone="muted">
             {totalLabel(total)} <Text kind="figure">{formatMoney(total.totalCents)}</Text>
           </Text>
           {firstAtFault < 0 && !isLast && (
@@ -51,7 +55,12 @@ export function WizardFooter({ plan, review, problems, hasTypo, onGoTo, onContin
         {plan.step > 0 && (
           <Button kind="outline" label="Back" onPress={() => onGoTo(plan.step - 1)} />
         )}
-        <Button grow label="Continue" disabled={Boolean(missing)} onPress={onContinue} />
+        <Button
+          grow
+          label="Continue"
+          disabled={Boolean(missing)}
+          onPress={isLast ? onFinish : () => onGoTo(plan.step + 1)}
+        />
       </Row>
     </>
   );

@@ -23,5 +23,9 @@ const stepOf = (path) => FACTS[path.replace(/^plan\./, "").split(".")[0]]?.step;
 export const problemsByStep = (problems) =>
   STEPS.map((_step, at) => Object.entries(problems).find(([path]) => stepOf(path) === at)?.[1]);
 
+/** The same without a date that is still open, which stops an inquiry but not an estimate. */
+export const obstaclesToPrice = (plan, { date, ...others }) =>
+  problemsByStep(plan.date && date ? { date, ...others } : others);
+
 /** The first step that a refusal's `fields` point at, such as "plan.dishIds", or else the first of all. */
 export const stepAtFault = (fields = {}) => Math.max(0, problemsByStep(fields).findIndex(Boolean));

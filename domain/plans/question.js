@@ -9,13 +9,16 @@ function placeRows({ address }) {
   return value ? [{ label: "Place", value }] : [];
 }
 
-/** A mail's `{subject, body}`: the question, and as much of a plan's snapshot as has been entered. */
+/** As much of a plan's snapshot as has been entered, as `{label, value}` rows. */
+export function enteredRows(plan) {
+  const usual = planRows(UNTOUCHED).map(({ value }) => value);
+  return [...planRows(plan), ...placeRows(plan)].filter(({ value }) => !usual.includes(value));
+}
+
+/** A mail's `{subject, body}`: the question, and what has been entered. */
 export function planAsQuestion(details, question) {
   const plan = { ...UNTOUCHED, ...details };
-  const usual = planRows(UNTOUCHED).map(({ value }) => value);
-  const entered = [...planRows(plan), ...placeRows(plan)]
-    .filter(({ value }) => !usual.includes(value))
-    .map(({ label, value }) => `${label}: ${value}\n`);
+  const entered = enteredRows(plan).map(({ label, value }) => `${label}: ${value}\n`);
   return {
     subject: `Catering question: ${plan.title}`,
     body: `Hello,\n\n${question}\n\n${entered.join("")}`,

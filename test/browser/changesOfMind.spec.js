@@ -52,6 +52,7 @@ test("a booked plan is revised on its terms, and shows the change beside the boo
   await app.fill({ Children: "2" });
   await app.tap("See estimate");
   await app.sees("Partial total $2,356.60");
+  await app.sees(/Children 0 → 2.*\$2,326\.10As booked.*\$30\.50 more/);
   await app.fill({ Phone: "404 555 0111" });
   await app.tap("Edit");
   await app.tap("See estimate");
@@ -59,7 +60,7 @@ test("a booked plan is revised on its terms, and shows the change beside the boo
   await app.tap("Send inquiry");
   await app.statusReads("Revised");
   for (const text of [
-    "$2,356.60, with this change",
+    /Booked for \w+, Jun 12, \d+, 62 adultsPartial total\$2,356\.60/,
     "Agreed total before travel $2,326.10",
     `June 12, ${YEAR}`,
     "Sesame allergy",

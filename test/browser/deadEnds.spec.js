@@ -10,6 +10,18 @@ async function offeredMail({ page, tap }) {
   return `${pathname}\n${searchParams.get("body")}`;
 }
 
+test("a plan with no date gets every line of its lowest price, and can't be sent", async ({
+  app,
+}) => {
+  await app.openDraft("edit", { date: "", step: 6 });
+  await app.tap("Continue");
+  await app.sees("60 × $28.00");
+  await expect(app.control("Send inquiry")).toBeDisabled();
+  expect(await offeredMail(app)).toMatch(/date yet.*60 adults.*Festa/s);
+  await app.tap("Choose a date");
+  await app.sees("Date: Choose a date");
+});
+
 test("a small party and a plan with no date get a mail that holds them, and short notice can be sent", async ({
   app,
   page,

@@ -1,4 +1,5 @@
 import { keyInDealLink } from "@fornovia/domain/deals/links.js";
+import { sampleKeyOf } from "../../dev/sample/guests.js";
 import { CONTACT, sendInquiry } from "../support/examples.js";
 import { expect, test } from "./fixtures.js";
 
@@ -146,6 +147,38 @@ test("a booking's count is updated and withdrawn, while a viewing link follows u
   await viewer.page.goto(link);
   await viewer.sees("This link has ended, or was mistyped");
   await app.statusReads("Confirmed");
+
+  for (const name of ["Ask to cancel", "Send", "Go back"]) await app.tap(name);
+  await app.sees("We have your message");
+  await app.tap("Update guest count");
+  await app.fill({ Adults: "70" });
+  await admin.post(`${inquiry.path}/cancel`);
+  await app.sees("This is no longer booked.");
+  await expect(app.control("Send new count")).toBeDisabled();
+});
+
+test("a revision on a borrowed computer warns that it ends the yes, and leaves no allergy behind", async ({
+  app,
+  page,
+}) => {
+  await page.goto(`/open#${sampleKeyOf("mbeki")}`);
+  for (const name of ["Revise inquiry", /^Step 7/, "Add an allergy or need"]) await app.tap(name);
+  await app.fill({ "What is it?": "Lupin allergy" });
+  for (const name of ["Share with this inquiry", "Continue"]) await app.tap(name);
+  await app.sees("replaces the proposal that you said yes to");
+  await app.tap("Send inquiry");
+  await app.statusReads("Revised");
+  await app.sees("Lupin allergy");
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Lupin");
+});
+
+test("an event that has been held is planned again, and not revised", async ({ app, page }) => {
+  await page.goto(`/open#${sampleKeyOf("okafor")}`);
+  await app.sees("This date has passed");
+  await app.doesNotSee(/Revise inquiry|Add to my calendar/);
+  for (const name of ["Plan it again", "Save a copy"]) await app.tap(name);
+  await app.sees("Date: Choose a date");
+  expect(await app.stored("plans")).toMatchObject([{ adults: 140, date: "", base: null }]);
 });
 
 test("a link that can't be opened says why, and can be tried again after a reload", async ({

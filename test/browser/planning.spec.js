@@ -75,6 +75,19 @@ test("another package points out the dishes it strands", async ({ app }) => {
   await app.sees("Dishes: 1 of 4");
 });
 
+test("on a laptop, the price's lines follow each choice, and a draft's key isn't sent", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  const check = page.waitForRequest(/availability/);
+  await app.openDraft("edit");
+  expect((await check).headers()).not.toHaveProperty("x-plan-key");
+  await app.tap(/^Step 3/);
+  await app.fill({ Adults: "70" });
+  await expect(page.getByRole("complementary")).toContainText(/70 × \$28\.00.*\$2,570\.04/);
+});
+
 test("sixty miles at 50¢ past the first twenty shows the $25 minimum", async ({ app, server }) => {
   const sixtyMilesSouth = { lat: 33.7718 - 60 / 69.094, lng: -84.3757 };
   await (
