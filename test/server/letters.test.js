@@ -3,7 +3,7 @@ import { after, test } from "node:test";
 import { keyInDealLink } from "@fornovia/domain/deals/links.js";
 import sharp from "sharp";
 import { causeEveryMail } from "../support/everyMail.js";
-import { CONTACT, sendInquiry } from "../support/examples.js";
+import { CONTACT, YEAR, sendInquiry } from "../support/examples.js";
 import { giveOwnLook } from "../support/pictures.js";
 import { startRealServer } from "../support/realServer.js";
 
@@ -89,6 +89,17 @@ test("the logo goes along with each mail, and nothing is loaded from elsewhere",
     // The catcher puts each picture that came along in the place that names it.
     assert.deepEqual(html.match(/src="\w+|url\(/g), ['src="data']);
   }
+});
+
+test("mail about a change of date names the booked one until it is confirmed", async () => {
+  const contact = { ...CONTACT, email: "moving@example.test" };
+  const booked = await sendInquiry(server, {}, { contact });
+  await admin.post(`${booked.path}/confirm`, { force: true });
+  const { path } = await booked.revise({ date: `${YEAR}-09-03` }, { contact });
+  await admin.patch(path, { status: "declined" });
+  assert.match((await server.mailTo(contact.email, /^About your change/)).subject, /Jun 12/);
+  await admin.post(`${path}/confirm`);
+  assert.match((await server.mailTo(contact.email, /^Your change is/)).subject, /Sep 3/);
 });
 
 test("without a logo a mail has the name, and confirming an earlier version says so", async () => {

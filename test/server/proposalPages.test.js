@@ -15,6 +15,7 @@ import { piecesOn, readPages, textOf } from "../support/pdfText.js";
 import { drawn, filled } from "../support/pictures.js";
 
 const SHAPES = 30;
+const GREETING = "Dear Mia,";
 const FOOTER_TOP = PAGE.height - MARGIN;
 const WORDS = MENU.flatMap(({ description }) => description.split(" "));
 const PHOTO = await sharp(await drawn(8, 6, filled("teal")))
@@ -62,7 +63,7 @@ function someProposal({ repo, inquiries }, number) {
   const line = () => ({ label: name(), qty: random.pick([1, 60]), unitCents: 450 });
   const draft = {
     ...draftProposal(inquiry, repo.settings.read(), today),
-    ...{ note: words(0, 400, 2000), terms: words(0, 400, 2000) },
+    ...{ note: words(0, 400, 1990).replace(/^./, `${GREETING}\n\n$&`), terms: words(0, 400, 2000) },
     lines: listOf(amount(1, 12, 100), line),
   };
   return proposalContent(
@@ -134,6 +135,7 @@ test("a proposal of any shape has its event and total first, and no page that is
         !isInMargins(piece) || pieces.some((other) => other !== piece && overlap(piece, other));
       assert.ok(blank < PAGE.height / 3, `${where} has ${blank} points blank`);
       assert.deepEqual(pieces.filter(isMisplaced), [], where);
+      assert.notEqual(textOf(pieces.slice(-1)).trim(), GREETING, where);
     });
   }
 });

@@ -1,4 +1,10 @@
-import { contactOf, findInquiry, referenceOf, shownInquiry } from "@fornovia/domain/deals/deal.js";
+import {
+  bookedInquiry,
+  contactOf,
+  findInquiry,
+  referenceOf,
+  shownInquiry,
+} from "@fornovia/domain/deals/deal.js";
 import { formatDay, formatLongDay } from "@fornovia/domain/format.js";
 import { EVENT_TYPES } from "@fornovia/domain/labels.js";
 import { DEAL_LINK, button, smallPrint } from "./blocks.js";
@@ -13,13 +19,17 @@ const ABOUT_REPLIES = smallPrint(
 const occasion = ({ plan: { eventType, date } }, format) =>
   `${eventType === "other" ? "Event" : EVENT_TYPES[eventType]} on ${format(date)}`;
 
-const about = (deal, inquiry, news) => ({
-  ...news,
-  dealId: deal.id,
-  subject: `${news.heading}: ${occasion(inquiry, formatDay)}`,
-  subheading: occasion(inquiry, formatLongDay),
-  reference: referenceOf(deal),
-});
+/** A booking keeps its own date here until a change of it is confirmed. */
+function about(deal, inquiry, news) {
+  const named = bookedInquiry(deal) ?? inquiry;
+  return {
+    ...news,
+    dealId: deal.id,
+    subject: `${news.heading}: ${occasion(named, formatDay)}`,
+    subheading: occasion(named, formatLongDay),
+    reference: referenceOf(deal),
+  };
+}
 
 /** Queues the mail that a deal's command asks for. */
 export function createDealMail({ notices: { urlOf, toCustomer, toCaterers } }) {

@@ -15,6 +15,7 @@ import { planRows } from "@fornovia/domain/plans/summaries.js";
 import { addOnIdOf } from "@fornovia/domain/prices/lines.js";
 import { quoteCaveats, quoteRows } from "@fornovia/domain/prices/quoteRows.js";
 import { tidyLine } from "@fornovia/domain/validation.js";
+import { formatPhone } from "../../people/phones.js";
 
 const COURSES = Object.entries(MENU_CATEGORIES);
 
@@ -87,7 +88,7 @@ const stepsFor = ({ email, booking }, lastDay) => [
     title: "We confirm",
     words: booking
       ? "Your booking stands as it is until we confirm this."
-      : "The date is yours once we confirm the booking. Your yes signs and pays nothing.",
+      : "The date is yours once we confirm the booking. There is nothing to sign or pay yet.",
   },
   {
     title: "We cook",
@@ -141,7 +142,7 @@ export function proposalContent({ deal, plan, draft, quote, version, today }, se
     steps: stepsFor(deal, lastDay),
     parties: [
       party("Questions", settings.businessName, settings.businessPhone, settings.businessEmail),
-      party("Prepared for", customer.name, customer.phone, customer.email),
+      party("Prepared for", customer.name, formatPhone(customer.phone), customer.email),
       party("Issued", formatLongDay(today), reference),
     ],
   };

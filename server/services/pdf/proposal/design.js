@@ -64,18 +64,23 @@ export const framed = ({ pdf }, photo, width, height, radius = RADIUS) => ({
 export const inColumns = (boxes, count) =>
   layered(boxes.map((box, at) => moved(box, at * (columnWidth(count) + GUTTER))));
 
-/** A block for each line. No page starts or ends with a single line of a paragraph. */
+/** No page starts or ends with a single line of it. */
+const paragraphBlocks = (pen, paragraph) =>
+  pen
+    .lines(paragraph, { ...TYPE.body, width: MEASURE, align: "start" })
+    .map((line, at, { length }) => ({
+      ...line,
+      give: 1.5,
+      ...(at === 0 && { gap: 7, give: 5, breakCost: BREAK_COSTS.row }),
+      ...(at >= 2 && at <= length - 2 && { breakCost: BREAK_COSTS.line }),
+    }));
+
+/** A block for each line. A first line, such as a greeting, stays with what follows. */
 export const prose = (pen, words) =>
-  words.split(/\n{2,}/).flatMap((paragraph) =>
-    pen
-      .lines(paragraph, { ...TYPE.body, width: MEASURE, align: "start" })
-      .map((line, at, { length }) => ({
-        ...line,
-        give: 1.5,
-        ...(at === 0 && { gap: 7, give: 5, breakCost: BREAK_COSTS.row }),
-        ...(at >= 2 && at <= length - 2 && { breakCost: BREAK_COSTS.line }),
-      })),
-  );
+  words
+    .split(/\n{2,}/)
+    .flatMap((paragraph) => paragraphBlocks(pen, paragraph))
+    .map((line, at) => (at === 1 ? { ...line, breakCost: BREAK_COSTS.never } : line));
 
 const SECTION_START = { gap: 28, give: 26, breakCost: BREAK_COSTS.section };
 const PART_START = { gap: 18, give: 20 };
