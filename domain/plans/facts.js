@@ -58,6 +58,10 @@ export const describeVenue = ({ venueName, address }) =>
 export const sharedTexts = ({ sharedPreferences }, key) =>
   sharedPreferences.filter(({ kind }) => kind === key).map(({ text }) => text);
 
+// The gas ovens' name already says that they are outdoors.
+const describeSetup = ({ setup, indoor }) =>
+  setup === "gas" && !indoor ? SETUPS.gas : `${SETUPS[setup]}, ${indoor ? "indoors" : "outdoors"}`;
+
 const dishNames = ({ dishes }) => dishes.map(({ name }) => name);
 const addOnNames = ({ chosenAddOns }) =>
   chosenAddOns.map(({ name, per, qty }) => (per === "each" ? `${name} × ${qty}` : name));
@@ -127,15 +131,13 @@ export const FACTS = {
     blank: [],
     schema: v.array(v.string("Choose dishes from the menu."), "Choose dishes from the menu."),
     rows: { Dishes: (plan) => dishNames(plan).join(", ") },
-    changes: { Dishes: (plan) => sorted(dishNames(plan)) },
+    changes: { Dishes: dishNames },
   },
   setup: {
     step: 4,
     blank: null,
     schema: oneOf(SETUPS, "Choose a cooking setup."),
-    rows: {
-      Setup: ({ setup, indoor }) => setup && `${SETUPS[setup]}, ${indoor ? "indoors" : "outdoors"}`,
-    },
+    rows: { Setup: (plan) => plan.setup && describeSetup(plan) },
     changes: { Setup: (plan) => SETUPS[plan.setup] },
   },
   addOns: {
@@ -188,7 +190,7 @@ export const FACTS = {
     changes: Object.fromEntries(
       Object.entries(SHARED_KINDS).map(([kind, label]) => [
         label,
-        (plan) => sorted(sharedTexts(plan, kind)),
+        (plan) => sharedTexts(plan, kind),
       ]),
     ),
   },

@@ -4,6 +4,7 @@ import { PLAN_STATUSES, planStatus } from "@fornovia/domain/deals/planStatus.js"
 import { addressSchema } from "@fornovia/domain/people/address.js";
 import { emailSchema, phoneSchema } from "@fornovia/domain/people/contact.js";
 import { duplicatePlan, planDetails, suggestStaff } from "@fornovia/domain/plans/plan.js";
+import { changesBetween, formatChange } from "@fornovia/domain/plans/planChanges.js";
 import { checkPlan, staffWarnings, venueWarnings } from "@fornovia/domain/plans/planChecks.js";
 import { choicesOfVersion, hasUnsentEdits, rebased } from "@fornovia/domain/plans/unsentEdits.js";
 import { validate } from "@fornovia/domain/validation.js";
@@ -16,6 +17,25 @@ import { somePriceList } from "../support/samplePrices.js";
 
 const check = (changes) =>
   checkPlan(someDetails(changes), somePriceList({ now: "2027-01-07T22:00:00Z" }));
+
+test("a list that partly changed names only what came and went", () => {
+  const words = (before, after) =>
+    changesBetween(before, after, { Dishes: (names) => names }).map(formatChange);
+  assert.deepEqual(
+    [
+      words(["Caesar", "Funghi"], ["Funghi", "Caesar"]),
+      words(["Caesar", "Funghi"], ["Caesar", "Diavola", "Cannoli"]),
+      words(["Caesar", "Funghi"], ["Caesar"]),
+      words([], ["Funghi", "Caesar"]),
+    ],
+    [
+      [],
+      ["Dishes now with Diavola and Cannoli, without Funghi"],
+      ["Dishes now without Funghi"],
+      ["Dishes None → Caesar, Funghi"],
+    ],
+  );
+});
 
 test("a plan at each rule's edge passes", () => {
   const edges = [

@@ -2,6 +2,7 @@
 import { whatChanged } from "@fornovia/domain/deals/changes.js";
 import { proposalFor } from "@fornovia/domain/deals/deal.js";
 import { formatGuests } from "@fornovia/domain/format.js";
+import { describeChange } from "@fornovia/domain/plans/planChanges.js";
 import { planRows, sharedRows } from "@fornovia/domain/plans/summaries.js";
 import { facts, quoted } from "./blocks.js";
 import { estimatedTotal, total } from "./totals.js";
@@ -13,7 +14,10 @@ const contactRows = ({ name, email, phone }) =>
   }));
 
 const changeRows = (deal, inquiry) =>
-  whatChanged(deal, inquiry).map(({ label, from, to }) => ({ label, value: `${from} → ${to}` }));
+  whatChanged(deal, inquiry).map((change) => ({
+    label: change.label,
+    value: describeChange(change),
+  }));
 
 function request(deal, { revisionOf, plan }, name) {
   if (deal.booking) {
