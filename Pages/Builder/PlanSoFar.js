@@ -2,6 +2,7 @@ import { enteredRows } from "@fornovia/domain/plans/question.js";
 import { memo, useDeferredValue } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { DetailRows } from "../../Components/DetailRows.js";
+import { EmptyState } from "../../Components/EmptyState.js";
 import { Section } from "../../Components/Layout.js";
 import { ScrollingBody } from "../../Components/Screen.js";
 import { QuoteCard } from "../../Components/plan/QuoteCard.js";
@@ -16,14 +17,17 @@ const Summary = memo(function Summary({ review: { snapshot, estimate, problems }
   const rows = enteredRows(snapshot).filter(({ label }) => !(isPriced && PRICED.includes(label)));
   return (
     <ScrollingBody>
-      <Section
-        title="Your plan so far"
-        hint={
-          !isPriced && "Every line of the price shows here, once you have guests and a package."
-        }
-      >
+      <Section title="Your plan so far">
         {rows.length > 0 && <DetailRows rows={rows} />}
-        {isPriced && <QuoteCard quote={estimate} />}
+        {isPriced ? (
+          <QuoteCard quote={estimate} />
+        ) : (
+          <EmptyState
+            icon="pizza"
+            title="No price yet"
+            hint="Every line of it shows here, once you have your guests and a package that suits them."
+          />
+        )}
       </Section>
     </ScrollingBody>
   );

@@ -55,8 +55,9 @@ export const totalLabel = ({ basis = "estimate", isFrom, partial }) =>
 
 export const describePrice = (price) => `${totalLabel(price)}: ${formatMoney(price.totalCents)}`;
 
-export const quoteCaveats = ({ partial, taxEstimated, outsideArea }, basis = "estimate") =>
+export const quoteCaveats = ({ isFrom, partial, taxEstimated, outsideArea }, basis = "estimate") =>
   [
+    isFrom && "This is the lowest it can be. What you have yet to choose may raise it.",
     partial && "Before travel: it isn't counted yet, so the total is partial.",
     taxEstimated && "Tax is estimated at the state base rate. Local tax may be added.",
     outsideArea &&

@@ -13,9 +13,10 @@ async function offeredMail({ page, tap }) {
 test("a plan with no date gets every line of its lowest price, and can't be sent", async ({
   app,
 }) => {
-  await app.openDraft("edit", { date: "", step: 6 });
+  await app.openDraft("edit", { date: "", step: 6, notes: `see ${"a".repeat(90)}` });
   await app.tap("Continue");
-  await app.sees("60 × $28.00");
+  await app.sees(/60 × \$28\.00.*This is the lowest it can be/);
+  expect((await app.page.getByText(/^see a/).boundingBox()).width).toBeLessThan(390);
   await expect(app.control("Send inquiry")).toBeDisabled();
   expect(await offeredMail(app)).toMatch(/date yet.*60 adults.*Festa/s);
   await app.tap("Choose a date");
