@@ -66,7 +66,7 @@ function overviewOf({ plan, deal, commands, send, status, unread }) {
   const { title, eventType, date } = shown;
   return {
     id: plan.id,
-    title,
+    title: status === "ended" ? "A plan from a link" : title,
     eventType,
     date,
     guests: guestCount(shown),

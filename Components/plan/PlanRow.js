@@ -27,9 +27,7 @@ export function PlanBadges({ status, label, hasWaitingChange, hasUnsentEdits, is
 }
 
 function describe({ title, eventType, date, guests, status }) {
-  if (status === "ended") {
-    return { title: "A plan from a link", icon: "link-variant-off", tone: "muted" };
-  }
+  if (status === "ended") return { title, icon: "link-variant-off", tone: "muted" };
   const facts = [
     date ? formatDay(date) : "No date yet",
     guests > 0 && formatCount(guests, "guest"),

@@ -10,16 +10,21 @@ import { useForm } from "../../hooks/useForm.js";
 import { useSaved } from "../../hooks/useSaved.js";
 import { useSession } from "../../hooks/useSession.js";
 
+// A booking's documents are under its own address, and a plan from a link saves no contact.
+const selectLikelyEmail = ({ deals, contacts }) =>
+  Object.values(deals).findLast(({ booking, email }) => booking && email)?.email ??
+  contacts.own?.email;
+
 export function EmailForm({ email }) {
   const { signIn } = useStores();
   const { expiredUser } = useSession();
   const isEdited = useReported("unsavedForms").length > 0;
-  const rememberedEmail = useSaved((state) => state.contacts.own?.email);
+  const likelyEmail = useSaved(selectLikelyEmail);
   const form = useForm({
     fields: [
       { name: "email", label: "Email", kind: "email", autoComplete: "email", style: styles.tall },
     ],
-    initial: { email: email ?? rememberedEmail },
+    initial: { email: email ?? likelyEmail },
     schema: emailOnlySchema,
     save: (values) => signIn.requestCode(values.email),
   });

@@ -17,17 +17,20 @@ const REPLACES = {
 export function RevisionSummary({ plan, review: { snapshot, estimate, priceList } }) {
   const dossier = useSaved((state) => selectDossier(state, plan.id));
   const today = useToday();
-  const { deal, overview } = dossier;
+  const { deal, decision, overview } = dossier;
   const sent = versionShown(dossier);
   if (!sent || !estimate) return null;
 
   const proposal = overview.hasUnsentEdits && deal && currentProposal(deal);
-  const warning = proposal && REPLACES[proposalState(deal, proposal, today)];
+  const isYesOnItsWay = decision?.type === "accept";
+  const warning =
+    proposal && REPLACES[isYesOnItsWay ? "accepted" : proposalState(deal, proposal, today)];
   // A need that the deal gained by phone is in the base, and is no change of the guest's.
   const { sharedPreferences } = plan.base;
   const changes = planChanges({ ...sent.plan, sharedPreferences }, snapshot);
   return (
     <>
+      {warning && <Notice tone="crust" text={warning} />}
       {changes.length > 0 && (
         <ChangeList changes={changes}>
           <TotalsCompared
@@ -37,7 +40,6 @@ export function RevisionSummary({ plan, review: { snapshot, estimate, priceList 
           />
         </ChangeList>
       )}
-      {warning && <Notice tone="crust" text={warning} />}
       {priceList.data.terms && (
         <Notice text="This is priced on the terms we gave you. Only what you newly choose takes today's price." />
       )}

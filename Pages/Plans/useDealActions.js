@@ -1,4 +1,5 @@
 import { bookedInquiry, waitingChange } from "@fornovia/domain/deals/deal.js";
+import { nextStepOf } from "@fornovia/domain/deals/nextStep.js";
 import { useNavigation } from "@react-navigation/native";
 import { useSheet } from "../../hooks/useSheet.js";
 import { useToday } from "../../hooks/useToday.js";
@@ -34,7 +35,10 @@ export function useDealActions(dossier) {
       readProposal: going("Read the proposal", "YourProposal", {
         version: deal?.proposal?.version,
       }),
-      renew: asking("Ask for a new one", "renew"),
+      renew:
+        canDecide &&
+        nextStepOf(deal, today) !== "askedAgain" &&
+        asking("Ask for a new one", "renew"),
       // Revising an event that has been held would move it, at its old prices.
       revise: (!isPast || waitingChange(deal)) && going("Revise inquiry", "Builder"),
       planAgain: duplicate && { label: "Plan it again", onPress: () => duplicate() },

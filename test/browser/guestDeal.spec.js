@@ -6,11 +6,6 @@ import { expect, test } from "./fixtures.js";
 const linkTo = async (inquiry, canAct = true) => (await inquiry.act("links", { canAct })).url;
 const textsOf = async (inquiry) => (await inquiry.deal()).timeline.map(({ text }) => text);
 
-async function write(app, text) {
-  await app.fill({ "Your message": text });
-  await app.tap("Send");
-}
-
 async function sayYes(app) {
   await app.tap("I'd like to book");
   await app.tap("Send my yes");
@@ -39,7 +34,8 @@ test("a second device answers and accepts from the mail's link, and the first sh
   second.page.on("request", (request) => sentHeads.push(request.url(), request.headers().referer));
   await second.page.goto(link);
   await second.tap(/^Messages Is there a <b>ramp<\/b>\? 1 unread/);
-  await write(second, "Yes, by the side gate.");
+  await second.fill({ "Your message": "Yes, by the side gate." });
+  await second.tap("Send");
   await caterer.sees("Yes, by the side gate.");
   await second.page.goBack();
   await second.tap("PDF");
@@ -85,7 +81,8 @@ test("an answer and a yes given offline arrive once, and a late yes is explained
   await expect(app.control("Your message", "textbox")).toHaveValue("Any vegan");
 
   await context.setOffline(true);
-  await write(app, "Any vegan cheese?");
+  await app.fill({ "Your message": "Any vegan cheese?" });
+  await page.keyboard.press("Control+Enter");
   await app.sees("Leave this tab open");
   await app.tap("Go back");
   await sayYes(app);
@@ -176,6 +173,9 @@ test("an event that has been held is planned again, and not revised", async ({ a
   await page.goto(`/open#${sampleKeyOf("okafor")}`);
   await app.sees("This date has passed");
   await app.doesNotSee(/Revise inquiry|Add to my calendar/);
+  await app.tap(/^Your documents/);
+  await expect(app.control("Email", "textbox")).toHaveValue("okafor@example.test");
+  await app.tap("Go back");
   for (const name of ["Plan it again", "Save a copy"]) await app.tap(name);
   await app.sees("Date: Choose a date");
   expect(await app.stored("plans")).toMatchObject([{ adults: 140, date: "", base: null }]);

@@ -9,6 +9,7 @@ import { Labelled } from "../../../Components/form/Labelled.js";
 import { Input } from "../../../Components/form/TextField.js";
 import { useStores } from "../../../context/AppContext.js";
 import { useStyles } from "../../../context/ThemeContext.js";
+import { useAction } from "../../../hooks/useAction.js";
 import { useSaved } from "../../../hooks/useSaved.js";
 
 const COUNTED_FROM = MAX_NOTES_LENGTH * 0.9;
@@ -22,11 +23,15 @@ export function MessageBox({ planId, onSend }) {
   const count = `${formatNumber(typed.length)} of ${formatNumber(MAX_NOTES_LENGTH)} characters.`;
   const error = typed.length > MAX_NOTES_LENGTH && fields && `${count} ${fields.text}`;
 
-  async function send() {
+  const { run: send } = useAction(async () => {
     onSend();
     await sending.message(planId, message);
     conversations.type(planId, "");
-  }
+  });
+
+  // Enter alone starts a new line.
+  const sendOnShortcut = ({ nativeEvent: { key, ctrlKey, metaKey } }) =>
+    key === "Enter" && (ctrlKey || metaKey) && message && send();
 
   return (
     <Labelled error={error} hint={typed.length >= COUNTED_FROM && count}>
@@ -38,6 +43,7 @@ export function MessageBox({ planId, onSend }) {
           value={typed}
           isWrong={Boolean(error)}
           onChange={(text) => conversations.type(planId, text)}
+          onKeyPress={sendOnShortcut}
           style={styles.box}
         />
         <Button label="Send" disabled={!message} onPress={send} />
