@@ -31,6 +31,8 @@ test("a revision joins the history, and the inbox keeps the original as it was",
   await app.statusReads("Original inquiry");
   await app.sees("60 adults");
   await app.sees("Estimated total $2,265.12");
+  await app.tap("Go to the latest");
+  await app.statusReads("Revision");
 });
 
 test("a proposal is previewed and sent in three taps", async ({ caterer: app, page }) => {
@@ -108,6 +110,9 @@ test("a status change carries a message, and notes stay with the plan", async ({
   expect((await server.mailTo("holloway@example.test", /About your inquiry/)).text).toContain(
     "We are away that week.",
   );
+  await app.tap("Reopen");
+  await app.tap("Save status");
+  await app.statusReads("Reviewing");
   await app.tap("Edit notes");
   await app.fill({ Notes: "Try again in May" });
   await app.tap("Save");

@@ -1,5 +1,10 @@
 import { canConfirm } from "@fornovia/domain/deals/commands/booking.js";
-import { currentProposal, isReplaced, stepOf } from "@fornovia/domain/deals/deal.js";
+import {
+  currentInquiry,
+  currentProposal,
+  isReplaced,
+  stepOf,
+} from "@fornovia/domain/deals/deal.js";
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../../Components/Button.js";
 import { Row } from "../../../Components/Layout.js";
@@ -14,14 +19,14 @@ function nextStepOf(inquiry, today) {
   const { deal, booked, status } = inquiry;
   const step = stepOf(deal);
   if (booked) return step === "accepted" && canConfirm(deal, inquiry) ? "Confirm" : "Prep sheet";
-  if (isReplaced(deal, inquiry)) return null;
-  if (status === "declined") return deal.canUndoClose ? "Undo closing" : "Status";
+  if (isReplaced(deal, inquiry)) return "Go to the latest";
+  if (status === "declined") return deal.canUndoClose ? "Undo closing" : "Reopen";
   if (step === "proposed" && currentProposal(deal)?.validUntil < today) return "Proposal";
   // A booking's change is priced on the agreed terms, so it needs no proposal.
   return deal.booking || status === "proposal_sent" ? "Confirm" : "Proposal";
 }
 
-export function InquiryActions({ inquiry }) {
+export function InquiryActions({ inquiry, onOpen }) {
   const { adminApi } = useServices();
   const navigation = useNavigation();
   const { sheet, open } = useSheet({ inquiry });
@@ -30,7 +35,10 @@ export function InquiryActions({ inquiry }) {
   const next = nextStepOf(inquiry, useToday());
 
   const actions = [
-    isInPlay && !booked && { label: "Status", onPress: () => open(StatusSheet) },
+    next === "Reopen"
+      ? { label: next, onPress: () => open(StatusSheet, { status: "reviewing" }) }
+      : isInPlay && !booked && { label: "Status", onPress: () => open(StatusSheet) },
+    !isInPlay && { label: next, onPress: () => onOpen(currentInquiry(deal).id) },
     isInPlay && { label: "Proposal", onPress: () => navigation.navigate("Proposal", { id }) },
     booked && { label: "Prep sheet", onPress: () => navigation.navigate("PrepSheet", { id }) },
     canConfirm(deal, inquiry) && { label: "Confirm", onPress: () => open(ConfirmSheet) },

@@ -27,7 +27,7 @@ const AT_A_GLANCE = ["Date", "Time", "Venue", "Guests", "Package"];
 
 function Changes({ inquiry: { id, deal, booked, changes }, onOpen }) {
   const baseline = baselineFor(deal, findInquiry(deal, id));
-  if (!baseline || booked) return null;
+  if (!baseline || booked || deal.closedReason) return null;
   return (
     <Section
       title="What changed"

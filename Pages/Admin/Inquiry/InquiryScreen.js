@@ -27,7 +27,7 @@ export function InquiryPane({ source, besideWidth, onOpen }) {
       </ScrollingBody>
       {source.data && (
         <Footer>
-          <InquiryActions inquiry={source.data} />
+          <InquiryActions inquiry={source.data} onOpen={onOpen} />
         </Footer>
       )}
     </>
@@ -38,19 +38,16 @@ export function InquiryScreen({ route, navigation }) {
   const { adminApi } = useServices();
   const source = useRemote(adminApi.inquiryQuery(route.params.id));
   const hasRoom = useHasRoom();
+  const onOpen = (id) => navigation.setParams({ id });
   return (
     <Screen
       key={route.params.id}
       title="Inquiry"
       width="page"
-      footer={source.data && <InquiryActions inquiry={source.data} />}
+      footer={source.data && <InquiryActions inquiry={source.data} onOpen={onOpen} />}
     >
       {source.data ? (
-        <InquiryDetail
-          inquiry={source.data}
-          hasRoom={hasRoom}
-          onOpen={(id) => navigation.setParams({ id })}
-        />
+        <InquiryDetail inquiry={source.data} hasRoom={hasRoom} onOpen={onOpen} />
       ) : (
         <Awaiting source={source} />
       )}

@@ -13,7 +13,7 @@ import { messageField } from "./messageField.js";
 
 const { confirmed, ...PLAIN_STATUSES } = INQUIRY_STATUSES;
 
-export function StatusSheet({ inquiry, onClose }) {
+export function StatusSheet({ inquiry, status = inquiry.status, onClose }) {
   const { adminApi } = useServices();
   const fields = [
     { name: "status", label: "New status", kind: "choice", options: PLAIN_STATUSES },
@@ -27,7 +27,7 @@ export function StatusSheet({ inquiry, onClose }) {
       title="Change the status"
       saveLabel="Save status"
       fields={fields}
-      initial={inquiry}
+      initial={{ status }}
       schema={statusChangeSchema}
       save={(change) => adminApi.setStatus(inquiry.id, change)}
       onClose={onClose}
