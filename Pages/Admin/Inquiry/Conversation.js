@@ -3,11 +3,11 @@ import { Section } from "../../../Components/Layout.js";
 import { Timeline } from "../../../Components/plan/Timeline.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useAction } from "../../../hooks/useAction.js";
+import { useRemote } from "../../../hooks/useRemote.js";
 import { useWhenSeen } from "../../../hooks/useWhenSeen.js";
 import { Composer } from "./Composer.js";
 
 const FIRST_SHOWN = 6;
-const NAMES = { guest: "Guest", caterer: "You" };
 
 // It stays unread, and the next look tries again.
 const leaveUnread = () => {};
@@ -15,6 +15,8 @@ const leaveUnread = () => {};
 /** The timeline with a place to write. A message counts as read once it has been in sight. */
 export function Conversation({ inquiry }) {
   const { adminApi } = useServices();
+  const hasColleagues = useRemote(adminApi.colleaguesQuery()).data?.length > 1;
+  const names = { guest: "Guest", caterer: hasColleagues ? "Your team" : "You" };
   const { timeline, unreadCount } = inquiry.deal;
   const theirs = timeline.filter(({ actor, kind }) => actor === "guest" && kind === "message");
   // What was unread stays marked for as long as the deal is open.
@@ -33,7 +35,7 @@ export function Conversation({ inquiry }) {
   return (
     <Section title="Timeline">
       <Composer inquiry={inquiry} />
-      <Timeline entries={entries} names={NAMES} firstShown={FIRST_SHOWN} />
+      <Timeline entries={entries} names={names} firstShown={FIRST_SHOWN} />
     </Section>
   );
 }

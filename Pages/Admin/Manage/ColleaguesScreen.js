@@ -1,7 +1,7 @@
 import { emailOnlySchema } from "@fornovia/domain/people/signIn.js";
 import { useState } from "react";
 import { Badge } from "../../../Components/Badge.js";
-import { Button } from "../../../Components/Button.js";
+import { Button, IconButton } from "../../../Components/Button.js";
 import { useDialog } from "../../../Components/Dialog.js";
 import { Column } from "../../../Components/Layout.js";
 import { ListRow } from "../../../Components/ListRow.js";
@@ -12,6 +12,7 @@ import { Text } from "../../../Components/Text.js";
 import { FormSheet } from "../../../Components/form/FormSheet.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useToast } from "../../../context/ToastContext.js";
+import { useAction } from "../../../hooks/useAction.js";
 import { useRemote } from "../../../hooks/useRemote.js";
 import { useSession } from "../../../hooks/useSession.js";
 
@@ -40,6 +41,7 @@ export function ColleaguesScreen({ navigation }) {
   const feedUrl = useRemote(adminApi.calendarFeedQuery()).data?.url;
   const [isAdding, setIsAdding] = useState(false);
   const [feedTheyKnew, setFeedTheyKnew] = useState(null);
+  const removing = useAction(remove);
   if (!colleagues.data) return <AwaitingScreen title="Colleagues" source={colleagues} />;
   const isAlone = colleagues.data.length === 1;
 
@@ -81,17 +83,15 @@ export function ColleaguesScreen({ navigation }) {
         {colleagues.data.map(({ email, isSignedIn }) => (
           <ListRow
             key={email}
-            icon="chef-hat"
-            tone={isSignedIn ? "basil" : "muted"}
             title={email}
             detail={isSignedIn ? "Signed in" : "Not signed in"}
             action={
               !isAlone && (
-                <Button
-                  kind="quiet"
-                  label="Remove"
-                  aria-label={`Remove ${email}`}
-                  onPress={() => remove(email)}
+                <IconButton
+                  icon="account-remove-outline"
+                  tone="tomato"
+                  label={`Remove ${email}`}
+                  onPress={() => removing.run(email)}
                 />
               )
             }
