@@ -28,6 +28,7 @@ export const dealCalls = ({ ask, file, query, write }) => ({
   previewProposal: (id, draft) =>
     file(inquiryPath(id, "/proposal/preview"), { method: "post", data: draft }),
 
+  eraseDeal: (id) => write("post", inquiryPath(id, "/erase")),
   countCustomer: (customer) => ask("/customers/count", customer),
   eraseCustomer: (customer) => write("post", "/customers/erase", customer),
 });

@@ -5,5 +5,4 @@ export const phoneCalls = ({ query, write }) => ({
   availabilityQuery: (id, event) =>
     query(id ? inquiryPath(id, "/availability") : "/availability", event),
   takeInquiry: (call) => write("post", "/inquiries", call),
-  eraseDeal: (id) => write("post", inquiryPath(id, "/erase")),
 });

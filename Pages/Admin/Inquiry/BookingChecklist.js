@@ -1,7 +1,5 @@
-import { tickSchema } from "@fornovia/domain/deals/checklist.js";
 import { formatDay } from "@fornovia/domain/format.js";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button, IconButton } from "../../../Components/Button.js";
 import { useDialog } from "../../../Components/Dialog.js";
@@ -9,35 +7,13 @@ import { Icon } from "../../../Components/Icon.js";
 import { Card, Column, Row, Section } from "../../../Components/Layout.js";
 import { Text } from "../../../Components/Text.js";
 import { Touch } from "../../../Components/Touch.js";
-import { FormSheet } from "../../../Components/form/FormSheet.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useStyles } from "../../../context/ThemeContext.js";
 import { useAction } from "../../../hooks/useAction.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { useToday } from "../../../hooks/useToday.js";
 import { feelChoice } from "../../../utils/haptics.js";
-
-const FIELDS = [
-  { name: "doneOn", label: "Done on", kind: "day" },
-  { name: "note", label: "Note (optional)", hint: "The guest never sees it." },
-];
-
-export function TickSheet({ inquiry: { id, checklist }, itemId, onClose }) {
-  const { adminApi } = useServices();
-  const today = useToday();
-  const [{ name, doneOn, note }] = useState(checklist.find((item) => item.id === itemId) ?? {});
-  return (
-    <FormSheet
-      title={name}
-      saveLabel={doneOn ? "Save" : "Mark as done"}
-      fields={FIELDS}
-      initial={{ doneOn: doneOn ?? today, note }}
-      schema={tickSchema}
-      save={(_values, { edit }) => adminApi.tick(id, itemId, edit)}
-      onClose={onClose}
-    />
-  );
-}
+import { TickSheet } from "./TickSheet.js";
 
 function standingOf({ dueOn, doneOn }, today) {
   if (doneOn) return ["muted", `Done ${formatDay(doneOn)}`];

@@ -11,9 +11,10 @@ import { ChangeList } from "../../../Components/plan/ChangeList.js";
 import { PlanFacts } from "../../../Components/plan/PlanFacts.js";
 import { QuoteCard } from "../../../Components/plan/QuoteCard.js";
 import { callPhone } from "../../../utils/contactLinks.js";
+import { AddressRequest } from "./AddressRequest.js";
 import { BookingChecklist } from "./BookingChecklist.js";
 import { ClashNotice } from "./ClashNotice.js";
-import { AddressRequest, ContactCard } from "./ContactCard.js";
+import { ContactCard } from "./ContactCard.js";
 import { Conversation } from "./Conversation.js";
 import { DietaryNeeds } from "./DietaryNeeds.js";
 import { Glance } from "./Glance.js";
@@ -21,7 +22,8 @@ import { MailProblems } from "./MailProblems.js";
 import { OtherEvents } from "./OtherEvents.js";
 import { Paperwork } from "./Paperwork.js";
 import { PrivateNotes } from "./PrivateNotes.js";
-import { VersionBadge, VersionNotices, Versions } from "./Versions.js";
+import { VersionNotices } from "./VersionNotices.js";
+import { VersionBadge, Versions } from "./Versions.js";
 
 const AT_A_GLANCE = ["Date", "Time", "Venue", "Guests", "Package"];
 

@@ -1,43 +1,15 @@
-import { addressMoveSchema } from "@fornovia/domain/deals/requests.js";
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../../Components/Button.js";
 import { useDialog } from "../../../Components/Dialog.js";
 import { Notice } from "../../../Components/Notice.js";
-import { FormSheet } from "../../../Components/form/FormSheet.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useToast } from "../../../context/ToastContext.js";
-import { useSheet } from "../../../hooks/useSheet.js";
-
-const FIELDS = [
-  {
-    name: "email",
-    label: "Email",
-    kind: "email",
-    hint: "Nothing is mailed now. Later news goes there, and they can sign in with it.",
-    autoFocus: true,
-  },
-];
-
-function EmailSheet({ id, onClose }) {
-  const { adminApi } = useServices();
-  return (
-    <FormSheet
-      title="Add an email"
-      fields={FIELDS}
-      initial={{ email: "" }}
-      schema={addressMoveSchema}
-      save={(_values, { edit }) => adminApi.correctEmail(id, edit)}
-      onClose={onClose}
-    />
-  );
-}
 
 /** For a deal that was taken by phone without one. Erase a customer can't find it, so it is erased here. */
-export function NoEmail({ inquiry: { id, deal } }) {
+export function NoEmail({ inquiry: { id, deal }, onAdd }) {
   const { adminApi } = useServices();
   const navigation = useNavigation();
   const toast = useToast();
-  const { sheet, open } = useSheet({ id });
   const { dialog, ask } = useDialog();
 
   async function erase() {
@@ -51,9 +23,8 @@ export function NoEmail({ inquiry: { id, deal } }) {
 
   return (
     <Notice tone="muted" icon="email-outline" text="They have no email, so no mail goes.">
-      <Button kind="outline" label="Add an email" onPress={() => open(EmailSheet)} />
+      <Button kind="outline" label="Add an email" onPress={onAdd} />
       <Button kind="quiet" label="Erase them" onPress={erase} />
-      {sheet}
       {dialog}
     </Notice>
   );

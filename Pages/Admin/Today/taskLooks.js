@@ -3,10 +3,10 @@ import { formatCount } from "@fornovia/domain/format.js";
 import { daysBetween } from "@fornovia/domain/time/calendarDay.js";
 import { useNavigation } from "@react-navigation/native";
 import { FinalCountSheet } from "../Call/FinalCountSheet.js";
-import { TickSheet } from "../Inquiry/BookingChecklist.js";
 import { ConfirmSheet } from "../Inquiry/ConfirmSheet.js";
 import { HoldSheet } from "../Inquiry/HoldSheet.js";
 import { NudgeSheet } from "../Inquiry/NudgeSheet.js";
+import { TickSheet } from "../Inquiry/TickSheet.js";
 import { fromToday } from "../dealWords.js";
 
 const NUDGE = { tone: "crust", action: "Nudge", Sheet: NudgeSheet };
