@@ -56,6 +56,6 @@ const stylesFor = (theme) =>
   StyleSheet.create({
     card: { ...statusCardLook(theme), paddingVertical: 10 },
     // The words take all the spare room, until so little is left that the button goes under them.
-    words: { flexGrow: 1000, flexShrink: 1, flexBasis: 180, gap: 1 },
+    words: { flexGrow: 1000, flexShrink: 1, flexBasis: 176, gap: 1 },
     badges: { marginTop: theme.space.xs },
   });
