@@ -8,7 +8,7 @@ const DATE_TIME =
   /^(\d{4}-\d\d-\d\d)T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d{1,9})?)?(Z|[+-](?:0\d|1[0-4]):[0-5]\d)?$/;
 
 // date-fns-tz formats through the device's own zone, which is an hour out inside its clock change.
-const easternClock = new Intl.DateTimeFormat("en-US", {
+const CLOCK_FORMAT = {
   timeZone: EASTERN,
   hour12: false,
   year: "numeric",
@@ -16,10 +16,13 @@ const easternClock = new Intl.DateTimeFormat("en-US", {
   day: "2-digit",
   hour: "2-digit",
   minute: "2-digit",
-});
+};
+// Made on first use, since its zone data takes 7 MB that a heavy job may not need.
+let easternClock;
 
 /** The Eastern `{date, time}` at an instant: a Date, milliseconds or an ISO string with an offset. */
 export function toWallTime(instant) {
+  easternClock ??= new Intl.DateTimeFormat("en-US", CLOCK_FORMAT);
   const [month, day, year, hour, minute] = easternClock.format(new Date(instant)).match(/\d+/g);
   return { date: `${year}-${month}-${day}`, time: `${hour === "24" ? "00" : hour}:${minute}` };
 }

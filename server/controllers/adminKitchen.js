@@ -3,7 +3,7 @@ import { crewNoteSchema, prepSheet } from "@fornovia/domain/kitchen/prepSheet.js
 import { MAX_KITCHEN_SHEET_EVENTS } from "@fornovia/domain/limits.js";
 import { Router } from "express";
 import { badInput, mustExist, parse, refuseConflicts } from "../errors.js";
-import { renderKitchenSheet, renderPrepSheet } from "../services/pdf/crewSheets.js";
+import { renderKitchenSheet, renderPrepSheet } from "../services/pdf/render.js";
 import { inquiryIn } from "./http.js";
 
 /** The sheets that the crew works from. */

@@ -19,7 +19,7 @@ import { createMailer } from "./mail/mailer.js";
 import { createNotices } from "./mail/notices.js";
 import { createBackups } from "./operations/backups.js";
 import { createErasure } from "./operations/erasure.js";
-import { renderProposal } from "./pdf/proposal/proposalPdf.js";
+import { renderProposal } from "./pdf/render.js";
 import { createAccounts } from "./people/accounts.js";
 import { createColleagues } from "./people/colleagues.js";
 import { createCustomers } from "./people/customers.js";

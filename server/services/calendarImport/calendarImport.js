@@ -9,7 +9,7 @@ const planImport = heavyJob(import.meta.resolve("./importPlan.js"), "planImport"
 export function createCalendarImport({ repo }) {
   async function planFor(file) {
     const now = new Date();
-    const events = await planImport(file, repo.windows.endingAfter(now.toISOString()), +now);
+    const events = await planImport(file, () => repo.windows.endingAfter(now.toISOString()), +now);
     if (events.length > 0) return events;
     throw badInput({
       file: "That calendar has nothing ahead: it is empty, or its events are past or cancelled.",

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
 import { findInquiry } from "@fornovia/domain/deals/deal.js";
 import { requestIdSchema } from "@fornovia/domain/deals/requests.js";
 import { checkProposal, draftProposal, priceProposal } from "@fornovia/domain/prices/proposal.js";
@@ -9,7 +10,7 @@ import { proposalContent } from "../pdf/proposal/content.js";
 
 export function createProposals({ repo, deals, renderProposal, uploads }) {
   /** `changes` are laid over the estimate as it stands. Nothing is saved. */
-  async function compose({ id, dealId }, changes, now = new Date().toISOString()) {
+  function compose({ id, dealId }, changes, now = new Date().toISOString()) {
     const deal = repo.deals.find(dealId);
     const inquiry = findInquiry(deal, id);
     const settings = repo.settings.read();
@@ -23,15 +24,16 @@ export function createProposals({ repo, deals, renderProposal, uploads }) {
 
     const quote = priceProposal(draft, inquiry, now);
     const version = deal.proposals.length + 1;
-    const pdf = await renderProposal(
-      proposalContent(
-        { deal, plan: inquiry.plan, draft, quote, version, today },
-        { repo, uploads },
-      ),
+    const content = proposalContent(
+      { deal, plan: inquiry.plan, draft, quote, version, today },
+      { repo, uploads },
     );
     const { note, validUntil } = draft;
-    return { pdf, inquiryId: id, version, draft, note, validUntil, quote, createdAt: now };
+    return { content, inquiryId: id, version, draft, note, validUntil, quote, createdAt: now };
   }
+
+  const withPdfFile = (content, take) =>
+    uploads.withScratchFolder(async (folder) => take(await renderProposal(content, folder)));
 
   function file({ dealId, plan }, proposal, latestInquiryId, now) {
     repo.documents.save({
@@ -52,14 +54,18 @@ export function createProposals({ repo, deals, renderProposal, uploads }) {
     const find = () => repo.deals.find(inquiry.dealId).proposals.find((sent) => sent.id === id);
     if (find()) return find();
 
-    const { pdf, ...composed } = await compose(inquiry, changes, now);
-    if (find()) return find();
+    const { content, ...composed } = compose(inquiry, changes, now);
     const proposal = { ...composed, id, documentId: randomUUID() };
-    await uploads.store(documentFile(proposal.documentId), pdf, () =>
-      file(inquiry, proposal, latestInquiryId, now),
-    );
+    await withPdfFile(content, (pdf) => {
+      if (find()) return;
+      uploads.adopt(documentFile(proposal.documentId), pdf, () =>
+        file(inquiry, proposal, latestInquiryId, now),
+      );
+    });
     return find();
   }
 
-  return { send, preview: async (inquiry, changes) => (await compose(inquiry, changes)).pdf };
+  const preview = (inquiry, changes) => withPdfFile(compose(inquiry, changes).content, readFile);
+
+  return { send, preview };
 }

@@ -1,13 +1,5 @@
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  renameSync,
-  rmSync,
-  statSync,
-  writeFileSync,
-} from "node:fs";
-import { readdir, writeFile } from "node:fs/promises";
+import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, statSync } from "node:fs";
+import { mkdir, mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { copiesOf, kindOfPicture } from "@fornovia/domain/catalog/photos.js";
 import { nullIfMissing } from "../operations/disk.js";
@@ -43,27 +35,27 @@ export function createUploads({ config, repo }) {
   const pathOf = (name) => path.join(folder, name);
   const remove = (name) => rmSync(pathOf(name), { force: true });
 
-  /** Has `make` write the file, then runs `record` in a transaction. If either fails, neither remains. */
-  function put(name, make, record) {
+  /** Lends `work` a folder for files that may then be adopted. */
+  async function withScratchFolder(work) {
+    await mkdir(incomingDir, { recursive: true });
+    const scratch = await mkdtemp(incomingDir + path.sep);
+    return work(scratch).finally(() => rm(scratch, { recursive: true }));
+  }
+
+  /** Moves a file from `incomingDir`, then runs `record` in a transaction. If either fails, neither remains. */
+  function adopt(name, incoming, record) {
     try {
-      // A backup in another process must never see half of it.
-      make(pathOf(name + BEING_WRITTEN));
-      renameSync(pathOf(name + BEING_WRITTEN), pathOf(name));
+      renameSync(incoming, pathOf(name));
       return repo.transaction(record);
     } catch (error) {
-      [name, name + BEING_WRITTEN].forEach(remove);
+      remove(name);
       throw error;
     }
   }
 
-  const store = (name, bytes, record) =>
-    put(name, (file) => writeFileSync(file, bytes, { flush: true }), record);
-
-  /** Stores a file that `readUpload` has put in `incomingDir`. */
-  const adopt = (name, incoming, record) => put(name, (file) => renameSync(incoming, file), record);
-
   /** Stores a file that has no record yet, without keeping other requests waiting for the disk. */
   async function write(name, bytes) {
+    // A backup in another process must never see half of it.
     const unfinished = name + BEING_WRITTEN;
     try {
       await writeFile(pathOf(unfinished), bytes, { flush: true });
@@ -88,5 +80,15 @@ export function createUploads({ config, repo }) {
     }
   }
 
-  return { folder, incomingDir, pathOf, pictureFile, store, adopt, write, remove, removeUnclaimed };
+  return {
+    folder,
+    incomingDir,
+    pathOf,
+    pictureFile,
+    withScratchFolder,
+    adopt,
+    write,
+    remove,
+    removeUnclaimed,
+  };
 }

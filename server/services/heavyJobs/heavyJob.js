@@ -2,7 +2,7 @@
 // would not do: the image library's memory only goes back to the system when its process ends.
 import pLimit from "p-limit";
 import { Tinypool } from "tinypool";
-import { ApiError } from "../../errors.js";
+import { ApiError } from "../../apiError.js";
 
 const IDLE_MS = 30_000;
 const TIME_LIMIT_MS = 60_000;
@@ -39,8 +39,13 @@ async function run(job) {
   return result instanceof Uint8Array ? Buffer.from(result) : result;
 }
 
-/** The function that a module exports under this name, as a heavy job. It takes and gives plain data. */
+const read = (value) => (typeof value === "function" ? value() : value);
+
+/**
+ * The function that a module exports under this name, as a heavy job. It takes and gives plain
+ * data. A large value can be given as a function, so that it isn't held while the job waits.
+ */
 export const heavyJob =
   (module, name) =>
   (...values) =>
-    inTurn(run, { module, name, values });
+    inTurn(() => run({ module, name, values: values.map(read) }));

@@ -12,8 +12,9 @@ async function outcomeOf({ module, name, values }) {
 
 export default async function runJob(job) {
   const outcome = await outcomeOf(job);
+  const bytesHeld = process.memoryUsage.rss();
   // One job's garbage would otherwise lie under the next one's peak. Buffers go a turn later.
   globalThis.gc();
   await nextTurn();
-  return { ...outcome, bytesHeld: process.memoryUsage.rss() };
+  return { ...outcome, bytesHeld };
 }

@@ -1,7 +1,6 @@
 import { formatDay, formatInstant, formatLongDay } from "@fornovia/domain/format.js";
 import { describeDays } from "@fornovia/domain/kitchen/kitchenSheet.js";
 import { CHANGE_IS_WAITING } from "@fornovia/domain/kitchen/prepSheet.js";
-import { heavyJob } from "../heavyJobs/heavyJob.js";
 import { INK } from "../ink.js";
 import {
   SMALL,
@@ -92,6 +91,3 @@ export const drawKitchenSheet = (sheet, now) =>
     for (const event of sheet.events) drawEvent(pen, event);
     drawSold(pen, sheet.sold);
   });
-
-export const renderPrepSheet = heavyJob(import.meta.url, "drawPrepSheet");
-export const renderKitchenSheet = heavyJob(import.meta.url, "drawKitchenSheet");

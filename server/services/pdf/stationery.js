@@ -1,4 +1,5 @@
 import { INK } from "../ink.js";
+import { createTypesetter } from "./typesetter.js";
 
 export const PAGE = { width: 612, height: 792 };
 export const MARGIN = 54;
@@ -55,8 +56,6 @@ function createPen({ pdf, setLines }) {
 
 /** The bytes of a Letter-size PDF that `draw` fills in. Its short `title` is each page's footer. */
 export async function renderPdf(title, draw) {
-  // Loaded here, so that only the process for heavy jobs holds it.
-  const { createTypesetter } = await import("./typesetter.js");
   const pen = createPen(createTypesetter({ ...PAPER, info: { Title: title } }));
   draw(pen);
   pen.footers(title);

@@ -104,6 +104,7 @@ export function proposalContent({ deal, plan, draft, quote, version, today }, se
   const { pictureFile } = services.uploads;
   const customer = contactOf(deal);
   const lastDay = formatLongDay(draft.validUntil);
+  const menu = menuOf(plan, quote, services);
   const reference = `Reference ${referenceOf(deal)}`;
   return {
     footer: `Proposal ${version} for ${formatLongDay(plan.date)} · ${reference}`,
@@ -129,7 +130,8 @@ export function proposalContent({ deal, plan, draft, quote, version, today }, se
       name: quote.prices.package.name,
       inclusions: inclusionsOf(quote.prices.package, plan),
     },
-    menu: menuOf(plan, quote, services),
+    menu,
+    isLongMenu: menu.length > 20,
     dietaryNeeds: keptNeeds(deal.dietaryNeeds),
     priceRows: quoteRows(quote),
     caveats: quoteCaveats(quote, "proposal").join("\n"),

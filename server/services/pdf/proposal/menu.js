@@ -80,13 +80,10 @@ function listed(pen, items) {
   return { blocks, cost: 0 };
 }
 
-/** Such a menu gets only thumbnails. */
-export const isLongMenu = (items) => items.length > 20;
-
-/** Each way to set the dishes and add-ons, as `{blocks, cost}`. */
-export function* menuLayouts(pen, items, pictures) {
+/** Each way to set the dishes and add-ons, as `{blocks, cost}`. A long menu gets only thumbnails. */
+export function* menuLayouts(pen, { menu: items, isLongMenu }, pictures) {
   if (!items.some(({ photoFile }) => pictures.has(photoFile))) return yield listed(pen, items);
   for (const grid of GRIDS) {
-    if (grid.thumbnail || !isLongMenu(items)) yield pictured(pen, items, pictures, grid);
+    if (grid.thumbnail || !isLongMenu) yield pictured(pen, items, pictures, grid);
   }
 }

@@ -1,4 +1,4 @@
-import { heavyJob } from "../../heavyJobs/heavyJob.js";
+import { writeFile } from "node:fs/promises";
 import { stack } from "../boxes.js";
 import { BREAK_COSTS, drawPages, paginate } from "../pageFlow.js";
 import { renderPdf } from "../stationery.js";
@@ -6,7 +6,6 @@ import { closingBlocks, tailpiece } from "./closing.js";
 import { coverBlocks } from "./cover.js";
 import { MEASURE, TYPE, part, prose, section, text } from "./design.js";
 import { menuLayouts } from "./menu.js";
-import { picturesFor } from "./pictures.js";
 import { priceBlocks } from "./price.js";
 
 function noteBlocks(pen, { note, business }) {
@@ -45,7 +44,7 @@ function pagesOf(pen, proposal, pictures) {
   const endings = [[], [tailpiece(pen, proposal)]];
 
   let best = { cost: Infinity };
-  for (const layout of menuLayouts(pen, proposal.menu, pictures)) {
+  for (const layout of menuLayouts(pen, proposal, pictures)) {
     const menu = section(pen, "Your menu", [...menuPackage, ...layout.blocks, ...needs]);
     for (const ending of endings) {
       const { pages, cost } = paginate([...before, ...menu, ...after, ...ending]);
@@ -58,7 +57,5 @@ function pagesOf(pen, proposal, pictures) {
 export const drawProposal = (proposal, pictures) =>
   renderPdf(proposal.footer, (pen) => drawPages(pen.pdf, pagesOf(pen, proposal, pictures)));
 
-const draw = heavyJob(import.meta.url, "drawProposal");
-
-/** Takes what `proposalContent` gives. */
-export const renderProposal = async (proposal) => draw(proposal, await picturesFor(proposal));
+export const writeProposal = async (proposal, pictures, file) =>
+  writeFile(file, await drawProposal(proposal, pictures), { flush: true });
