@@ -68,7 +68,11 @@ function unreliablePhone(server, seed) {
   return phone;
 }
 
-async function checkPlan(server, phone, { id, planKey, sends, replies, words, isDeleted }) {
+async function checkPlan(
+  server,
+  phone,
+  { id, planKey, sends, replies, words, takenBack, isDeleted },
+) {
   const { histories, deals } = await server.api.post("/inquiries/follow", { planKeys: [planKey] });
   const [[history], timeline] = [histories, deals[0]?.timeline ?? []];
   const heard = timeline.flatMap(({ kind, text, inquiryId }) => {
@@ -95,11 +99,12 @@ async function checkPlan(server, phone, { id, planKey, sends, replies, words, is
     "Each message, yes and withdrawal is applied once, or stays with its refusal",
   );
 
-  const owed = sends.filter((note) => note === sends.at(-1) || !phone.failedNotes.has(note));
+  const isReplaced = (note) => note === takenBack || note !== sends.at(-1);
+  const owed = sends.filter((note) => !isReplaced(note) || !phone.failedNotes.has(note));
   assert.deepEqual(
     owed.filter((note) => !arrived.includes(note)),
     [],
-    "Only a failed one may be replaced",
+    "Only a failed one may be replaced or taken back",
   );
   assert.deepEqual(views[id]?.timeline ?? [], timeline, "The device and the server agree");
 }
@@ -129,6 +134,11 @@ async function playHistory(server, admin, seed) {
     return send(phone.app, id, { notes });
   }
 
+  function edit(plan, notes) {
+    if (phone.failedNotes.has(plan.sends.at(-1))) plan.takenBack = plan.sends.at(-1);
+    return phone.app.plans.update(plan.id, { notes });
+  }
+
   const replying = (type, bodyFor) => async (plan, text) => {
     const { deal } = dossierOf(phone.app, plan.id);
     const body = deal && (await bodyFor(plan, text, deal));
@@ -152,7 +162,7 @@ async function playHistory(server, admin, seed) {
     replying("withdraw", () => ({})),
     changeNetwork,
     changeNetwork,
-    ({ id }, notes) => phone.app.plans.update(id, { notes }),
+    edit,
     (plan) => random() < 0.4 && phone.app.plans.remove(Object.assign(plan, { isDeleted: true }).id),
     () => phone.app.events.emit(random.pick(["reconnect", "foreground"])),
     () => phone.app.sending.flush(),
