@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { createContext, use, useCallback, useDeferredValue, useMemo, useRef } from "react";
+import { createContext, use, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RAIL_WIDTH } from "../constants/theme.js";
@@ -26,6 +26,23 @@ function Cell({ index, onLayout, ...props }) {
 }
 
 /**
+ * A keystroke or a tapped filter paints first, and the rows follow. `useDeferredValue` won't do:
+ * FlashList takes in its data while rendering, and breaks when React abandons that render.
+ */
+function useAfterPaint(items) {
+  const [shown, setShown] = useState(items);
+  useEffect(() => {
+    let timer;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setShown(items))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [items]);
+  return shown;
+}
+
+/**
  * A list that draws only what is in view. With `columnWidth`, it has as many columns as fit.
  * It goes back to the top when `topKey` changes. Keep `renderItem` the same between renders.
  */
@@ -46,12 +63,9 @@ export function LongList({
   const maxWidth = widths[width];
   const room = Math.min(useWindowDimensions().width - RAIL_WIDTH, maxWidth);
   const { bottom } = useSafeAreaInsets();
-  // A keystroke or a tapped filter paints first, and the rows follow.
-  const shown = useDeferredValue(items);
-  // FlashList keeps the rows of a deferred render that React abandoned, which may lie past the end.
+  const shown = useAfterPaint(items);
   const renderCell = useCallback(
-    ({ item }) =>
-      item && <View style={[styles.cell, isDense && styles.dense]}>{renderItem(item)}</View>,
+    ({ item }) => <View style={[styles.cell, isDense && styles.dense]}>{renderItem(item)}</View>,
     [isDense, renderItem, styles],
   );
 
@@ -67,7 +81,7 @@ export function LongList({
 
   return (
     <View style={[styles.list, { maxWidth }]}>
-      <RowCountContext value={items.length}>
+      <RowCountContext value={shown.length}>
         <FlashList
           ref={list}
           data={shown}
