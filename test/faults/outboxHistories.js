@@ -143,6 +143,11 @@ async function playHistory(server, admin, seed) {
     const { deal } = dossierOf(phone.app, plan.id);
     const body = deal && (await bodyFor(plan, text, deal));
     if (!body) return;
+    // A new yes or withdrawal takes the place of one that failed.
+    const replacedIds = dossierOf(phone.app, plan.id)
+      .commands.filter((one) => type !== "message" && one.type === type && one.failure)
+      .map(({ id }) => id);
+    plan.replies = plan.replies.filter((id) => !replacedIds.includes(id));
     await phone.app.sending[type](plan.id, body);
     plan.replies.push(dossierOf(phone.app, plan.id).commands.at(-1).id);
   };
