@@ -7,7 +7,7 @@ export const searchable = (...texts) =>
     .replaceAll("’", "'")
     .toLowerCase();
 
-export const searchWords = (query) => searchable(query).split(/\s+/).filter(Boolean);
+const searchWords = (query) => searchable(query).split(/\s+/).filter(Boolean);
 
 /** Indexes the items once, and returns a function from a query to those with all of its words. */
 export function createSearch(items, textsOf) {

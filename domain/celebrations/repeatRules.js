@@ -1,8 +1,8 @@
 // The days on which a calendar's repeat rule falls (RFC 5545, 3.3.10). A guest's dates need no
 // times or zones, so the app does without the weight of ical.js. The tests compare the two.
 import { daysInMonth } from "../time/calendarDay.js";
+import { DAY_MS } from "../time/durations.js";
 
-const DAY_MS = 86_400_000;
 const DAYS_SEARCHED = 51 * 365;
 const WEEKDAYS = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 // Calendar apps don't offer these, apart from RSCALE, which is for lunar and other calendars.

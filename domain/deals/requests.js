@@ -39,7 +39,7 @@ export const inquirySchema = shape({
   plan: shape({ ...planSchema.entries, estimate: seenEstimate }),
 });
 
-export const phoneContactSchema = shape({
+const phoneContactSchema = shape({
   ...contactSchema.entries,
   email: v.nullish(
     v.lazy((email) => (email === "" ? v.string() : emailSchema)),

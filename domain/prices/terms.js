@@ -41,13 +41,13 @@ function agreementsOf({ plan, quote: { lines, prices } }) {
 /** A revision's listed lines with the caterer's edits, followed by the caterer's own. */
 export function linesOnTerms(listed, terms) {
   const [now, agreements] = [bySource(listed), agreementsOf(terms)];
-  const isOwn = ({ kind, source }) =>
+  const isCarried = ({ kind, source }) =>
     source === OWN_SOURCE || (["own", "adjustment"].includes(kind) && !now.has(source));
   return [
     ...listed.map((line) =>
       agreements.has(line.source) ? agreedLine(line, agreements.get(line.source)) : line,
     ),
-    ...terms.quote.lines.filter(isOwn),
+    ...terms.quote.lines.filter(isCarried),
   ];
 }
 

@@ -1,7 +1,7 @@
 import { addDays, daysBetween, twoDigits } from "./calendarDay.js";
+import { MINUTE_MS } from "./durations.js";
 import { easternDay, overlaps, toInstant, toWallTime } from "./easternTime.js";
 
-const MINUTE_MS = 60_000;
 const DRIVING_MPH = 50;
 const EARLIEST_START_HOUR = 10;
 const LATEST_START_HOUR = 21;

@@ -1,6 +1,5 @@
 // Days are "YYYY-MM-DD" and months "YYYY-MM". The sums run in UTC, so no device zone shifts them.
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from "./durations.js";
 
 export const twoDigits = (number) => String(number).padStart(2, "0");
 

@@ -1,9 +1,9 @@
 import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import { isDay } from "./calendarDay.js";
+import { HOUR_MS } from "./durations.js";
 
 export const EASTERN = "America/New_York";
 
-const HOUR_MS = 3_600_000;
 const DATE_TIME =
   /^(\d{4}-\d\d-\d\d)T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d{1,9})?)?(Z|[+-](?:0\d|1[0-4]):[0-5]\d)?$/;
 

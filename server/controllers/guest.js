@@ -1,5 +1,4 @@
 import { publicSettings } from "@fornovia/domain/catalog/settings.js";
-
 import { stateSchema, zipSchema } from "@fornovia/domain/people/address.js";
 import { shape } from "@fornovia/domain/validation.js";
 import { Router } from "express";

@@ -8,6 +8,7 @@ import {
 } from "@fornovia/domain/deals/requests.js";
 import { actingView, viewingView } from "@fornovia/domain/deals/views.js";
 import { MAX_FOLLOWED_PLANS } from "@fornovia/domain/limits.js";
+import { HOUR_MS } from "@fornovia/domain/time/durations.js";
 import { shape } from "@fornovia/domain/validation.js";
 import { Router } from "express";
 import * as v from "valibot";
@@ -96,7 +97,7 @@ export function guestDealsController({ repo, deals, inquiries, keys, live, messa
   const limitInquiries = [
     limitRate("inquiries", INQUIRIES_IN_TEN_MINUTES, { skip: isRepeat }),
     limitRate("new inquiries", NEW_DEALS_AN_HOUR, {
-      windowMs: 3_600_000,
+      windowMs: HOUR_MS,
       skip: (request) =>
         isRepeat(request) || Boolean(keys.find(parse(keyedSchema, request.body).planKey)),
       skipFailedRequests: true,

@@ -1,10 +1,9 @@
 // When one event of a calendar file takes place. A `clock` is a time on the wall, as milliseconds
 // read in UTC, so that sums with it ignore clock changes. A `moment` is a clock and its zone.
+import { DAY_MS, HOUR_MS } from "@fornovia/domain/time/durations.js";
 import { isDateTime, toInstant } from "@fornovia/domain/time/easternTime.js";
 import ICAL from "ical.js";
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 const REPEATS_FOR_MS = 731 * DAY_MS;
 const LAST_CLOCK = Date.UTC(2099, 11, 31);
 

@@ -1,8 +1,7 @@
 import { formatNumber } from "@fornovia/domain/format.js";
 import { MAX_GUEST_MESSAGES_AN_HOUR, MAX_MESSAGES } from "@fornovia/domain/limits.js";
+import { HOUR_MS } from "@fornovia/domain/time/durations.js";
 import { conflict, notFound, tooMany } from "../../errors.js";
-
-const HOUR_MS = 3_600_000;
 
 /** Messages in both directions, within their limits. */
 export function createMessages({ repo, deals }) {

@@ -15,14 +15,14 @@ function isPdf(file) {
 }
 
 export function createDocuments({ repo, erasure, mailQueue, notices, uploads }) {
-  /** A document follows a plan only while both belong to the same customer. */
+  /** A document follows a deal only while both belong to the same customer. */
   function dealIdFor({ linkedEventId, customerEmail }, dealId) {
     const event = linkedEventId && repo.events.find(linkedEventId);
     if (linkedEventId && event?.customerEmail !== customerEmail) {
       throw badInput({ linkedEventId: "Choose one of this customer's events." });
     }
-    const plan = repo.deals.find(event?.dealId ?? dealId ?? null);
-    return plan?.email === customerEmail ? plan.id : null;
+    const deal = repo.deals.find(event?.dealId ?? dealId ?? null);
+    return deal?.email === customerEmail ? deal.id : null;
   }
 
   function add(fields, file, { dealId, id = randomUUID() } = {}) {

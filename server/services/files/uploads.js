@@ -2,9 +2,9 @@ import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, statSync } from
 import { mkdir, mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { copiesOf, kindOfPicture } from "@fornovia/domain/catalog/photos.js";
+import { DAY_MS } from "@fornovia/domain/time/durations.js";
 import { nullIfMissing } from "../operations/disk.js";
 
-const DAY_MS = 86_400_000;
 const BEING_WRITTEN = ".part";
 
 export const uploadsDir = (folder) => path.join(folder, "uploads");

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
+import { MINUTE_MS } from "@fornovia/domain/time/durations.js";
 import { mustExist } from "../../errors.js";
 import { ifThereIsRoom } from "../../fullDisk.js";
 import { diagnose } from "./diagnose.js";
@@ -10,7 +11,6 @@ const SENDS_AT_ONCE = 2;
 // A send that takes longer goes on, but gives its turn to the next recipient.
 const TURN_MS = 2000;
 const STOP_GRACE_MS = 5000;
-const MINUTE_MS = 60_000;
 
 const backOffMs = (failures, longestMs) => Math.min(1000 * 2 ** failures, longestMs);
 const pause = (ms) => sleep(ms, null, { ref: false });

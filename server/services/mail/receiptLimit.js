@@ -1,5 +1,6 @@
+import { HOUR_MS } from "@fornovia/domain/time/durations.js";
+
 const RECEIPTS_AN_HOUR = 5;
-const HOUR_MS = 3_600_000;
 
 /** Anyone can type a stranger's address. Returns what says whether it may get one more receipt. */
 export function createReceiptLimit() {

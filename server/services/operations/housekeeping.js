@@ -1,6 +1,5 @@
+import { HOUR_MS } from "@fornovia/domain/time/durations.js";
 import { mailBackupFailure } from "./backupAlerts.js";
-
-const HOUR_MS = 3_600_000;
 
 const CHORES = {
   erasures: ({ erasure }) => erasure.finish(),

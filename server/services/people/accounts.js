@@ -1,9 +1,9 @@
+import { DAY_MS } from "@fornovia/domain/time/durations.js";
 import { ifThereIsRoom } from "../../fullDisk.js";
 import { hashSecret, newSecret } from "../secrets.js";
 import { revokeCaterer } from "./colleagues.js";
 import { createSignIn } from "./signIn.js";
 
-const DAY_MS = 86_400_000;
 const LONGEST_SESSION_MS = 30 * DAY_MS;
 const LONGEST_IDLE_MS = 14 * DAY_MS;
 

@@ -1,10 +1,10 @@
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from "node:crypto";
 import { promisify } from "node:util";
 import { CODE_LENGTH, CODE_MINUTES, signInLink } from "@fornovia/domain/people/signIn.js";
+import { MINUTE_MS } from "@fornovia/domain/time/durations.js";
 import { ApiError, tooMany } from "../../errors.js";
 import { hashSecret, newSecret } from "../secrets.js";
 
-const MINUTE_MS = 60_000;
 const TRIES_LAPSE_MS = 60 * MINUTE_MS;
 const MAX_TRIES = 5;
 

@@ -8,11 +8,12 @@ import {
   windowsInTheWay,
 } from "@fornovia/domain/time/availability.js";
 import { calendarText } from "@fornovia/domain/time/calendarText.js";
+import { DAY_MS } from "@fornovia/domain/time/durations.js";
 import { describeHold, windowTitle } from "@fornovia/domain/time/windows.js";
 import { mustExist } from "../../errors.js";
 import { hashSecret, newSecret } from "../secrets.js";
 
-const FEED_HISTORY_MS = 366 * 86_400_000;
+const FEED_HISTORY_MS = 366 * DAY_MS;
 
 export function createCalendar({ config, repo }) {
   /** The windows in the way of a span and its `setup`. A deal never clashes with its own time. */
