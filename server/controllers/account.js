@@ -2,7 +2,7 @@ import { proposalState } from "@fornovia/domain/deals/deal.js";
 import { easternDay } from "@fornovia/domain/time/easternTime.js";
 import { Router } from "express";
 import { mustExist } from "../errors.js";
-import { requireUser, tokenOf } from "../middleware/authentication.js";
+import { requireUser } from "../middleware/authentication.js";
 import { limitRate } from "../middleware/rateLimits.js";
 import { sendDocument } from "./http.js";
 import { signInController } from "./signIn.js";
@@ -12,24 +12,13 @@ const LINKS_PER_ADDRESS = 60;
 
 const withoutAdminIds = ({ dealId, inquiryId, ...record }) => record;
 
+/** What someone who is signed in has: their events and documents. */
 export function accountController(services) {
   const { repo, accounts, keys, uploads } = services;
   const router = Router();
   const signedIn = requireUser(services);
 
   router.use(signInController(services));
-
-  router.post("/auth/sign-out", signedIn, (request, response) => {
-    if (request.body.everywhere === true) repo.accounts.endSessionsOf(request.user.email);
-    else accounts.signOut(tokenOf(request));
-    response.sendStatus(204);
-  });
-
-  router.get("/me", signedIn, (request, response) => response.json(request.user));
-
-  router.get("/me/sessions", signedIn, (request, response) => {
-    response.json(accounts.sessionsOf(request.user.email, tokenOf(request)));
-  });
 
   router.delete("/me", signedIn, (request, response) => {
     accounts.remove(request.user.email);

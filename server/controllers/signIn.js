@@ -1,7 +1,7 @@
 import { emailOnlySchema, verificationSchema } from "@fornovia/domain/people/signIn.js";
 import { Router } from "express";
 import { parse, tooMany } from "../errors.js";
-import { tokenOf } from "../middleware/authentication.js";
+import { requireUser, tokenOf } from "../middleware/authentication.js";
 import { limitRate } from "../middleware/rateLimits.js";
 
 // In ten minutes.
@@ -17,7 +17,9 @@ const alreadyMailed = ({ rateLimit }) =>
     instead: "use the newest mail that you have",
   });
 
+/** Starts, lists and ends sessions. */
 export function signInController({ repo, accounts }) {
+  const signedIn = requireUser({ accounts });
   // Anyone can use this limit up, so it holds only while the address has a link to get in with.
   const limitEachAddress = limitRate(
     "sign-in codes",
@@ -43,5 +45,14 @@ export function signInController({ repo, accounts }) {
       const user = await accounts.verify(parse(verificationSchema, request.body));
       accounts.signOut(tokenOf(request));
       response.json(user);
+    })
+    .post("/auth/sign-out", signedIn, (request, response) => {
+      if (request.body.everywhere === true) repo.accounts.endSessionsOf(request.user.email);
+      else accounts.signOut(tokenOf(request));
+      response.sendStatus(204);
+    })
+    .get("/me", signedIn, (request, response) => response.json(request.user))
+    .get("/me/sessions", signedIn, (request, response) => {
+      response.json(accounts.sessionsOf(request.user.email, tokenOf(request)));
     });
 }
