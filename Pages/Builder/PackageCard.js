@@ -2,9 +2,12 @@ import { formatCount, formatPrice } from "@fornovia/domain/format.js";
 import { MENU_CATEGORIES } from "@fornovia/domain/labels.js";
 import { topUpOf } from "@fornovia/domain/prices/lines.js";
 import { describeInclusions, describePackagePrice } from "@fornovia/domain/prices/priceWords.js";
+import { StyleSheet } from "react-native";
 import { ChoiceCard } from "../../Components/ChoiceCard.js";
+import { DishPhoto } from "../../Components/DishPhoto.js";
 import { Text } from "../../Components/Text.js";
 import { TotalFigure } from "../../Components/plan/TotalFigure.js";
+import { useStyles } from "../../context/ThemeContext.js";
 
 function contentsOf({ maxDishes, includedCategories }) {
   const categories = includedCategories.map((category) => MENU_CATEGORIES[category].toLowerCase());
@@ -13,7 +16,8 @@ function contentsOf({ maxDishes, includedCategories }) {
 
 /** `estimate` is the plan's with this package, when it can have one. */
 export function PackageCard({ menuPackage, estimate, ...choice }) {
-  const { name, description } = menuPackage;
+  const styles = useStyles(stylesFor);
+  const { name, description, photoUrl } = menuPackage;
   const topUp = estimate && topUpOf(estimate);
   return (
     <ChoiceCard title={name} figure={estimate && <TotalFigure estimate={estimate} />} {...choice}>
@@ -22,6 +26,7 @@ export function PackageCard({ menuPackage, estimate, ...choice }) {
       </Text>
       {!choice.problem && (
         <>
+          {photoUrl && <DishPhoto isLarge dish={menuPackage} style={styles.photo} />}
           {description ? (
             <Text kind="small" tone="muted">
               {description}
@@ -41,3 +46,8 @@ export function PackageCard({ menuPackage, estimate, ...choice }) {
     </ChoiceCard>
   );
 }
+
+const stylesFor = ({ radius, space }) =>
+  StyleSheet.create({
+    photo: { maxWidth: 420, aspectRatio: 5 / 2, marginVertical: space.sm, borderRadius: radius.sm },
+  });

@@ -2,12 +2,14 @@ import { formatAddress, formatCount } from "@fornovia/domain/format.js";
 import { PARTNER_KINDS, SETUPS } from "@fornovia/domain/labels.js";
 import { venueChoices } from "@fornovia/domain/plans/plan.js";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "../../Components/Button.js";
 import { DetailRows } from "../../Components/DetailRows.js";
 import { EmptyState } from "../../Components/EmptyState.js";
 import { IconTile } from "../../Components/Icon.js";
 import { Column, Row } from "../../Components/Layout.js";
 import { ListRow } from "../../Components/ListRow.js";
+import { Photo } from "../../Components/Photo.js";
 import { AwaitingScreen } from "../../Components/Remote.js";
 import { Screen } from "../../Components/Screen.js";
 import { Sheet } from "../../Components/Sheet.js";
@@ -15,6 +17,7 @@ import { Text } from "../../Components/Text.js";
 import { PlanRow } from "../../Components/plan/PlanRow.js";
 import { PARTNER_LOOKS } from "../../constants/looks.js";
 import { useStores } from "../../context/AppContext.js";
+import { useStyles } from "../../context/ThemeContext.js";
 import { useCatalog } from "../../hooks/useCatalog.js";
 import { useSavedWhileShown } from "../../hooks/useSaved.js";
 import { useStartPlan } from "../../hooks/useStartPlan.js";
@@ -62,6 +65,7 @@ function UseVenue({ partner, navigation }) {
 }
 
 export function PartnerScreen({ route, navigation }) {
+  const styles = useStyles(stylesFor);
   const partners = useCatalog("partners");
   if (!partners.data) return <AwaitingScreen title="Partner" source={partners} />;
   const partner = partners.data.find(({ id }) => id === route.params.partnerId);
@@ -78,13 +82,15 @@ export function PartnerScreen({ route, navigation }) {
   }
 
   const facts = factsOf(partner);
+  const look = PARTNER_LOOKS[partner.kind];
   return (
     <Screen
       title="Partner"
       footer={partner.kind === "venue" && <UseVenue partner={partner} navigation={navigation} />}
     >
+      {partner.photoUrl && <Photo isLarge url={partner.photoUrl} {...look} style={styles.photo} />}
       <Row gap="md">
-        <IconTile {...PARTNER_LOOKS[partner.kind]} size={72} />
+        {!partner.photoUrl && <IconTile {...look} size={72} />}
         <Column gap="none" grow>
           <Text kind="title" level={2}>
             {partner.name}
@@ -99,3 +105,6 @@ export function PartnerScreen({ route, navigation }) {
     </Screen>
   );
 }
+
+const stylesFor = ({ radius }) =>
+  StyleSheet.create({ photo: { aspectRatio: 16 / 9, borderRadius: radius.lg } });

@@ -7,6 +7,7 @@ import { FilterBar } from "../../Components/FilterBar.js";
 import { BrandHeader } from "../../Components/Header.js";
 import { ListRow } from "../../Components/ListRow.js";
 import { LongList } from "../../Components/LongList.js";
+import { Photo } from "../../Components/Photo.js";
 import { Awaiting } from "../../Components/Remote.js";
 import { Frame } from "../../Components/Screen.js";
 import { PARTNER_LOOKS } from "../../constants/looks.js";
@@ -57,7 +58,7 @@ export function PartnersScreen({ navigation }) {
   const renderPartner = useCallback(
     (partner) => (
       <ListRow
-        {...PARTNER_LOOKS[partner.kind]}
+        leading={<Photo url={partner.photoUrl} {...PARTNER_LOOKS[partner.kind]} />}
         title={partner.name}
         detail={describePartner(partner)}
         onPress={() => navigation.navigate("Partner", { partnerId: partner.id })}

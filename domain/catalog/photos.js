@@ -34,4 +34,7 @@ export function copiesOf(url) {
   return kind ? copiesFor(kind, idIn(url)) : { full: url, small: url };
 }
 
-export const thumbnailOf = (url) => copiesOf(url).small;
+export function thumbnailOf(url) {
+  const { smallIcon, small } = copiesOf(url);
+  return smallIcon ?? small;
+}
