@@ -36,6 +36,8 @@ const onTomato = {
   onTomatoMuted: "#FFE6E0",
   glass: "rgba(255, 255, 255, 0.18)",
   scrim: "rgba(20, 12, 10, 0.6)",
+  shade: "rgba(26, 13, 12, 0.72)",
+  noShade: "rgba(26, 13, 12, 0)",
   paper: "#FAF6F0",
   onPaper: "#8E1823",
   ember: "#1A0D0C",
@@ -88,5 +90,4 @@ export const THEMES = { light: createTheme("light"), dark: createTheme("dark") }
 
 export const APPEARANCES = { system: "System", light: "Light", dark: "Dark" };
 
-export const WIDE_FROM = 900;
 export const RAIL_WIDTH = 96;

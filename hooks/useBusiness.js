@@ -1,5 +1,9 @@
-import { DEFAULT_SETTINGS } from "@fornovia/domain/catalog/settings.js";
+import { useMemo } from "react";
+import { SERVED_SETTINGS } from "../config/servedSettings.js";
 import { useCatalog } from "./useCatalog.js";
 
-/** The caterer's public settings, or the defaults until this device has first connected. */
-export const useBusiness = () => useCatalog("settings").data ?? DEFAULT_SETTINGS;
+/** The caterer's public settings, whole even when this device has no copy or an older release's. */
+export function useBusiness() {
+  const copy = useCatalog("settings").data;
+  return useMemo(() => ({ ...SERVED_SETTINGS, ...copy }), [copy]);
+}

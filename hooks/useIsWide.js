@@ -1,4 +1,4 @@
 import { useWindowDimensions } from "react-native";
-import { WIDE_FROM } from "../constants/theme.js";
+import { WIDE_FROM } from "../constants/breakpoint.js";
 
 export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;

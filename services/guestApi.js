@@ -3,7 +3,6 @@ import { download } from "./transfers.js";
 const withKey = (planKey) => ({ headers: { "X-Plan-Key": planKey } });
 
 export const createGuestApi = (http) => ({
-  /** `name` is menu, packages, add-ons, price-rules, partners or settings. */
   catalog: (name) => http.get(`/${name}`),
 
   availabilityQuery: (event, planKey) => ({

@@ -1,7 +1,7 @@
 import { selectDossier } from "./selectors.js";
 
 const MAX_PLACES = 100;
-const LISTS = ["menu", "packages", "add-ons", "price-rules", "partners", "settings"];
+const LISTS = ["menu", "packages", "add-ons", "price-rules", "partners", "questions", "settings"];
 
 const placeKey = ({ zip, state }) => `${zip} ${state ?? ""}`;
 

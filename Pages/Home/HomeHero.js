@@ -1,11 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../Components/Button.js";
-import { Centered } from "../../Components/Centered.js";
 import { StatusBarFor } from "../../Components/Header.js";
-import { EmberGradient, OvenTruck } from "../../Components/Hero.js";
-import { Column, Row } from "../../Components/Layout.js";
-import { Text } from "../../Components/Text.js";
+import { Row } from "../../Components/Layout.js";
+import { Welcome } from "../../Components/Welcome.js";
 import { useStyles } from "../../context/ThemeContext.js";
 import { useBusiness } from "../../hooks/useBusiness.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
@@ -24,37 +22,19 @@ export function HomeHero() {
   const styles = useStyles(stylesFor);
   const isWide = useIsWide();
   const startPlan = useStartPlan();
-  const { businessName } = useBusiness();
 
   return (
-    <EmberGradient style={styles.hero}>
-      <Centered width="page" style={[styles.content, isWide && styles.roomy]}>
-        <Column grow style={styles.words}>
-          <Row spread style={styles.masthead}>
-            <Text kind="heading" tone="onTomatoMuted">
-              {businessName}
-            </Text>
-            {!isWide && <OvenTruck width={116} />}
-          </Row>
-          <Text kind="hero" tone="onTomato" level={1} style={isWide && styles.grand}>
-            {"We bring the oven.\nYou bring the people."}
-          </Text>
-          <Text tone="onTomatoMuted">
-            Fresh Italian food and pizza cooked on site, in Atlanta and across Georgia.
-          </Text>
-          <Row>
-            <Button
-              kind="paper"
-              icon="calendar-heart"
-              label="Plan an event"
-              grow={!isWide}
-              onPress={startPlan}
-            />
-          </Row>
-        </Column>
-        {isWide && <OvenTruck width={340} />}
-      </Centered>
-    </EmberGradient>
+    <Welcome business={useBusiness()} isWide={isWide} level={1} style={styles.hero}>
+      <Row>
+        <Button
+          kind="paper"
+          icon="calendar-heart"
+          label="Plan an event"
+          grow={!isWide}
+          onPress={startPlan}
+        />
+      </Row>
+    </Welcome>
   );
 }
 
@@ -66,15 +46,4 @@ const stylesFor = ({ color, radius, space }) =>
       borderBottomRightRadius: radius.xl,
       marginBottom: space.sm,
     },
-    content: {
-      flexDirection: "row",
-      alignItems: "center",
-      justifyContent: "space-between",
-      paddingTop: space.sm,
-      paddingBottom: space.lg,
-    },
-    roomy: { paddingTop: 40, paddingBottom: 48 },
-    words: { maxWidth: 540 },
-    masthead: { alignItems: "flex-end" },
-    grand: { fontSize: 50, lineHeight: 56 },
   });

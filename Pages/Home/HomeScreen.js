@@ -9,6 +9,7 @@ import { selectPlanOverviews } from "../../stores/selectors.js";
 import { DueDates } from "./DueDates.js";
 import { HomeHero, StatusBarBackdrop } from "./HomeHero.js";
 import { MenuTaste } from "./MenuTaste.js";
+import { OurStory } from "./OurStory.js";
 import { QuickPrice } from "./QuickPrice.js";
 import { UnreadNews } from "./UnreadNews.js";
 
@@ -40,7 +41,10 @@ export function HomeScreen({ navigation }) {
           <QuickPrice />
           <MenuTaste />
         </Column>
-        <RecentPlans onSeeAll={open("Plans")} />
+        <Column gap="lg" dataSet={{ saved: true }}>
+          <RecentPlans onSeeAll={open("Plans")} />
+          <OurStory onReadMore={open("About")} />
+        </Column>
       </Grid>
       <Section title="Look around">
         <Grid least={300}>

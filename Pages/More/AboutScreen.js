@@ -1,17 +1,39 @@
 import { NOTHING_IS_RESERVED } from "@fornovia/domain/plans/summaries.js";
-import { Section } from "../../Components/Layout.js";
+import { Fold } from "../../Components/Fold.js";
+import { Row, Section } from "../../Components/Layout.js";
 import { ListRow } from "../../Components/ListRow.js";
 import { Screen } from "../../Components/Screen.js";
 import { Text } from "../../Components/Text.js";
+import { ContactButtons } from "../../Components/plan/ContactButtons.js";
 import { APP_VERSION } from "../../config/environment.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
+import { useCatalog } from "../../hooks/useCatalog.js";
+
+const USUAL_STORY =
+  "We cook fresh Italian food at weddings, rehearsal dinners, corporate gatherings, film celebrations and private parties, in Atlanta and across Georgia.";
+
+function Questions() {
+  const questions = useCatalog("questions").data ?? [];
+  if (questions.length === 0) return null;
+  return (
+    <Section title="Questions and answers">
+      {questions.map(({ id, question, answer }) => (
+        <Fold key={id} title={question}>
+          <Text selectable>{answer}</Text>
+        </Fold>
+      ))}
+      <Row wrap>
+        <ContactButtons />
+      </Row>
+    </Section>
+  );
+}
 
 export function AboutScreen() {
   return (
     <Screen title="About">
-      <Text>
-        We cook fresh Italian food at weddings, rehearsal dinners, corporate gatherings, film
-        celebrations and private parties, in Atlanta and across Georgia.
-      </Text>
+      <Text selectable>{useBusiness().aboutText || USUAL_STORY}</Text>
+      <Questions />
       <Section title="How it works">
         <ListRow
           icon="notebook-outline"

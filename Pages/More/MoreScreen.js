@@ -6,13 +6,13 @@ import { ListRow } from "../../Components/ListRow.js";
 import { Screen } from "../../Components/Screen.js";
 import { APPEARANCES } from "../../constants/theme.js";
 import { useStores } from "../../context/AppContext.js";
-import { useCatalog } from "../../hooks/useCatalog.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
 import { useOption } from "../../hooks/useSaved.js";
 import { useSession } from "../../hooks/useSession.js";
 import { callPhone, writeMail } from "../../utils/contactLinks.js";
 
 function ContactUs() {
-  const { businessName, businessPhone, businessEmail } = useCatalog("settings").data ?? {};
+  const { businessName, businessPhone, businessEmail } = useBusiness();
   if (!businessPhone && !businessEmail) return null;
   return (
     <Section title={`Contact ${businessName}`}>
@@ -89,7 +89,7 @@ export function MoreScreen({ navigation }) {
         icon="information-outline"
         tone="muted"
         title="About"
-        detail="How it works, and credits"
+        detail="Who we are, and how it works"
         onPress={open("About")}
       />
     </Screen>

@@ -2,10 +2,12 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { OvenTruck } from "../../Components/Hero.js";
 import { Icon } from "../../Components/Icon.js";
+import { Photo } from "../../Components/Photo.js";
 import { Text } from "../../Components/Text.js";
 import { Touch } from "../../Components/Touch.js";
 import { RAIL_WIDTH } from "../../constants/theme.js";
 import { useStyles } from "../../context/ThemeContext.js";
+import { useBusiness } from "../../hooks/useBusiness.js";
 import { useSaved } from "../../hooks/useSaved.js";
 import { useSession } from "../../hooks/useSession.js";
 import { selectUnreadCount } from "../../stores/selectors.js";
@@ -38,6 +40,15 @@ const Tab = memo(function Tab({ name, unreadCount, isCurrent, isRail, onOpen }) 
   );
 });
 
+function RailMark() {
+  const { logoUrl } = useBusiness();
+  return (
+    <View style={useStyles(stylesFor).mark}>
+      {logoUrl ? <Photo url={logoUrl} icon="pizza" /> : <OvenTruck width={60} />}
+    </View>
+  );
+}
+
 export function TabBar({ state, navigation, insets, isRail }) {
   const styles = useStyles(stylesFor);
   const { isCaterer } = useSession();
@@ -54,11 +65,7 @@ export function TabBar({ state, navigation, insets, isRail }) {
           : [styles.bar, { paddingBottom: insets.bottom }]
       }
     >
-      {isRail && (
-        <View style={styles.mark}>
-          <OvenTruck width={60} />
-        </View>
-      )}
+      {isRail && <RailMark />}
       <View role="tablist" aria-label="Main" style={isRail ? styles.stacked : styles.abreast}>
         {names.map((name) => (
           <Tab

@@ -3,6 +3,7 @@
 // history here carries its own position and the app's screens.
 import { createNavigationContainerRef } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { SERVED_SETTINGS } from "../../config/servedSettings.js";
 import { takers } from "../../utils/backButton.web.js";
 import { screenMemory } from "../../utils/screenMemory.js";
 import { addressOf, stateAt } from "./addresses.js";
@@ -36,8 +37,13 @@ const currentAddress = () => location.pathname + location.search;
 const currentEntry = (screens = stateAt(currentAddress())) =>
   history.state?.screens ? history.state : { position: 0, screens };
 
+const HOME_TITLE = document.title;
+
 // A title goes into the browser's history, so it holds only the screen's name.
-const titleOf = ({ name }) => `${name.replace(/\B[A-Z]/g, " $&")} · Fornovia`;
+const titleOf = ({ name }) =>
+  name === "Home"
+    ? HOME_TITLE
+    : `${name.replace(/\B[A-Z]/g, " $&")} · ${SERVED_SETTINGS.businessName}`;
 
 function createBrowserHistory() {
   const navigation = createNavigationContainerRef();

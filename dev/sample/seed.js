@@ -14,11 +14,13 @@ import { seedActivity } from "./activity.js";
 import { ADD_ONS } from "./extras.js";
 import { MENU, PACKAGES } from "./menu.js";
 import { PARTNERS } from "./partners.js";
+import { ABOUT_TEXT, PACKAGE_DISHES, QUESTIONS } from "./story.js";
 
 const SETTINGS = {
   businessName: "Fornovia",
   businessPhone: "(404) 555-0142",
   businessEmail: "hello@fornovia.test",
+  aboutText: ABOUT_TEXT,
   baseAddress: { street: "12 Ember Street", city: "Atlanta", state: "GA", zip: "30303" },
   staffHourlyCents: 4000,
   disposablesCentsPerGuest: 150,
@@ -61,6 +63,7 @@ export function seedBusiness({ repo, settings }) {
     MENU.forEach(repo.menu.save);
     PACKAGES.forEach(repo.packages.save);
     PARTNERS.forEach(repo.partners.save);
+    QUESTIONS.forEach(repo.questions.save);
   });
 }
 
@@ -69,14 +72,17 @@ const drawDish = ({ id }) =>
     .png({ compressionLevel: 1 })
     .toBuffer();
 
-export function seedPictures({ repo, uploads }) {
+export async function seedPictures({ repo, uploads }) {
   async function illustrate(table, dishes) {
     const photoUrls = await Promise.all(
       dishes.map(async (dish) => storePhoto(uploads, await drawDish(dish), dish.id)),
     );
     dishes.forEach((dish, at) => table.save({ ...dish, photoUrl: photoUrls[at] }));
   }
-  return Promise.all([illustrate(repo.menu, MENU), illustrate(repo.addOns, ADD_ONS)]);
+  await Promise.all([illustrate(repo.menu, MENU), illustrate(repo.addOns, ADD_ONS)]);
+  for (const one of repo.packages.list().filter(({ id }) => id in PACKAGE_DISHES)) {
+    repo.packages.save({ ...one, photoUrl: repo.menu.find(PACKAGE_DISHES[one.id]).photoUrl });
+  }
 }
 
 export async function seedEverything(services) {

@@ -1,0 +1,1 @@
+export const WIDE_FROM = 900;
