@@ -3,27 +3,25 @@ import { hash } from "node:crypto";
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { compressFiles } from "./compressFiles.js";
-import { runExpo } from "./expo.js";
+import { TREE_SHAKING, runExpo } from "./expo.js";
 import { filesIn } from "./filesIn.js";
+import { addStillHome } from "./stillHome/stillHome.js";
+import { addWebFonts } from "./webFonts.js";
 
 const PAGE = "dist/index.html";
 
-await runExpo(["export", "--platform", "web"]);
+await runExpo(["export", "--platform", "web"], { env: TREE_SHAKING });
 
-const urlOf = (file) => `/${path.relative("dist", file).replaceAll(path.sep, "/")}`;
-const ownAssets = filesIn("dist/assets/assets").map(urlOf);
-
-// The fonts then arrive beside the script, instead of one round trip after it.
-const preloads = ownAssets
-  .filter((url) => url.endsWith(".ttf"))
-  .map((url) => `<link rel="preload" as="font" href="${url}" crossorigin>`);
-const page = readFileSync(PAGE, "utf8").replace("</head>", `${preloads.join("")}</head>`);
+const exported = readFileSync(PAGE, "utf8");
+const scripts = exported.match(/(?<=<script src=")[^"]+/g);
+const page = await addWebFonts(await addStillHome(exported, scripts));
 writeFileSync(PAGE, page);
 
-const screens = filesIn("dist/_expo")
+const urlOf = (file) => `/${path.relative("dist", file).replaceAll(path.sep, "/")}`;
+const alsoOffline = filesIn("dist")
   .map(urlOf)
-  .filter((url) => url.includes("/screens-"));
-const files = ["/", ...screens, ...page.match(/(?<=<script src=")[^"]+/g), ...ownAssets];
+  .filter((url) => /\/screens-|\.(woff2|svg)$/.test(url));
+const files = ["/", ...scripts, ...alsoOffline];
 const release = JSON.stringify({ name: hash("sha1", page + files), files });
 writeFileSync(
   "dist/offline.js",

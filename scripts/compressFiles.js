@@ -13,6 +13,6 @@ async function compress(file) {
 export const compressFiles = (folder) =>
   Promise.all(
     filesIn(folder)
-      .filter((file) => /\.(js|html|ttf|svg)$/.test(file))
+      .filter((file) => /\.(js|ttf|svg)$/.test(file))
       .map(compress),
   );

@@ -7,6 +7,11 @@ const NO_INTERNET = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_H
 // .env holds a phone build's settings, and must not point the web app or a test at that server.
 const NO_PHONE_SETTINGS = { EXPO_NO_DOTENV: "1" };
 
+export const TREE_SHAKING = {
+  EXPO_UNSTABLE_TREE_SHAKING: "1",
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1",
+};
+
 export const startExpo = (args, { env, ...options } = {}) =>
   spawn(process.execPath, [EXPO, ...args], {
     stdio: "inherit",

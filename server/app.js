@@ -18,7 +18,7 @@ import { guestDealsController } from "./controllers/guestDeals.js";
 import { phoneAppsController } from "./controllers/phoneApps.js";
 import { webAppController } from "./controllers/webApp.js";
 import { requireCaterer } from "./middleware/authentication.js";
-import { compressLongReplies } from "./middleware/compressLongReplies.js";
+import { compressLongReplies } from "./middleware/compression.js";
 import { answerError, refuseUnknownPath } from "./middleware/errorReplies.js";
 import { readJson } from "./middleware/readJson.js";
 import { requestLog } from "./middleware/requestLog.js";
@@ -54,6 +54,6 @@ export function createApp(services) {
     adminOperationsController(services),
     refuseUnknownPath,
   );
-  app.use(phoneAppsController(services), webAppController(config));
+  app.use(phoneAppsController(services), webAppController(services));
   return app.use(refuseUnknownPath, answerError(log));
 }

@@ -1,8 +1,12 @@
 import { existsSync } from "node:fs";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { Router } from "express";
 import serveCompressed from "express-static-gzip";
+import { compressPublicReplies } from "../middleware/compression.js";
+import { fillPage, manifestFor, scriptPolicyFor } from "../services/webPage/webPage.js";
 
+const POLICY = "Content-Security-Policy";
 const HASHED_NAME = /[.-][\da-f]{32}[.@]/;
 
 function setCaching(response, file) {
@@ -12,18 +16,38 @@ function setCaching(response, file) {
   );
 }
 
-export function webAppController({ webDir }) {
+// Every screen's address opens the one page. A missing file stays missing.
+const isPage = (request) => request.path === "/index.html" || !path.extname(request.path);
+
+export function webAppController({ config, repo }) {
+  const { webDir } = config;
+  const pageFile = path.join(webDir, "index.html");
   const router = Router();
-  if (!existsSync(path.join(webDir, "index.html"))) return router;
+  if (!existsSync(pageFile)) return router;
+
+  async function sendPage(_request, response) {
+    // Read each time, since a new build may take its place under a running server.
+    const template = await readFile(pageFile, "utf8");
+    response
+      .set("Cache-Control", "no-cache")
+      .set(POLICY, `${response.get(POLICY)};${scriptPolicyFor(template)}`)
+      .send(fillPage(template, repo.settings.read(), config));
+  }
+
+  function sendManifest(_request, response) {
+    response.set("Cache-Control", "no-cache").type("webmanifest");
+    response.json(manifestFor(repo.settings.read()));
+  }
 
   const files = serveCompressed(webDir, {
     enableBrotli: true,
     orderPreference: ["br"],
     serveStatic: { setHeaders: setCaching },
   });
-  return router.get("/{*path}", (request, response, next) => {
-    // Every screen's address opens the one page. A missing file stays missing.
-    if (!path.extname(request.path)) request.url = "/index.html";
-    files(request, response, next);
-  });
+  const sendFile = (request, response, next) =>
+    isPage(request) ? next() : files(request, response, (error) => next(error ?? "route"));
+
+  return router
+    .get("/manifest.webmanifest", sendManifest)
+    .get("/{*path}", sendFile, compressPublicReplies, sendPage);
 }

@@ -15,7 +15,9 @@ test("the page runs under its content policy, and fetches nothing from elsewhere
   page.on("request", (request) => urls.push(request.url()));
   const headers = (await page.goto("/menu")).headers();
   await app.sees("Margherita");
-  expect(headers["content-security-policy"]).toMatch(/^default-src 'self';(?!.*script-src)/);
+  expect(headers["content-security-policy"]).toMatch(
+    /^default-src 'self';.*;script-src 'self' 'sha256-[\w+/=]+'$/,
+  );
   expect(headers).toMatchObject({
     "cache-control": "no-cache",
     "x-content-type-options": "nosniff",
