@@ -33,7 +33,7 @@ const stylesFor = (theme) =>
   StyleSheet.create({
     ...theme.type,
     ...Object.fromEntries(Object.entries(theme.color).map(([tone, color]) => [tone, { color }])),
-    wraps: { flexShrink: 1 },
+    wraps: { flexShrink: 1, minWidth: 0 },
     centered: { textAlign: "center" },
     grow: { flex: 1 },
   });
