@@ -8,6 +8,7 @@ import { DishPhoto } from "../../Components/DishPhoto.js";
 import { Text } from "../../Components/Text.js";
 import { TotalFigure } from "../../Components/plan/TotalFigure.js";
 import { useStyles } from "../../context/ThemeContext.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
 
 function contentsOf({ maxDishes, includedCategories }) {
   const categories = includedCategories.map((category) => MENU_CATEGORIES[category].toLowerCase());
@@ -19,14 +20,24 @@ export function PackageCard({ menuPackage, estimate, ...choice }) {
   const styles = useStyles(stylesFor);
   const { name, description, photoUrl } = menuPackage;
   const topUp = estimate && topUpOf(estimate);
+  const isWide = useIsWide();
+  const photo = photoUrl && !choice.problem && (
+    <DishPhoto isLarge dish={menuPackage} style={isWide ? styles.beside : styles.banner} />
+  );
   return (
-    <ChoiceCard title={name} figure={estimate && <TotalFigure estimate={estimate} />} {...choice}>
+    <ChoiceCard
+      title={name}
+      leading={isWide && photo}
+      figure={estimate && <TotalFigure estimate={estimate} />}
+      {...choice}
+    >
       <Text kind="label" tone={choice.problem ? "muted" : "text"}>
         {describePackagePrice(menuPackage)}
       </Text>
       {!choice.problem && (
         <>
-          {photoUrl && <DishPhoto isLarge dish={menuPackage} style={styles.photo} />}
+          {/* Once it is chosen, the dishes need the room. */}
+          {!isWide && !choice.isOn && photo}
           {description ? (
             <Text kind="small" tone="muted">
               {description}
@@ -49,5 +60,6 @@ export function PackageCard({ menuPackage, estimate, ...choice }) {
 
 const stylesFor = ({ radius, space }) =>
   StyleSheet.create({
-    photo: { maxWidth: 420, aspectRatio: 5 / 2, marginVertical: space.sm, borderRadius: radius.sm },
+    beside: { width: 160, height: 110, borderRadius: radius.sm },
+    banner: { aspectRatio: 5 / 2, marginVertical: space.sm, borderRadius: radius.sm },
   });
