@@ -19,5 +19,7 @@ export function useFiles() {
     pickPhoto: async () => within(MAX_PHOTO_BYTES, await files.pickPhoto()),
     sharePdf: (title, bytes) => share(title, "pdf", "application/pdf", bytes),
     shareCsv: (title, bytes) => share(title, "csv", "text/csv", bytes),
+    sharePng: (title, bytes) => share(title, "png", "image/png", bytes),
+    shareSvg: (title, text) => share(title, "svg", "image/svg+xml", text),
   };
 }

@@ -35,10 +35,11 @@ export const STACK = {
   TaxRates: "admin/tax-rates",
   TaxImport: "admin/tax-table",
   Colleagues: "admin/colleagues",
+  YourLink: "admin/link",
   EraseCustomer: "admin/erase",
-  Settings: "admin/settings/:group(business|base|travel|tax|service|kitchen|proposals)",
+  Settings: "admin/settings/:group(business|look|base|travel|tax|service|kitchen|proposals)",
   Records:
-    "admin/:table(menu|packages|add-ons|price-rules|partners|events|documents|checklist-items)",
+    "admin/:table(menu|packages|add-ons|price-rules|partners|questions|events|documents|checklist-items)",
   Record:
-    "admin/:table(menu|packages|add-ons|price-rules|partners|events|documents|checklist-items|windows)/:id",
+    "admin/:table(menu|packages|add-ons|price-rules|partners|questions|events|documents|checklist-items|windows)/:id",
 };

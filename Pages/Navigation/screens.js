@@ -8,6 +8,7 @@ import { PhoneInquiryScreen } from "../Admin/Call/PhoneInquiryScreen.js";
 import { InquiryScreen } from "../Admin/Inquiry/InquiryScreen.js";
 import { KitchenSheetScreen } from "../Admin/Kitchen/KitchenSheetScreen.js";
 import { PrepSheetScreen } from "../Admin/Kitchen/PrepSheetScreen.js";
+import { YourLinkScreen } from "../Admin/Look/YourLinkScreen.js";
 import { ColleaguesScreen } from "../Admin/Manage/ColleaguesScreen.js";
 import { EraseCustomerScreen } from "../Admin/Manage/EraseCustomerScreen.js";
 import { RecordScreen } from "../Admin/Manage/RecordScreen.js";
@@ -66,6 +67,7 @@ export const SCREENS = {
   TaxRates: forCaterer(TaxRatesScreen),
   TaxImport: forCaterer(TaxImportScreen),
   Colleagues: forCaterer(ColleaguesScreen),
+  YourLink: forCaterer(YourLinkScreen),
   EraseCustomer: forCaterer(EraseCustomerScreen),
   Settings: forCaterer(SettingsScreen),
   Records: forCaterer(RecordsScreen),

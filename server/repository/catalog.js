@@ -43,7 +43,7 @@ export function catalogRepositories(db) {
     /** A dish's or add-on's tags as they are today, or were last. Null if they were never kept. */
     tagsOf: (id) => JSON.parse(selectTags.get({ id }) ?? "null"),
     partners: catalogTable(db, "partners", "name COLLATE NOCASE"),
-    questions: catalogTable(db, "questions"),
+    questions: orderedTable(db, "questions"),
     /** All that a new plan can choose from and is priced by. */
     offered: () =>
       Object.fromEntries(Object.entries(priced).map(([name, table]) => [name, table.listActive()])),

@@ -16,6 +16,6 @@ export function recordCalls({ ask, query, write }) {
     updateRecord,
     moveRecord: (table, { id, ...move }) => write("post", `${pathOf(table, id)}/move`, move),
     removeRecord: (table, id) => write("delete", pathOf(table, id)),
-    uploadPhoto: (file) => ask("/photos", { file }),
+    uploadPhoto: (file, kind) => ask(kind ? `/photos/${kind}` : "/photos", { file }),
   };
 }

@@ -4,6 +4,7 @@ const SETTINGS = "/settings?without=taxRates";
 export const settingsCalls = ({ ask, query, write }) => ({
   settingsQuery: () => query(SETTINGS),
   saveSettings: (changes) => write("patch", SETTINGS, changes),
+  linkQuery: () => ({ ...query("/link"), staleTime: "static" }),
 
   taxRatesQuery: (page) => query("/tax-rates", page),
   addTaxRate: (row) => write("post", "/tax-rates", row),

@@ -3,6 +3,7 @@ import { rmSync, utimesSync } from "node:fs";
 import path from "node:path";
 import { after, test } from "node:test";
 import { copiesOf } from "@fornovia/domain/catalog/photos.js";
+import jsQR from "jsqr";
 import sharp from "sharp";
 import { namesIn, uploadDocuments } from "../support/dataFolder.js";
 import { CONTACT } from "../support/examples.js";
@@ -83,6 +84,15 @@ test("an empty logo, a picture of another kind and a missing headline are refuse
   ];
   for (const [settings, message] of refusals) {
     await assert.rejects(admin.patch("/admin/settings", settings), { status: 400, message });
+  }
+});
+
+test("both kinds of QR code scan as the public address", async () => {
+  const { url, svg, pngBase64 } = await admin.get("/admin/link");
+  assert.equal(url, server.url);
+  for (const picture of [Buffer.from(svg), Buffer.from(pngBase64, "base64")]) {
+    const pixels = await sharp(picture).resize(300).ensureAlpha().raw().toBuffer();
+    assert.equal(jsQR(pixels, 300, 300).data, server.url);
   }
 });
 

@@ -21,7 +21,18 @@ export function Hub() {
   return (
     <ScrollingBody width="page">
       <Section title="What guests see">
-        <Grid least={400}>{linksTo("menu", "packages", "add-ons", "partners", "business")}</Grid>
+        <Grid least={400}>{linksTo("menu", "packages", "add-ons", "partners")}</Grid>
+      </Section>
+      <Section title="Your business">
+        <Grid least={400}>
+          {linksTo("business", "look", "questions")}
+          <ListRow
+            icon="qrcode"
+            title="Link and QR code"
+            detail="For your website and your truck"
+            onPress={() => navigation.navigate("YourLink")}
+          />
+        </Grid>
       </Section>
       <Section title="Pricing">
         <Grid least={400}>{linksTo("price-rules", "service", "tax", "base", "travel")}</Grid>

@@ -11,7 +11,7 @@ import { Text } from "../../../Components/Text.js";
 import { useSteady } from "../../../hooks/useSteady.js";
 import { labelsInUse } from "../../../utils/labelsInUse.js";
 import { OrderRow } from "./OrderRow.js";
-import { EDITORS } from "./editors.js";
+import { EDITORS, nameOf } from "./editors.js";
 import { useOrder } from "./useOrder.js";
 
 /** Guests see dishes category by category, so that is how they are ordered. */
@@ -31,7 +31,7 @@ export function OrderScreen({ route, navigation }) {
   const order = useOrder(table);
   const { tabs, shown } = useCategory(order.data);
   const [movedId, setMovedId] = useState(null);
-  const placeOf = ({ name }, at) => `${name} is number ${at + 1} of ${shown.length}.`;
+  const placeOf = (record, at) => `${nameOf(record)} is number ${at + 1} of ${shown.length}.`;
 
   const moveTo = useSteady((from, to) => {
     const [{ id }, neighbor] = [shown[from], shown[to]];
@@ -64,14 +64,14 @@ export function OrderScreen({ route, navigation }) {
       )}
       <ScrollingBody>
         <Column gap="sm">
-          {shown.map(({ id, name, active }, at) => (
+          {shown.map((record, at) => (
             <OrderRow
-              key={id}
-              name={name}
-              isRetired={!active}
+              key={record.id}
+              name={nameOf(record)}
+              isRetired={!record.active}
               at={at}
               isLast={at === shown.length - 1}
-              wasMoved={id === movedId}
+              wasMoved={record.id === movedId}
               onMove={moveTo}
             />
           ))}

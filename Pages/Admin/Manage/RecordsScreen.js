@@ -1,12 +1,12 @@
 import { useCallback, useState } from "react";
 import { Badge } from "../../../Components/Badge.js";
 import { Button } from "../../../Components/Button.js";
-import { DishPhoto } from "../../../Components/DishPhoto.js";
 import { EmptyState } from "../../../Components/EmptyState.js";
 import { FilterBar } from "../../../Components/FilterBar.js";
 import { Row } from "../../../Components/Layout.js";
 import { ListRow } from "../../../Components/ListRow.js";
 import { LongList } from "../../../Components/LongList.js";
+import { Photo } from "../../../Components/Photo.js";
 import { Awaiting } from "../../../Components/Remote.js";
 import { Frame } from "../../../Components/Screen.js";
 import { SearchField } from "../../../Components/form/TextField.js";
@@ -15,10 +15,9 @@ import { useToday } from "../../../hooks/useToday.js";
 import { BesideTrial, TryPriceButton } from "../Prices/TryPrice.js";
 import { OrderScreen } from "./OrderScreen.js";
 import { TemplateSheet } from "./TemplateSheet.js";
-import { EDITORS } from "./editors.js";
+import { EDITORS, nameOf } from "./editors.js";
 import { useRecords } from "./useRecords.js";
 
-const nameOf = (record) => record.name ?? record.title;
 const retiredBadge = ({ active }) => active === false && "Retired";
 
 function ListActions({ table, count, navigation }) {
@@ -67,7 +66,8 @@ function RecordList({ route, navigation }) {
       <ListRow
         title={nameOf(record)}
         detail={describe(record)}
-        {...("photoUrl" in record ? { leading: <DishPhoto dish={record} /> } : { icon, tone })}
+        detailLines={4}
+        leading={<Photo url={record.photoUrl} icon={icon} tone={tone} />}
         onPress={() => navigation.navigate("Record", { table, id: record.id })}
       >
         {badge(record, today) && <Badge label={badge(record, today)} />}

@@ -12,7 +12,6 @@ import { useToast } from "../../../context/ToastContext.js";
 import { usePlace } from "../../../hooks/useCatalog.js";
 import { useForm } from "../../../hooks/useForm.js";
 import { useRemoteOnce } from "../../../hooks/useRemote.js";
-import { TaxTableLinks } from "../Tax/TaxTableLinks.js";
 import { SETTING_GROUPS } from "./settingGroups.js";
 
 function AddressTrial({ settings }) {
@@ -39,7 +38,7 @@ function SettingsForm({ group, settings }) {
   const { adminApi } = useServices();
   const navigation = useNavigation();
   const toast = useToast();
-  const { title, fields, triesAddresses } = SETTING_GROUPS[group];
+  const { title, fields, Above, triesAddresses } = SETTING_GROUPS[group];
   const form = useForm({
     fields,
     initial: settings,
@@ -53,7 +52,7 @@ function SettingsForm({ group, settings }) {
 
   return (
     <FormScreen form={form} title={title}>
-      {group === "tax" && <TaxTableLinks />}
+      {Above && <Above form={form} />}
       <FormFields form={form} />
       {triesAddresses && <AddressTrial settings={settings} />}
     </FormScreen>

@@ -2,8 +2,8 @@ import { formatDay } from "@fornovia/domain/format.js";
 import { MAX_DOCUMENT_BYTES } from "@fornovia/domain/limits.js";
 import { useWatch } from "react-hook-form";
 import { Button } from "../../../Components/Button.js";
-import { DishPhoto } from "../../../Components/DishPhoto.js";
 import { Row } from "../../../Components/Layout.js";
+import { Photo } from "../../../Components/Photo.js";
 import { Text } from "../../../Components/Text.js";
 import { Labelled } from "../../../Components/form/Labelled.js";
 import { SelectField } from "../../../Components/form/SelectField.js";
@@ -12,14 +12,16 @@ import { useFiles } from "../../../hooks/useFiles.js";
 import { useRemote } from "../../../hooks/useRemote.js";
 
 export function PhotoValue({ value }) {
-  return <DishPhoto dish={{ photoUrl: value }} />;
+  return <Photo url={value} icon="image-outline" />;
 }
 
-export function PhotoField({ form, label, error, value, onChange }) {
+/** `picture` is the kind that the server makes of it, if not a plain photo: logo or hero. */
+export function PhotoField({ form, picture, label, hint = "", error, value, onChange }) {
+  const noun = picture === "logo" ? "logo" : "photo";
   const { adminApi } = useServices();
   const { pickPhoto } = useFiles();
 
-  const upload = async (file) => onChange((await adminApi.uploadPhoto(file)).photoUrl);
+  const upload = async (file) => onChange((await adminApi.uploadPhoto(file, picture)).photoUrl);
 
   async function choose() {
     const file = await pickPhoto();
@@ -27,11 +29,22 @@ export function PhotoField({ form, label, error, value, onChange }) {
   }
 
   return (
-    <Labelled label={label} error={error} hint="JPEG, PNG or WebP, up to 15 MB.">
+    <Labelled label={label} error={error} hint={`JPEG, PNG or WebP, up to 15 MB. ${hint}`}>
       <Row wrap>
         <PhotoValue value={value} />
-        <Button kind="outline" label={value ? "Change photo" : "Choose a photo"} onPress={choose} />
-        {value && <Button kind="quiet" label="Remove" onPress={() => onChange(null)} />}
+        <Button
+          kind="outline"
+          label={`${value ? "Change" : "Choose a"} ${noun}`}
+          onPress={choose}
+        />
+        {value && (
+          <Button
+            kind="quiet"
+            label="Remove"
+            aria-label={`Remove ${noun}`}
+            onPress={() => onChange(null)}
+          />
+        )}
       </Row>
     </Labelled>
   );

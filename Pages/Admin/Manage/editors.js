@@ -4,6 +4,7 @@ import {
   linkedEventSchema,
   menuItemSchema,
   partnerSchema,
+  questionSchema,
   windowSchema,
 } from "@fornovia/domain/catalog/records.js";
 import {
@@ -41,6 +42,10 @@ const customerEmail = {
   kind: "email",
   hint: "They see it when they sign in with this address.",
 };
+
+const ownerOf = (record) => record.customerEmail || "No email";
+
+export const nameOf = (record) => record.name ?? record.title ?? record.question;
 
 /**
  * `describe` words a record, given the list that it `mentions`. One of the `fields` may be a fold of
@@ -99,7 +104,23 @@ export const EDITORS = {
         kind: "optionalAddress",
         hint: "Optional. It fills in the plan of a guest who picks this venue.",
       },
+      photo,
       active,
+    ],
+  },
+  questions: {
+    title: "Questions and answers",
+    detail: "What guests often ask",
+    icon: "comment-question-outline",
+    noun: "question",
+    schema: questionSchema,
+    describe: ({ answer }) => answer,
+    whenEmpty: "Answer once what guests keep asking. It shows under About.",
+    isOrdered: true,
+    fields: [
+      { name: "question", label: "Question" },
+      { name: "answer", label: "Answer", kind: "paragraphs" },
+      { ...active, hint: undefined },
     ],
   },
   events: {
@@ -110,7 +131,7 @@ export const EDITORS = {
     noun: "event",
     schema: linkedEventSchema,
     describe: (event) =>
-      `${event.customerEmail} · ${formatDay(event.date)} · ${LINKED_EVENT_STATUSES[event.status]}`,
+      `${ownerOf(event)} · ${formatDay(event.date)} · ${LINKED_EVENT_STATUSES[event.status]}`,
     onDelete: "The customer no longer sees it. Its documents stay.",
     onBooking: "To move or cancel it, go to the booking.",
     fields: [
@@ -128,7 +149,7 @@ export const EDITORS = {
     tone: "crust",
     noun: "document",
     schema: documentSchema,
-    describe: (document) => `${document.customerEmail} · ${DOCUMENT_KINDS[document.kind]}`,
+    describe: (document) => `${ownerOf(document)} · ${DOCUMENT_KINDS[document.kind]}`,
     onDelete: "The file is removed, and the customer no longer sees it.",
     upload: { name: "file", label: "PDF file", kind: "custom", Control: PdfField },
     fields: [

@@ -1,3 +1,8 @@
+import { LookPreview } from "../Look/LookPreview.js";
+import { TaxTableLinks } from "../Tax/TaxTableLinks.js";
+import { photo } from "./commonFields.js";
+
+/** Each is one form. What is `Above` its fields is given the form. */
 export const SETTING_GROUPS = {
   business: {
     title: "Business details",
@@ -11,6 +16,36 @@ export const SETTING_GROUPS = {
         label: "Email",
         kind: "email",
         hint: "Guests' replies to your mail go here.",
+      },
+    ],
+  },
+  look: {
+    title: "Your look",
+    detail: "Logo, photo, headline and story",
+    icon: "palette-outline",
+    Above: LookPreview,
+    fields: [
+      {
+        ...photo,
+        name: "logoUrl",
+        label: "Logo",
+        picture: "logo",
+        hint: "It also heads your mail and proposals, and is the icon on a home screen.",
+      },
+      {
+        ...photo,
+        name: "heroPhotoUrl",
+        label: "Hero photo",
+        picture: "hero",
+        hint: "Its middle always shows. It is also on proposals, and on a link that is shared.",
+      },
+      { name: "headline", label: "Headline", kind: "paragraphs", hint: "Up to 80 characters." },
+      { name: "tagline", label: "A sentence under it" },
+      {
+        name: "aboutText",
+        label: "About you",
+        kind: "paragraphs",
+        hint: "Home shows the first paragraph, and About shows it all.",
       },
     ],
   },
@@ -52,6 +87,7 @@ export const SETTING_GROUPS = {
     detail: "Rates by ZIP code",
     icon: "percent-outline",
     tone: "crust",
+    Above: TaxTableLinks,
     triesAddresses: true,
     fields: [
       {
