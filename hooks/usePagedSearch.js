@@ -4,6 +4,13 @@ import { useStaleWatch } from "./useRemote.js";
 
 const TYPING_PAUSE_MS = 200;
 
+export const pagedQuery = (queryFor, q) => ({
+  queryKey: [...queryFor({ q }).queryKey, "pages"],
+  queryFn: ({ pageParam }) => queryFor({ q, cursor: pageParam }).queryFn(),
+  initialPageParam: "",
+  getNextPageParam: ({ nextCursor }) => nextCursor,
+});
+
 /**
  * A list that the server searches, a page at a time. `queryFor({q, cursor})` describes one page.
  * `data` is the first page, with the `items` of all that have loaded.
@@ -15,13 +22,7 @@ export function usePagedSearch(queryFor, typed) {
     return () => clearTimeout(timer);
   }, [typed]);
 
-  const list = useInfiniteQuery({
-    queryKey: [...queryFor({ q }).queryKey, "pages"],
-    queryFn: ({ pageParam }) => queryFor({ q, cursor: pageParam }).queryFn(),
-    initialPageParam: "",
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    placeholderData: keepPreviousData,
-  });
+  const list = useInfiniteQuery({ ...pagedQuery(queryFor, q), placeholderData: keepPreviousData });
   useStaleWatch(list);
   const pages = list.data?.pages;
   return {

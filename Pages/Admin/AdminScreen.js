@@ -1,7 +1,9 @@
-import { useDeferredValue } from "react";
+import { usePrefetchInfiniteQuery } from "@tanstack/react-query";
 import { Frame } from "../../Components/Screen.js";
+import { useServices } from "../../context/AppContext.js";
 import { useBackStep } from "../../hooks/useBackStep.js";
 import { useKept } from "../../hooks/useKept.js";
+import { pagedQuery } from "../../hooks/usePagedSearch.js";
 import { AdminHeader } from "./AdminHeader.js";
 import { Calendar } from "./Calendar/Calendar.js";
 import { Inbox, NO_FILTER } from "./Inbox/Inbox.js";
@@ -17,7 +19,11 @@ function sectionOf({ section, inquiry }) {
 
 export function AdminScreen({ route: { params = {} }, navigation }) {
   const section = sectionOf(params);
-  const View = VIEWS[useDeferredValue(section)];
+  const View = VIEWS[section];
+  const { adminApi } = useServices();
+  usePrefetchInfiniteQuery(
+    pagedQuery((page) => adminApi.inboxQuery({ ...NO_FILTER, ...page }), ""),
+  );
   const [filter, setFilter] = useKept("filter", NO_FILTER);
   const show = (chosen) => navigation.replaceParams({ section: chosen });
   useBackStep(Boolean(params.from) && !params.inquiry, () => show(params.from));

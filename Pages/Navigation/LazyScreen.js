@@ -1,6 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { AfterPaint } from "../../Components/AfterPaint.js";
 import { Screen } from "../../Components/Screen.js";
 import { Skeleton } from "../../Components/Skeleton.js";
 
@@ -27,7 +26,7 @@ function OnceShown({ children }) {
   const isShown = useIsFocused();
   const [wasShown, setWasShown] = useState(isShown);
   if (isShown && !wasShown) setWasShown(true);
-  return wasShown && <AfterPaint>{children}</AfterPaint>;
+  return wasShown && children;
 }
 
 // React.lazy would hold each screen's first showing back, even once its code is here.

@@ -1,12 +1,15 @@
 import { OLD_DAYS, TASK_KINDS } from "@fornovia/domain/deals/tasks.js";
 import { formatCount, formatNumber } from "@fornovia/domain/format.js";
 import { useNavigation } from "@react-navigation/native";
+import { AfterPaint } from "../../../Components/AfterPaint.js";
 import { Column } from "../../../Components/Layout.js";
 import { ListRow } from "../../../Components/ListRow.js";
 import { useServices } from "../../../context/AppContext.js";
 import { useRemote } from "../../../hooks/useRemote.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { TaskRow } from "./TaskRow.js";
+
+const ROWS_IN_VIEW = 5;
 
 function DealSheet({ id, Sheet, ...props }) {
   const { data } = useRemote(useServices().adminApi.inquiryQuery(id));
@@ -25,13 +28,14 @@ export function TaskList({ items, more: { old, ...more }, today, onShowInInbox }
     open(DealSheet, { id, Sheet, itemId });
   }
 
+  const rowFor = (line) => <TaskRow key={line.dealId} line={line} today={today} onAct={act} />;
+
   return (
     <>
       {items.length > 0 && (
         <Column gap="sm" role="list" aria-label="What needs you">
-          {items.map((line) => (
-            <TaskRow key={line.dealId} line={line} today={today} onAct={act} />
-          ))}
+          {items.slice(0, ROWS_IN_VIEW).map(rowFor)}
+          <AfterPaint>{items.slice(ROWS_IN_VIEW).map(rowFor)}</AfterPaint>
         </Column>
       )}
       {Object.entries(more).map(([task, count]) => (

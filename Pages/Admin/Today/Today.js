@@ -1,6 +1,7 @@
 import { isMailOnToday } from "@fornovia/domain/deals/tasks.js";
 import { formatLongDay } from "@fornovia/domain/format.js";
 import { StyleSheet } from "react-native";
+import { AfterPaint } from "../../../Components/AfterPaint.js";
 import { EmptyState } from "../../../Components/EmptyState.js";
 import { Column, Row, Section } from "../../../Components/Layout.js";
 import { Awaiting } from "../../../Components/Remote.js";
@@ -49,9 +50,11 @@ export function Today({ onShowInInbox }) {
             <Needs overview={overview} today={today} onShowInInbox={onShowInInbox} />
           </Column>
           <Column gap="lg" style={styles.side}>
-            <OpenLeads counts={overview.stageCounts} onShowInInbox={onShowInInbox} />
-            <ComingUp bookings={overview.upcoming} today={today} />
-            <MonthChart months={overview.months} today={today} />
+            <AfterPaint>
+              <OpenLeads counts={overview.stageCounts} onShowInInbox={onShowInInbox} />
+              <ComingUp bookings={overview.upcoming} today={today} />
+              <MonthChart months={overview.months} today={today} />
+            </AfterPaint>
           </Column>
         </Row>
       )}
