@@ -39,7 +39,10 @@ export function withdraw(outcome, { text }, { now }) {
   const { deal } = outcome;
   if (deal.closedReason) return refuse("closed", "This inquiry is already closed.");
   if (deal.booking && !waitingChange(deal)) {
-    return refuse("booked", "This is booked now. To call it off, send us a message.");
+    return refuse(
+      "booked",
+      "This is booked, and no change waits. To call it off, send us a message.",
+    );
   }
   const [step, entry, news] = deal.booking
     ? [dropChange("", now), "Change withdrawn", "changeWithdrawn"]
