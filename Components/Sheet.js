@@ -6,7 +6,6 @@ import { useReport } from "../context/ScreenContext.js";
 import { useStyles } from "../context/ThemeContext.js";
 import { useIsWide } from "../hooks/useIsWide.js";
 import { takeTap } from "../utils/doubleTaps";
-import { AfterPaint } from "./AfterPaint.js";
 import { IconButton } from "./Button.js";
 import { Column, Row } from "./Layout.js";
 import { Overlay } from "./Overlay";
@@ -30,36 +29,34 @@ export function Sheet({ title, onClose, notice, footer, isSmall, children }) {
           onStartShouldSetResponder={() => true}
           onResponderRelease={(event) => takeTap(event) && onClose()}
         />
-        <AfterPaint>
-          <MotiView
-            {...RISE}
-            style={[
-              styles.sheet,
-              floats ? styles.floating : { paddingBottom: bottom },
-              isSmall && styles.small,
-            ]}
+        <MotiView
+          {...RISE}
+          style={[
+            styles.sheet,
+            floats ? styles.floating : { paddingBottom: bottom },
+            isSmall && styles.small,
+          ]}
+        >
+          <Row style={styles.heading}>
+            <Text kind="heading" level={2} grow>
+              {title}
+            </Text>
+            <IconButton label="Close" icon="close" onPress={onClose} />
+          </Row>
+          <ScrollView
+            style={styles.scroller}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
           >
-            <Row style={styles.heading}>
-              <Text kind="heading" level={2} grow>
-                {title}
-              </Text>
-              <IconButton label="Close" icon="close" onPress={onClose} />
-            </Row>
-            <ScrollView
-              style={styles.scroller}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-            {footer && (
-              <Column gap="sm" style={[styles.footer, !isSmall && styles.ruled]}>
-                {notice}
-                <Row wrap>{footer}</Row>
-              </Column>
-            )}
-          </MotiView>
-        </AfterPaint>
+            {children}
+          </ScrollView>
+          {footer && (
+            <Column gap="sm" style={[styles.footer, !isSmall && styles.ruled]}>
+              {notice}
+              <Row wrap>{footer}</Row>
+            </Column>
+          )}
+        </MotiView>
       </KeyboardAvoidingView>
     </Overlay>
   );
@@ -77,7 +74,8 @@ const stylesFor = ({ color, radius, shadow, space, width }) =>
       borderTopLeftRadius: radius.xl,
       borderTopRightRadius: radius.xl,
       backgroundColor: color.background,
-      boxShadow: shadow.large,
+      // In the dark, a shadow alone leaves it no edge.
+      boxShadow: `0 0 0 1px ${color.rule}, ${shadow.large}`,
     },
     floating: { borderRadius: radius.xl },
     small: { maxWidth: width.dialog },

@@ -1,5 +1,5 @@
 import { MotiView } from "moti";
-import { memo, useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Frame } from "../../Components/Screen.js";
 import { slideIn } from "../../constants/motion.js";
@@ -14,14 +14,6 @@ import { StepDots } from "./StepDots.js";
 import { WizardFooter } from "./WizardFooter.js";
 import { STEPS, problemsByStep } from "./steps.js";
 
-// A step that is about to be replaced isn't worth drawing again.
-const UntilLeft = memo(
-  function UntilLeft({ Step, isLeaving, ...props }) {
-    return <Step {...props} />;
-  },
-  (_before, { isLeaving }) => isLeaving,
-);
-
 /** The seven steps, over a plan that the caller keeps. */
 export function PlanWizard({ plan, onChange, onFinish }) {
   const review = useOwnPlanReview(plan);
@@ -30,9 +22,7 @@ export function PlanWizard({ plan, onChange, onFinish }) {
   const isCramped = useIsCramped();
   const counts = useTypedCounts();
   const problems = problemsByStep({ ...review.problems, ...counts.problems });
-  // The dots and the footer answer a tap at once, and the new step follows.
-  const shownStep = useDeferredValue(plan.step);
-  const { Step } = STEPS[shownStep];
+  const { Step } = STEPS[plan.step];
 
   const goTo = useSteady((wanted) => onChange({ step: wanted }));
   useBackStep(plan.step > 0, () => goTo(plan.step - 1));
@@ -60,15 +50,8 @@ export function PlanWizard({ plan, onChange, onFinish }) {
       >
         {!isCramped && <StepDots step={plan.step} problems={problems} onGoTo={goTo} />}
         <View style={styles.stage}>
-          <MotiView key={shownStep} {...slideIn(direction)} style={styles.stage}>
-            <UntilLeft
-              Step={Step}
-              isLeaving={shownStep !== plan.step}
-              plan={plan}
-              review={review}
-              counts={counts}
-              onChange={onChange}
-            />
+          <MotiView key={plan.step} {...slideIn(direction)} style={styles.stage}>
+            <Step plan={plan} review={review} counts={counts} onChange={onChange} />
           </MotiView>
         </View>
       </Frame>
