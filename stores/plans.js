@@ -23,9 +23,11 @@ export function createPlansStore({ device }, saved) {
   const keepAsEdits = (plan, { deal, commands } = dossierOf(plan.id)) =>
     put({ ...plan, base: sentChoices({ deal, commands }) });
 
-  function takeBack({ id, planId }) {
+  /** A version can arrive although it seemed to fail, so its plan is still followed. */
+  function takeBack({ id, planId, mayHaveArrived }) {
     const { plan, deal, commands } = dossierOf(planId);
-    keepAsEdits(plan, { deal, commands: commands.filter((other) => other.id !== id) });
+    const draft = mayHaveArrived ? { ...plan, mayHaveArrived } : plan;
+    keepAsEdits(draft, { deal, commands: commands.filter((other) => other.id !== id) });
     return saved.drop("commands", id);
   }
 

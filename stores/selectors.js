@@ -151,6 +151,8 @@ export const selectUnreadCount = ({ deals, conversations }) => unreadCount(deals
 /** The plans that the server has, or may have. */
 export const selectFollowedPlans = (state) =>
   Object.values(state.plans).filter(
-    ({ id, isLinked }) =>
-      isLinked || state.deals[id] || selectCommands(state, id).some((one) => one.mayHaveArrived),
+    (plan) =>
+      plan.isLinked ||
+      state.deals[plan.id] ||
+      [plan, ...selectCommands(state, plan.id)].some((one) => one.mayHaveArrived),
   );

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { cpSync, rmSync } from "node:fs";
 import { test } from "node:test";
+import { Refusal } from "../../utils/refusal.js";
 import { createPlan, dossierOf, overviewOf, send } from "../support/deviceActions.js";
 import { eventually } from "../support/eventually.js";
 import { CONTACT, DAY, YEAR, changeByPhone, needing } from "../support/examples.js";
@@ -76,6 +77,24 @@ test("a failed revision that is edited back isn't sent at the next start", async
   await restarted.sending.resume();
   const { label, hasUnsentEdits } = overviewOf(restarted, planId);
   assert.deepEqual([label, hasUnsentEdits, inquiries().length], ["Submitted", false, 1]);
+});
+
+test("an inquiry that arrived behind a failure is found, though it was edited since", async (t) => {
+  const server = await serverFor(t);
+  async function sendInquiry(request) {
+    await server.api.post("/inquiries", request);
+    throw new Refusal("Bad gateway", { status: 502 });
+  }
+  const device = await runningDevice(t, server, { guestApi: { sendInquiry } });
+  const planId = createPlan(device);
+  await send(device, planId);
+  await eventually(() => overviewOf(device, planId).label === "Not sent");
+  await device.plans.update(planId, { adults: 70 });
+
+  const restarted = await runningDevice(t, server, { disk: device.disk });
+  await restarted.following.refresh();
+  const { label, hasUnsentEdits } = overviewOf(restarted, planId);
+  assert.deepEqual([label, hasUnsentEdits], ["Submitted", true]);
 });
 
 test("an unsent edit and a change taken by phone both hold", async (t) => {
