@@ -100,6 +100,9 @@ function createBrowserHistory() {
   /** From its first entry Back would leave the app, so a step to go back needs an entry before it. */
   function addEntryBehind() {
     if (entry.position > 0 || entry.depth === undefined) return;
+    // The step may be on a screen that has just opened, and is about to get an entry anyway.
+    followApp();
+    if (entry.position > 0) return;
     entry = { ...entry, depth: entry.depth - 1 };
     history.replaceState(entry, "");
     followApp();
