@@ -4,21 +4,13 @@ import { ErrorBoundary } from "./Components/ErrorBoundary.js";
 import { Splash } from "./Components/Splash.js";
 import { StorageAlert } from "./Components/StorageAlert.js";
 import { Toast } from "./Components/Toast.js";
+import { LazyFreshness } from "./Pages/Navigation/LazyScreen.js";
 import { Navigator } from "./Pages/Navigation/Navigator.js";
 import { FONT_FILES } from "./constants/fonts.js";
 import { AppProvider } from "./context/AppContext.js";
 import { ThemeProvider } from "./context/ThemeContext.js";
 import { ToastProvider } from "./context/ToastContext.js";
-import { useDailyRefresh } from "./hooks/useDailyRefresh.js";
-import { useLiveUpdates } from "./hooks/useLiveUpdates.js";
 import { useStartup } from "./hooks/useStartup.js";
-
-// Apart from the shell, so that following one more plan doesn't redraw the navigator.
-function LiveUpdates() {
-  useLiveUpdates();
-  useDailyRefresh();
-  return null;
-}
 
 function Shell({ overlay }) {
   const hasStarted = useStartup();
@@ -29,7 +21,7 @@ function Shell({ overlay }) {
   return (
     <>
       <Navigator />
-      <LiveUpdates />
+      <LazyFreshness />
       <StorageAlert />
       <Toast />
       {overlay}

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useServices } from "../context/AppContext.js";
 import { useToday } from "./useToday.js";
 
@@ -6,7 +6,8 @@ import { useToday } from "./useToday.js";
 export function useDailyRefresh() {
   const { queryClient } = useServices();
   const today = useToday();
+  const [firstDay] = useState(today);
   useEffect(() => {
-    queryClient.invalidateQueries(undefined, { cancelRefetch: false });
-  }, [queryClient, today]);
+    if (today !== firstDay) queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  }, [firstDay, queryClient, today]);
 }

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useServices, useStores } from "../context/AppContext.js";
+import { connectLive } from "../services/live.js";
 import { selectFollowedPlans } from "../stores/selectors.js";
 import { useSaved } from "./useSaved.js";
 import { useSession } from "./useSession.js";
@@ -9,7 +10,7 @@ const selectFollowedKeys = (state) => selectFollowedPlans(state).map(({ planKey 
 
 /** Holds a live connection while there is a sent plan or an inbox to keep fresh. */
 export function useLiveUpdates() {
-  const { connectLive, queryClient } = useServices();
+  const { queryClient, resolveUrl } = useServices();
   const { following, resume, session } = useStores();
   const { user, isCaterer } = useSession();
   const token = isCaterer ? user.token : undefined;
@@ -17,7 +18,7 @@ export function useLiveUpdates() {
 
   useEffect(() => {
     if (!token && planKeys.length === 0) return;
-    return connectLive({
+    return connectLive(resolveUrl("/"), {
       token,
       planKeys,
       onPlanChanged: following.refresh,
@@ -25,5 +26,5 @@ export function useLiveUpdates() {
       onRoleChanged: session.refreshRole,
       onReconnect: resume,
     });
-  }, [connectLive, following, planKeys, queryClient, resume, session, token]);
+  }, [following, planKeys, queryClient, resolveUrl, resume, session, token]);
 }

@@ -4,7 +4,6 @@ import { createAccountApi } from "./accountApi.js";
 import { createAdminApi } from "./admin/index.js";
 import { createDeviceRecords } from "./deviceRecords.js";
 import { createGuestApi } from "./guestApi.js";
-import { connectLive } from "./live.js";
 import { createReminders } from "./reminders.js";
 
 export function createServices({ apiUrl, storage, ...adapters }) {
@@ -27,7 +26,6 @@ export function createServices({ apiUrl, storage, ...adapters }) {
     deviceRecords: createDeviceRecords(storage),
     tabRecords: adapters.tabStorage && createDeviceRecords(adapters.tabStorage),
     reminders: createReminders(adapters.notifier),
-    connectLive: (options) => connectLive(new URL(apiUrl).origin, options),
     resolveUrl: (path) => new URL(path, apiUrl).href,
     bindSession: (callbacks) => Object.assign(sessionCallbacks, callbacks),
   };

@@ -3,22 +3,28 @@ import { useEffect, useState } from "react";
 import { Screen } from "../../Components/Screen.js";
 import { Skeleton } from "../../Components/Skeleton.js";
 
-let screens = null;
+let entry = null;
 
-/** Starts fetching the screens, so call it early. Gives `{screens}` or `{error}` once it knows. */
-export function useLazyScreens() {
-  const [outcome, setOutcome] = useState({ screens });
+/** Fetches the lazy entry, and gives `{loaded}` or `{error}` once it knows. */
+function useLazyEntry() {
+  const [outcome, setOutcome] = useState({ loaded: entry });
   useEffect(() => {
-    if (outcome.screens) return;
+    if (outcome.loaded) return;
     import("./screens.js").then(
-      ({ SCREENS }) => {
-        screens = SCREENS;
-        setOutcome({ screens });
+      (loaded) => {
+        entry = loaded;
+        setOutcome({ loaded });
       },
       (error) => setOutcome({ error }),
     );
-  }, [outcome.screens]);
+  }, [outcome.loaded]);
   return outcome;
+}
+
+/** Also brings the screens, before anyone asks for one. */
+export function LazyFreshness() {
+  const { loaded } = useLazyEntry();
+  return loaded && <loaded.Freshness />;
 }
 
 /** A screen that starts out under another is built only when Back reaches it. */
@@ -31,9 +37,9 @@ function OnceShown({ children }) {
 
 // React.lazy would hold each screen's first showing back, even once its code is here.
 export function LazyScreen(props) {
-  const { screens: loaded, error } = useLazyScreens();
+  const { loaded, error } = useLazyEntry();
   if (error) throw error;
-  const Loaded = loaded?.[props.route.name];
+  const Loaded = loaded?.SCREENS[props.route.name];
   return Loaded ? (
     <OnceShown>
       <Loaded {...props} />

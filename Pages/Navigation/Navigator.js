@@ -7,9 +7,8 @@ import { Platform } from "react-native";
 import { useServices } from "../../context/AppContext.js";
 import { useTheme } from "../../context/ThemeContext.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
-import { useSession } from "../../hooks/useSession.js";
 import { HomeScreen } from "../Home/HomeScreen.js";
-import { LazyScreen, useLazyScreens } from "./LazyScreen.js";
+import { LazyScreen } from "./LazyScreen.js";
 import { Scene } from "./Scene.js";
 import { TabBar } from "./TabBar.js";
 import { STACK, TABS } from "./routes.js";
@@ -28,20 +27,9 @@ const STACK_OPTIONS = {
 
 const inScene = ({ children }) => <Scene>{children}</Scene>;
 
-/** So that Today is there by the time that the caterer taps Admin. */
-function useTodayAhead() {
-  const { adminApi, queryClient } = useServices();
-  const { isCaterer } = useSession();
-  useEffect(() => {
-    if (isCaterer) queryClient.prefetchQuery(adminApi.overviewQuery());
-  }, [adminApi, isCaterer, queryClient]);
-}
-
 function Tabs({ navigation }) {
   const { notifier } = useServices();
   const isRail = useIsWide();
-  useLazyScreens();
-  useTodayAhead();
 
   useEffect(() => {
     if (notifier.canSchedule) {

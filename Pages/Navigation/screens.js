@@ -1,4 +1,4 @@
-// Every screen but Home. They are one lazy entry, because what two entries share loads up front.
+// All that Home can start without. It is one lazy entry, because what two entries share loads up front.
 import { AccountScreen } from "../Account/AccountScreen.js";
 import { DocumentScreen } from "../Account/DocumentScreen.js";
 import { AdminScreen } from "../Admin/AdminScreen.js";
@@ -35,6 +35,8 @@ import { ProposalDocumentScreen } from "../Plans/Proposal/ProposalDocumentScreen
 import { YourProposalScreen } from "../Plans/Proposal/YourProposalScreen.js";
 import { unlessReadOnly, withDeal, withProposal } from "../Plans/dealGates.js";
 import { forCaterer, withPlan, withUser } from "./gates.js";
+
+export { Freshness } from "./Freshness.js";
 
 export const SCREENS = {
   Menu: MenuScreen,
