@@ -5,6 +5,7 @@ import path from "node:path";
 import { compressFiles } from "./compressFiles.js";
 import { TREE_SHAKING, runExpo } from "./expo.js";
 import { filesIn } from "./filesIn.js";
+import { COMPILE_EARLY, preloading, startWith } from "./scriptHints.js";
 import { addStillHome } from "./stillHome/stillHome.js";
 import { addWebFonts } from "./webFonts.js";
 
@@ -12,16 +13,22 @@ const PAGE = "dist/index.html";
 
 await runExpo(["export", "--platform", "web"], { env: TREE_SHAKING });
 
+const urlOf = (file) => `/${path.relative("dist", file).replaceAll(path.sep, "/")}`;
+const urlsLike = (pattern) =>
+  filesIn("dist")
+    .map(urlOf)
+    .filter((url) => pattern.test(url));
+
 const exported = readFileSync(PAGE, "utf8");
 const scripts = exported.match(/(?<=<script src=")[^"]+/g);
 const page = await addWebFonts(await addStillHome(exported, scripts));
 writeFileSync(PAGE, page);
 
-const urlOf = (file) => `/${path.relative("dist", file).replaceAll(path.sep, "/")}`;
-const alsoOffline = filesIn("dist")
-  .map(urlOf)
-  .filter((url) => /\/screens-|\.(woff2|svg)$/.test(url));
-const files = ["/", ...scripts, ...alsoOffline];
+const [screens] = urlsLike(/\/screens-\w+\.js$/);
+startWith(scripts.at(-1), COMPILE_EARLY, preloading(screens));
+startWith(screens, COMPILE_EARLY);
+
+const files = ["/", ...scripts, screens, ...urlsLike(/\.(woff2|svg)$/)];
 const release = JSON.stringify({ name: hash("sha1", page + files), files });
 writeFileSync(
   "dist/offline.js",

@@ -1,14 +1,14 @@
-// A first visit gets small copies of the fonts, with only Western letters and the icons. A browser
+// A first visit gets small copies of the fonts, with only the usual letters and the icons. A browser
 // fetches a whole font when it meets another letter.
 import { hash } from "node:crypto";
 import { readFileSync, writeFileSync } from "node:fs";
 import subsetFont from "subset-font";
 import { TRIMMING, span } from "./fontTrimming.js";
 
-// Latin-1, punctuation with arrows and signs, and the icons.
+const ACCENTS_AND_MARKS = "àáèéìíñòóùú\u00a0·×–—‘’“”•…→−";
 const RANGES = [
-  [0x20, 0xff],
-  [0x2000, 0x22ff],
+  [0x20, 0x7e],
+  ...Array.from(ACCENTS_AND_MARKS, (letter) => [letter.codePointAt(0), letter.codePointAt(0)]),
   [0xf0000, 0xf1fff],
 ];
 const LETTERS = RANGES.map((range) => span(...range)).join("");

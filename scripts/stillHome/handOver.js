@@ -15,7 +15,7 @@ const twinOf = (control) =>
 const scrollerIn = (page) => page.querySelector("main div[tabindex]");
 
 function retype(field) {
-  const live = twinOf(field);
+  const live = field.value && twinOf(field);
   if (!live) return;
   // React takes no notice of a value that is simply assigned.
   live.setRangeText(field.value);
@@ -25,13 +25,17 @@ function retype(field) {
   }
 }
 
+function keepPlace() {
+  scrollerIn(root)?.scrollBy(0, scrollerIn(still).scrollTop);
+  const focused = still.querySelector(`:is(${CONTROLS}):focus`);
+  if (focused) twinOf(focused)?.focus();
+}
+
 function handOver() {
   if (isPressed || !still.isConnected || !root.querySelector("button")) return;
   appWatcher.disconnect();
   still.querySelectorAll("input").forEach(retype);
-  scrollerIn(root)?.scrollBy(0, scrollerIn(still).scrollTop);
-  const focused = still.querySelector(`:is(${CONTROLS}):focus`);
-  if (focused) twinOf(focused)?.focus();
+  if (!tapped) keepPlace();
   still.remove();
   if (tapped) twinOf(tapped)?.click();
 }

@@ -36,10 +36,12 @@ function readStill(document) {
   // A still can't know what the device has saved.
   for (const part of document.querySelectorAll("[data-saved]")) part.style.visibility = "hidden";
   const { cssRules } = document.getElementById("react-native-stylesheet").sheet;
+  const html = document.getElementById("root").innerHTML;
+  const isUsed = ({ cssText }) => html.includes(/^\.([\w-]+)/.exec(cssText)?.[1] ?? "");
   return {
-    html: withPictureTags(document.getElementById("root").innerHTML),
+    html: withPictureTags(html),
     // Kept to the still, since the app's own rules depend on their order.
-    css: [...cssRules].map(({ cssText }) => cssText.replace(/^\./, "#still .")),
+    css: [...cssRules].filter(isUsed).map(({ cssText }) => cssText.replace(/^\./, "#still .")),
     fonts: document.getElementById("expo-generated-fonts").outerHTML,
   };
 }
