@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useLayoutEffect } from "react";
 import { Modal } from "react-native";
 import { useSteady } from "../hooks/useSteady.js";
 import { takeBackButton } from "../utils/backButton.web.js";
@@ -6,7 +6,7 @@ import { takeBackButton } from "../utils/backButton.web.js";
 /** Covers the page. A browser's Modals stack safely, and the top one holds the focus, Escape and Back. */
 export function Overlay({ label, onClose, children }) {
   const close = useSteady(onClose);
-  useEffect(() => takeBackButton(close), [close]);
+  useLayoutEffect(() => takeBackButton(close), [close]);
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       {children}
