@@ -5,9 +5,9 @@ import { seedSample } from "../dev/sample/seed.js";
 import { runExpo } from "../scripts/expo.js";
 import { DEV_BUILD, SAMPLE_DATA } from "./support/builds.js";
 
-await import("../scripts/buildWeb.js");
-await runExpo(["export", "--platform", "web", "--output-dir", path.resolve(DEV_BUILD)], {
-  cwd: "dev",
-});
 rmSync(SAMPLE_DATA, { recursive: true, force: true });
-await seedSample(SAMPLE_DATA);
+await Promise.all([
+  import("../scripts/buildWeb.js"),
+  runExpo(["export", "--platform", "web", "--output-dir", path.resolve(DEV_BUILD)], { cwd: "dev" }),
+  seedSample(SAMPLE_DATA),
+]);
