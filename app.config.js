@@ -5,7 +5,7 @@ import { withUploadKey } from "./plugins/withUploadKey.js";
 
 const { API_URL, APPLE_TEAM_ID, SENTRY_DSN, SENTRY_ORG, SENTRY_PROJECT, SENTRY_URL } = process.env;
 const APP_ID = process.env.APP_ID || DEFAULT_APP_ID;
-const VERSION = "1.0.0";
+const VERSION = "2.0.0";
 const BUILD_NUMBER = process.env.BUILD_NUMBER || "1";
 const TOMATO = "#B8232F";
 
@@ -41,7 +41,7 @@ const PHONE_PLUGINS = [
   [
     "expo-image-picker",
     {
-      photosPermission: "Fornovia uses a photo you choose for a dish on the menu.",
+      photosPermission: "Fornovia shows guests a photo or logo that you choose.",
       cameraPermission: false,
       microphonePermission: false,
     },

@@ -14,14 +14,21 @@ function assertKept(now, then, path = "") {
   if (COMPUTED.test(path)) return;
   if (then === null || typeof then !== "object") return assert.equal(now, then, path);
   for (const key of Object.keys(then)) {
-    assertKept(now?.[RENAMED[key] ?? key], then[key], `${path} ${key}`);
+    assertKept(now?.[key in Object(now) ? key : RENAMED[key]], then[key], `${path} ${key}`);
   }
 }
 
 for (const release of readdirSync(RELEASES)) {
   test(`the database and uploads of ${release} open whole`, async (t) => {
-    const server = await serverFor(t, { copyOf: `${RELEASES}/${release}/data` });
-    assertKept(await readEverything(await server.signIn()), savedBy(release, "server"));
+    const then = savedBy(release, "server");
+    const server = await serverFor(t, {
+      copyOf: `${RELEASES}/${release}/data`,
+      env: {
+        NODE_OPTIONS: `--import ${import.meta.resolve("./stoppedClock.js")}`,
+        CLOCK_STOPPED_AT: then["/admin/inquiries"].items[0].createdAt,
+      },
+    });
+    assertKept(await readEverything(await server.signIn()), then);
   });
 
   test(`the device storage of ${release} opens whole`, async () => {

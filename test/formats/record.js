@@ -6,6 +6,7 @@ import { seedActivity } from "../../dev/sample/activity.js";
 import { seedBusiness } from "../../dev/sample/seed.js";
 import { drive } from "../browser/driver.js";
 import { launchOptions } from "../support/chromium.js";
+import { giveOwnLook } from "../support/pictures.js";
 import { startRealServer } from "../support/realServer.js";
 import { RELEASES, readEverything } from "./releases.js";
 
@@ -42,9 +43,13 @@ await admin.patch(
   "/admin/menu/margherita",
   await admin.upload("/admin/photos", readFileSync("public/icon.png")),
 );
+await giveOwnLook(admin);
 save("server", await readEverything(admin));
 await server.signal("SIGTERM");
-cpSync(server.dataDir, `${folder}/data`, { recursive: true });
+cpSync(server.dataDir, `${folder}/data`, {
+  recursive: true,
+  filter: (file) => !file.endsWith(".lock"),
+});
 
 for (const name of ["Revise inquiry", /^Step 3/, "More adults", "See estimate", "Send inquiry"]) {
   await app.tap(name);

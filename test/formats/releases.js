@@ -10,7 +10,11 @@ export const savedBy = (release, name) =>
 const LISTS = [
   "menu",
   "packages",
+  "add-ons",
+  "price-rules",
   "partners",
+  "questions",
+  "checklist-items",
   "windows",
   "events",
   "documents",
